@@ -1,0 +1,79 @@
+import { z } from 'zod';
+
+import {
+  createListSchema,
+  householdScopeSchema,
+  idParamsSchema,
+  idSchema,
+  pageQuerySchema,
+  timestampSchema,
+} from './common';
+import type { Endpoint } from './endpoint';
+
+const zonePayloadSchema = z.object({
+  cause: z.enum(['movement', 'fenceChanged', 'pauseEnded']),
+  /** The Safe fence that was left, or the Restricted fence that was entered. */
+  fenceName: z.string().nullable(),
+  /** True when the fix was already old on arrival. */
+  isPast: z.boolean(),
+  returnedAt: timestampSchema.nullable(),
+});
+
+const alertBaseSchema = z.object({
+  id: idSchema,
+  householdId: idSchema,
+  dogId: idSchema,
+  /** When the event happened, which can be long before the alert was created. */
+  ts: timestampSchema,
+  /** `title` and `message` are text for the app's user, shared by the list, push and e-mail. */
+  title: z.string(),
+  message: z.string(),
+  readBy: z.array(idSchema),
+});
+
+const alertSchema = z.discriminatedUnion('kind', [
+  alertBaseSchema.extend({ kind: z.literal('fenceExit'), payload: zonePayloadSchema }),
+  alertBaseSchema.extend({ kind: z.literal('restrictedEntry'), payload: zonePayloadSchema }),
+  alertBaseSchema.extend({
+    kind: z.literal('lowBattery'),
+    payload: z.object({ batteryPct: z.int(), thresholdPct: z.int() }),
+  }),
+  alertBaseSchema.extend({
+    kind: z.literal('offline'),
+    payload: z.object({ cause: z.enum(['noContact', 'noPosition']), since: timestampSchema }),
+  }),
+]);
+export type Alert = z.infer<typeof alertSchema>;
+export type AlertKind = Alert['kind'];
+
+type ContentOf<Variant> = Variant extends Alert ? Pick<Variant, 'kind' | 'ts' | 'payload'> : never;
+/** The part of an alert that a domain rule decides. */
+export type AlertContent = ContentOf<Alert>;
+
+export const alertEndpoints = {
+  listAlerts: {
+    method: 'GET',
+    path: '/alerts',
+    summary: "List alerts, newest first, from all of the user's households unless one is named",
+    query: pageQuerySchema.extend(householdScopeSchema.shape),
+    response: createListSchema(alertSchema).extend({ unreadCount: z.int() }),
+  },
+  markAlertRead: {
+    method: 'POST',
+    path: '/alerts/:id/read',
+    summary: 'Record that the user opened an alert',
+    params: idParamsSchema,
+    response: alertSchema,
+  },
+  markAllAlertsRead: {
+    method: 'POST',
+    path: '/alerts/read',
+    summary: "Mark all of the user's alerts as read",
+  },
+  confirmAlertDelivery: {
+    method: 'POST',
+    path: '/alerts/:id/received',
+    summary: 'Record that a device of the user received the push',
+    params: idParamsSchema,
+  },
+} as const satisfies Record<string, Endpoint>;

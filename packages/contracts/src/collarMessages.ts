@@ -1,0 +1,112 @@
+import { z } from 'zod';
+
+import { commandKindSchema } from './commands';
+import {
+  idSchema,
+  latitudeSchema,
+  longitudeSchema,
+  normalizeLine,
+  timestampSchema,
+} from './common';
+import { feedbackEventSchema, fenceFeedbackSchema, intensitySchema } from './feedback';
+import { fenceTypeSchema, polygonSchema } from './fences';
+import { activityStateSchema, feedbackModeSchema } from './tracking';
+
+export const MAX_UPLINK_BYTES = 256 * 1024;
+export const MAX_FIX_BATCH_SIZE = 1000;
+const MAX_COLLAR_TEXT_LENGTH = 200;
+
+/** Truncated, not refused: dropping an acknowledgement for its text would lose the result. */
+const collarTextSchema = z
+  .string()
+  .overwrite((text) => normalizeLine(text.slice(0, MAX_COLLAR_TEXT_LENGTH)));
+const configVersionSchema = z.int().min(0);
+
+const reportedFixSchema = z.object({
+  ts: timestampSchema,
+  lat: latitudeSchema,
+  lng: longitudeSchema,
+  accuracyM: z.number().min(0),
+  speedMps: z.number().min(0),
+  activityState: activityStateSchema.nullish(),
+});
+export type ReportedFix = z.infer<typeof reportedFixSchema>;
+
+export const uplinkMessageSchema = z.discriminatedUnion('type', [
+  z.object({
+    type: z.literal('sessionStart'),
+    firmware: collarTextSchema,
+    configVersion: configVersionSchema,
+  }),
+  reportedFixSchema.extend({ type: z.literal('fix') }),
+  z.object({
+    type: z.literal('fixBatch'),
+    fixes: z.array(reportedFixSchema).max(MAX_FIX_BATCH_SIZE),
+  }),
+  z.object({
+    type: z.literal('collarStatus'),
+    ts: timestampSchema,
+    batteryPct: z.number().min(0).max(100).overwrite(Math.round),
+    charging: z.boolean(),
+    feedbackMode: feedbackModeSchema.nullish(),
+  }),
+  feedbackEventSchema.extend({ type: z.literal('feedback') }),
+  z.object({
+    type: z.literal('configAck'),
+    configVersion: configVersionSchema,
+    accepted: z.boolean(),
+    reason: collarTextSchema.nullish(),
+  }),
+  z.object({
+    type: z.literal('commandAck'),
+    commandId: idSchema,
+    status: z.enum(['delivered', 'executed', 'failed']),
+    reason: collarTextSchema.nullish(),
+  }),
+]);
+export type UplinkMessage = z.infer<typeof uplinkMessageSchema>;
+export type UplinkOf<Type extends UplinkMessage['type']> = Extract<UplinkMessage, { type: Type }>;
+
+const configMessageSchema = z.object({
+  type: z.literal('config'),
+  configVersion: configVersionSchema,
+  fences: z.array(
+    z.object({
+      id: idSchema,
+      version: z.int(),
+      type: fenceTypeSchema,
+      parentId: idSchema.nullable(),
+      enabled: z.boolean(),
+      /** Omitted for a fence version that this collar has acknowledged. */
+      polygon: polygonSchema.optional(),
+    }),
+  ),
+  beacons: z.array(
+    z.object({
+      serial: z.string(),
+      version: z.int(),
+      mode: z.enum(['keepAway', 'keepClose']),
+      radiusM: z.int(),
+    }),
+  ),
+  fenceFeedback: fenceFeedbackSchema,
+  pausedUntil: timestampSchema.nullable(),
+  dangerModeEnabled: z.boolean(),
+  resumedDangerEventId: idSchema.nullable(),
+});
+export type ConfigMessage = z.infer<typeof configMessageSchema>;
+
+const commandMessageSchema = z.object({
+  type: z.literal('command'),
+  commandId: idSchema,
+  kind: commandKindSchema,
+  intensity: intensitySchema.optional(),
+  expiresAt: timestampSchema,
+});
+export type CommandMessage = z.infer<typeof commandMessageSchema>;
+
+export const downlinkMessageSchema = z.discriminatedUnion('type', [
+  configMessageSchema,
+  commandMessageSchema,
+]);
+export type DownlinkMessage = z.infer<typeof downlinkMessageSchema>;

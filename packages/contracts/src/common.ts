@@ -1,0 +1,57 @@
+import { z } from 'zod';
+
+export const idSchema = z.guid().toLowerCase();
+export const timestampSchema = z.iso.datetime({ offset: true });
+/** A calendar date in the household's time zone. */
+export const dateSchema = z.iso
+  .date('Choose a date')
+  .refine((date) => date >= '1990-01-01' && date < '2200-01-01', 'Check the year of that date');
+export const latitudeSchema = z.number().min(-90).max(90);
+export const longitudeSchema = z.number().min(-180).max(180);
+
+export const idParamsSchema = z.object({ id: idSchema });
+/** An omitted `householdId` means the user's newest membership. */
+export const householdScopeSchema = z.object({ householdId: idSchema.optional() });
+export const pageQuerySchema = z.object({
+  cursor: z.string().max(200).optional(),
+  limit: z.coerce.number<number>().int().min(1).max(200).default(50),
+});
+
+export const errorSchema = z.object({
+  code: z.string(),
+  /** Text for the app's user. */
+  message: z.string(),
+  /** The request field that `message` belongs beside. */
+  field: z.string().optional(),
+  vertexIndexes: z.array(z.int()).optional(),
+});
+export type ErrorBody = z.infer<typeof errorSchema>;
+
+type ListSchema<Item extends z.ZodType> = z.ZodObject<{
+  items: z.ZodArray<Item>;
+  nextCursor: z.ZodOptional<z.ZodNullable<z.ZodString>>;
+}>;
+
+export function createListSchema<Item extends z.ZodType>(itemSchema: Item): ListSchema<Item> {
+  return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullish() });
+}
+
+/** NUL and unpaired surrogates, which PostgreSQL cannot store, and invisible paste artifacts. */
+const UNSTORABLE_CHARACTERS = /[\0\u200B\uFEFF\uD800-\uDFFF]/gu;
+
+export function normalizeText(text: string): string {
+  return text.replace(UNSTORABLE_CHARACTERS, '').replace(/\r\n?/g, '\n').normalize().trim();
+}
+
+export function normalizeLine(text: string): string {
+  return normalizeText(text).replace(/\s+/g, ' ');
+}
+
+/** One line of typed text. It is required when `requiredMessage` is given. */
+export function createLineSchema(maxLength: number, requiredMessage?: string): z.ZodString {
+  const lineSchema = z
+    .string(requiredMessage)
+    .overwrite(normalizeLine)
+    .max(maxLength, `Use ${maxLength} characters or fewer`);
+  return requiredMessage ? lineSchema.min(1, requiredMessage) : lineSchema;
+}

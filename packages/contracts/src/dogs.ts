@@ -1,0 +1,105 @@
+import { z } from 'zod';
+
+import { collarSchema, collarSyncSchema } from './collars';
+import {
+  createLineSchema,
+  createListSchema,
+  dateSchema,
+  householdScopeSchema,
+  idParamsSchema,
+  idSchema,
+  timestampSchema,
+} from './common';
+import type { Endpoint } from './endpoint';
+import { fenceFeedbackSchema } from './feedback';
+import { dogStatusSchema } from './tracking';
+
+export const MAX_DOG_NAME_LENGTH = 40;
+export const MIN_WEIGHT_KG = 0.5;
+export const MAX_WEIGHT_KG = 150;
+const WEIGHT_MESSAGE = `Enter a weight between ${MIN_WEIGHT_KG} and ${MAX_WEIGHT_KG} kg`;
+
+/** PUT takes one multipart file named `photo` and returns the Dog; GET returns the image. */
+export const DOG_PHOTO_PATH = '/dogs/:id/photo';
+export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
+
+const sexSchema = z.enum(['male', 'female'], 'Choose male or female');
+
+export const dogProfileSchema = z.object({
+  name: createLineSchema(MAX_DOG_NAME_LENGTH, "Enter your dog's name"),
+  breed: createLineSchema(80),
+  birthDate: dateSchema,
+  sex: sexSchema,
+  weightKg: z
+    .number(WEIGHT_MESSAGE)
+    .min(MIN_WEIGHT_KG, WEIGHT_MESSAGE)
+    .max(MAX_WEIGHT_KG, WEIGHT_MESSAGE),
+});
+export type DogProfile = z.infer<typeof dogProfileSchema>;
+
+export const dogSchema = z.object({
+  id: idSchema,
+  householdId: idSchema,
+  name: z.string(),
+  breed: z.string(),
+  birthDate: dateSchema,
+  sex: sexSchema,
+  weightKg: z.number(),
+  /** A path on the API that needs the bearer token. It changes with the photo. */
+  photoUrl: z.string().nullable(),
+  collarId: idSchema.nullable(),
+  collar: collarSchema.nullable(),
+  collarSync: collarSyncSchema.nullable(),
+  fenceFeedback: fenceFeedbackSchema,
+  dangerModeEnabled: z.boolean(),
+  createdAt: timestampSchema,
+  status: dogStatusSchema,
+});
+export type Dog = z.infer<typeof dogSchema>;
+
+const dogCreationSchema = dogProfileSchema.extend(householdScopeSchema.shape);
+export type DogCreation = z.infer<typeof dogCreationSchema>;
+
+const dogUpdateSchema = dogProfileSchema
+  .extend({ fenceFeedback: fenceFeedbackSchema, dangerModeEnabled: z.boolean() })
+  .partial();
+export type DogUpdate = z.infer<typeof dogUpdateSchema>;
+
+export const dogEndpoints = {
+  listDogs: {
+    method: 'GET',
+    path: '/dogs',
+    summary: "List a household's dogs",
+    query: householdScopeSchema,
+    response: createListSchema(dogSchema),
+  },
+  createDog: {
+    method: 'POST',
+    path: '/dogs',
+    summary: 'Add a dog',
+    body: dogCreationSchema,
+    response: dogSchema,
+    status: 201,
+  },
+  getDog: {
+    method: 'GET',
+    path: '/dogs/:id',
+    summary: 'Get a dog',
+    params: idParamsSchema,
+    response: dogSchema,
+  },
+  updateDog: {
+    method: 'PATCH',
+    path: '/dogs/:id',
+    summary: "Change a dog's profile or collar settings",
+    params: idParamsSchema,
+    body: dogUpdateSchema,
+    response: dogSchema,
+  },
+  deleteDog: {
+    method: 'DELETE',
+    path: '/dogs/:id',
+    summary: 'Delete a dog with its history, and release its collar',
+    params: idParamsSchema,
+  },
+} as const satisfies Record<string, Endpoint>;
