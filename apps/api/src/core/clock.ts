@@ -1,0 +1,3 @@
+export type Clock = { getNow: () => Date };
+
+export const systemClock: Clock = { getNow: () => new Date() };

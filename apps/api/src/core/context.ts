@@ -1,0 +1,34 @@
+import type { EventEmitter } from 'node:events';
+
+import type { PushSender } from '@roamwell/contracts/push';
+import type { Topic } from '@roamwell/contracts/topics';
+import type { Logger } from 'pino';
+
+import type { Database } from '../db/database';
+import type { Mailer } from '../integrations/mailer';
+import type { Clock } from './clock';
+import type { Settings } from './settings';
+
+/** `collarId` selects the collar itself and every app subscribed to its topics. */
+export type ClientSelector = { sessionId: string } | { userId: string } | { collarId: string };
+
+export type Broker = {
+  publish: <Payload>(topic: Topic<Payload>, payload: NoInfer<Payload>) => void;
+  /** Closes connections so that they are authorized again. */
+  disconnectClients: (selector: ClientSelector) => void;
+};
+
+/** The signed-in user behind a request. */
+export type Actor = { userId: string; sessionId: string };
+
+export type ServiceContext = {
+  db: Database;
+  clock: Clock;
+  logger: Logger;
+  settings: Settings;
+  broker: Broker;
+  mailer: Mailer;
+  pushGateway: PushSender;
+  /** Wakes this process's workers before their next scheduled run. */
+  signals: EventEmitter<{ notificationsDue: [] }>;
+};

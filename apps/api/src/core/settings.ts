@@ -1,0 +1,52 @@
+import { z } from 'zod';
+
+import { StartupError } from './startupError';
+
+export const portSchema = z.coerce.number('a port from 0 to 65535').int().min(0).max(65535);
+const rateLimitSchema = z.coerce.number('a positive number of requests a minute').int().min(1);
+const httpUrlSchema = z
+  .url({ protocol: /^https?$/, error: 'an address such as https://roamwell.example.com' })
+  .overwrite((url) => url.replace(/\/+$/, ''));
+
+/** Each key is read from the environment variable of the same name in CONSTANT_CASE. */
+export const settingsSchema = z.object({
+  databaseUrl: z
+    .string('an address such as postgres://user:password@host:5432/roamwell')
+    .regex(/^postgres(ql)?:\/\//),
+  publicUrl: httpUrlSchema,
+  smtpUrl: z.url({ protocol: /^smtps?$/, error: 'an address such as smtps://user:password@host' }),
+  mailFrom: z.string('a sender such as "Roamwell <alerts@example.com>"').includes('@'),
+  host: z.string().default('127.0.0.1'),
+  port: portSchema.default(3000),
+  mqttPort: portSchema.default(1883),
+  logLevel: z
+    .enum(['debug', 'info', 'warn', 'error', 'silent'], 'debug, info, warn, error or silent')
+    .default('info'),
+  userRateLimit: rateLimitSchema.default(600),
+  addressRateLimit: rateLimitSchema.default(30),
+  webRoot: z.string().optional(),
+});
+export type Settings = z.infer<typeof settingsSchema>;
+
+function getVariableName(key: PropertyKey): string {
+  return String(key).replace(/[A-Z]/g, '_$&').toUpperCase();
+}
+
+/** Reads `schema` from `environment`, where an empty variable counts as unset. */
+export function readSettings<Schema extends z.ZodObject>(
+  schema: Schema,
+  environment: NodeJS.ProcessEnv = process.env,
+): z.infer<Schema> {
+  const values = Object.fromEntries(
+    Object.keys(schema.shape).map((key) => [
+      key,
+      environment[getVariableName(key)]?.trim() || undefined,
+    ]),
+  );
+  const result = schema.safeParse(values);
+  if (result.success) return result.data;
+
+  const [{ path, message }] = result.error.issues;
+  const problem = values[String(path[0])] === undefined ? 'missing' : 'invalid';
+  throw new StartupError(`${getVariableName(path[0])} is ${problem}: set it to ${message}.`);
+}

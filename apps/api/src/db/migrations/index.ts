@@ -1,0 +1,14 @@
+import { accountsMigration } from './0001-accounts';
+import { dogsMigration } from './0002-dogs';
+import { trackingMigration } from './0003-tracking';
+import { alertsMigration } from './0004-alerts';
+import { commandsMigration } from './0005-commands';
+
+/** Applied in name order. A released migration never changes. */
+export const migrationScripts: Record<string, string> = {
+  '0001-accounts': accountsMigration,
+  '0002-dogs': dogsMigration,
+  '0003-tracking': trackingMigration,
+  '0004-alerts': alertsMigration,
+  '0005-commands': commandsMigration,
+};

@@ -1,0 +1,7 @@
+import type { AccountTables } from './accounts';
+import type { AlertTables } from './alerts';
+import type { CommandTables } from './commands';
+import type { DogTables } from './dogs';
+import type { TrackingTables } from './tracking';
+
+export type Tables = AccountTables & DogTables & TrackingTables & AlertTables & CommandTables;

@@ -1,0 +1,17 @@
+import { systemClock } from './core/clock';
+import { readSettings, settingsSchema } from './core/settings';
+import { runEntryPoint } from './core/startupError';
+import { createSmtpMailer } from './integrations/mailer';
+import { createMqttPushGateway } from './integrations/mqttPushGateway';
+import { createServer } from './server';
+
+await runEntryPoint(async () => {
+  const settings = readSettings(settingsSchema);
+  const server = await createServer(settings, {
+    clock: systemClock,
+    mailer: createSmtpMailer(settings.smtpUrl, settings.mailFrom),
+    createPushGateway: createMqttPushGateway,
+  });
+  await new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  await server.close();
+});

@@ -1,0 +1,7 @@
+import { sql } from 'kysely';
+
+import type { Database } from '../db/database';
+
+export async function pingDatabase(db: Database): Promise<void> {
+  await sql`SELECT 1`.execute(db);
+}

@@ -1,0 +1,53 @@
+import type { ErrorBody } from '@roamwell/contracts/common';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+
+import { InvalidInputError, RequestError } from '../core/errors';
+
+// A schema without its own user text gets zod's message, prefixed with the field that it is about.
+z.config({
+  customError: (issue) => {
+    const defaultMessage = z.config().localeError?.(issue);
+    return issue.path?.length && typeof defaultMessage === 'string'
+      ? `${issue.path.join('.')}: ${defaultMessage}`
+      : undefined;
+  },
+});
+
+function formatByteCount(byteCount: number): string {
+  const kilobyteCount = byteCount / 1024;
+  return kilobyteCount < 1024 ? `${kilobyteCount} KB` : `${kilobyteCount / 1024} MB`;
+}
+
+function convertError(error: FastifyError, request: FastifyRequest): RequestError {
+  if (error instanceof RequestError) return error;
+  if (hasZodFastifySchemaValidationErrors(error)) {
+    const [{ message, instancePath }] = error.validation;
+    return new InvalidInputError(String(message), {
+      field: instancePath.split('/')[1] || undefined,
+    });
+  }
+  const { statusCode = 500 } = error;
+  if (statusCode === 413) {
+    const limit = formatByteCount(request.routeOptions.bodyLimit);
+    return new RequestError(413, 'tooLarge', `That is too large to send. The limit is ${limit}.`);
+  }
+  if (statusCode < 500) return new RequestError(statusCode, 'badRequest', error.message);
+
+  request.log.error(error, 'Request failed');
+  return new RequestError(
+    500,
+    'internalError',
+    'Something went wrong on our side. Please try again.',
+  );
+}
+
+export function handleError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): FastifyReply {
+  const { statusCode, code, message, details } = convertError(error, request);
+  return reply.status(statusCode).send({ code, message, ...details } satisfies ErrorBody);
+}

@@ -1,0 +1,22 @@
+import type { FastifyInstance } from 'fastify';
+
+import type { ServiceContext } from '../core/context';
+import { registerAccountRoutes } from './accounts';
+import { registerAlertRoutes } from './alerts';
+import { registerCollarRoutes } from './collars';
+import { registerCommandRoutes } from './commands';
+import { registerDogRoutes } from './dogs';
+import { registerFenceRoutes } from './fences';
+import { registerServiceRoutes } from './service';
+import { registerTrackingRoutes } from './tracking';
+
+export function registerRoutes(app: FastifyInstance, context: ServiceContext): void {
+  registerServiceRoutes(app, context);
+  registerAccountRoutes(app, context);
+  registerDogRoutes(app, context);
+  registerCollarRoutes(app, context);
+  registerFenceRoutes(app, context);
+  registerTrackingRoutes(app, context);
+  registerAlertRoutes(app, context);
+  registerCommandRoutes(app, context);
+}
