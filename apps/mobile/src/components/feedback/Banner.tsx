@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { Icon, type IconName } from '@/src/components/ui/Icon';
+import { Text } from '@/src/components/ui/Text';
+import { Touchable } from '@/src/components/ui/Touchable';
+import { radius, spacing, type Tone, useColors } from '@/src/theme';
+
+export type BannerProps = {
+  tone: Tone;
+  icon: IconName;
+  title?: string;
+  message?: string;
+  action?: { label: string; onPress: () => void };
+  /** True for standing advice, which a screen reader should not announce on arrival. */
+  isStatic?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function Banner({
+  tone,
+  icon,
+  title,
+  message,
+  action,
+  isStatic,
+  style,
+}: BannerProps): ReactElement {
+  const backgroundColor = useColors().tones[tone].background;
+  return (
+    <View
+      aria-live={isStatic ? 'off' : 'polite'}
+      role={isStatic ? 'note' : 'alert'}
+      style={[styles.banner, { backgroundColor }, style]}
+    >
+      <Icon name={icon} size={22} tone={tone} />
+      <View style={styles.text}>
+        {!!title && (
+          <Text tone={tone} variant="label">
+            {title}
+          </Text>
+        )}
+        {!!message && (
+          <Text tone={tone} variant="caption">
+            {message}
+          </Text>
+        )}
+      </View>
+      {action && (
+        <Touchable onPress={() => action.onPress()} style={styles.action}>
+          <Text isCentered style={styles.actionLabel} tone={tone} variant="label">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { justifyContent: 'center', maxWidth: '35%' },
+  actionLabel: { textDecorationLine: 'underline' },
+  banner: {
+    alignItems: 'center',
+    borderRadius: radius.lg,
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+  },
+  text: { flex: 1, paddingVertical: spacing.md },
+});

@@ -1,0 +1,34 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/src/components/ui/Text';
+import { spacing } from '@/src/theme';
+
+type Props = PropsWithChildren<{ illustration: ReactNode; title: string; message: string }>;
+
+/** An empty or error state. `children` are the buttons for the next action. */
+export function MessageView({ illustration, title, message, children }: Props): ReactElement {
+  return (
+    <View style={styles.view}>
+      {illustration}
+      <Text isCentered role="heading" variant="title">
+        {title}
+      </Text>
+      <Text isCentered isSecondary>
+        {message}
+      </Text>
+      <View style={styles.actions}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { alignSelf: 'stretch', gap: spacing.sm, marginTop: spacing.sm },
+  view: {
+    alignItems: 'center',
+    flexGrow: 1,
+    gap: spacing.sm,
+    justifyContent: 'center',
+    padding: spacing.lg,
+  },
+});

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+
+import { getErrorMessage } from '@/src/services/apiError';
+import { shadow, spacing } from '@/src/theme';
+
+import { Banner, type BannerProps } from './Banner';
+
+/** Clears the header, so that a toast never covers Back or the bell. */
+const TOP_OFFSET = 60;
+
+export function showToast({ action, ...banner }: BannerProps, durationMs = 4000): void {
+  const dismissingAction = action && {
+    label: action.label,
+    onPress: () => {
+      Toast.hide();
+      action.onPress();
+    },
+  };
+  Toast.show({
+    type: 'banner',
+    props: { ...banner, action: dismissingAction },
+    visibilityTime: durationMs,
+  });
+  AccessibilityInfo.announceForAccessibility(
+    [banner.title, banner.message].filter(Boolean).join('. '),
+  );
+}
+
+export function showSuccessToast(title: string): void {
+  showToast({ tone: 'safe', icon: 'checkmark-circle-outline', title }, 2500);
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast({ tone: 'error', icon: 'alert-circle-outline', title: getErrorMessage(error) }, 6000);
+}
+
+const toastConfig: ToastConfig = {
+  banner: ({ props, isVisible }) =>
+    isVisible && <Banner {...(props as BannerProps)} style={styles.toast} />,
+};
+
+/** Mounted once, at the root. */
+export function Toasts(): ReactElement {
+  return <Toast config={toastConfig} topOffset={useSafeAreaInsets().top + TOP_OFFSET} />;
+}
+
+const styles = StyleSheet.create({
+  toast: { alignSelf: 'stretch', marginHorizontal: spacing.lg, ...shadow.floating },
+});

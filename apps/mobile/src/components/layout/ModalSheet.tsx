@@ -1,0 +1,68 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/src/components/ui/IconButton';
+import { Text } from '@/src/components/ui/Text';
+import { createThemedStyles, MAX_COLUMN_WIDTH, radius, spacing } from '@/src/theme';
+
+type Props = PropsWithChildren<{ title: string; onClose: () => void }>;
+
+/** A dialog at the bottom of the screen, open while mounted. iOS presents only one at a time. */
+export function ModalSheet({ title, onClose, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      animationType="fade"
+      aria-label={title}
+      navigationBarTranslucent
+      onRequestClose={onClose}
+      statusBarTranslucent
+      transparent
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <Pressable aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} tabIndex={-1} />
+        <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+          <View style={styles.header}>
+            <Text role="heading" style={styles.title} variant="title">
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('close')} onPress={onClose} />
+          </View>
+          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  backdrop: {
+    alignItems: 'center',
+    backgroundColor: colors.scrim,
+    flex: 1,
+    justifyContent: 'flex-end',
+  },
+  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
+  header: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+    paddingTop: spacing.lg,
+  },
+  sheet: {
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+    maxHeight: '88%',
+    maxWidth: MAX_COLUMN_WIDTH,
+    width: '100%',
+  },
+  title: { flex: 1 },
+}));

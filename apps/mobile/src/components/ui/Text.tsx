@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
+
+import { type Tone, typography, useColors } from '@/src/theme';
+
+type Props = TextProps & {
+  variant?: keyof typeof typography;
+  tone?: Tone;
+  isSecondary?: boolean;
+  isCentered?: boolean;
+};
+
+export function Text({
+  variant = 'body',
+  tone,
+  isSecondary,
+  isCentered,
+  style,
+  ...props
+}: Props): ReactElement {
+  const colors = useColors();
+  const plainColor = isSecondary ? colors.textSecondary : colors.text;
+  const color = tone ? colors.tones[tone].foreground : plainColor;
+  return (
+    <NativeText
+      {...props}
+      style={[typography[variant], { color }, isCentered && { textAlign: 'center' }, style]}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { type Dog, dogEndpoints } from '@roamwell/contracts/dogs';
+import type { DogStatus } from '@roamwell/contracts/tracking';
+import type { UseQueryOptions } from '@tanstack/react-query';
+
+import { callApi } from '@/src/services/apiClient';
+import { queryClient } from '@/src/services/queryClient';
+import { offlinePersister } from '@/src/services/queryPersistence';
+
+function getDogsKey(householdId: string): string[] {
+  return ['dogs', householdId];
+}
+
+/** A slow response must not replace a status that arrived over MQTT meanwhile. */
+function mergeStatus(dog: Dog, status: DogStatus | undefined): Dog {
+  return status && status.revision > dog.status.revision ? { ...dog, status } : dog;
+}
+
+async function fetchDogs(householdId: string): Promise<Dog[]> {
+  const { items } = await callApi(dogEndpoints.listDogs, { query: { householdId } });
+  const cachedDogs = queryClient.getQueryData<Dog[]>(getDogsKey(householdId));
+  return items.map((dog) => mergeStatus(dog, cachedDogs?.find(({ id }) => id === dog.id)?.status));
+}
+
+export function getDogsQueryOptions(
+  householdId: string,
+): Pick<UseQueryOptions<Dog[]>, 'queryKey' | 'queryFn' | 'persister' | 'meta'> {
+  return {
+    queryKey: getDogsKey(householdId),
+    queryFn: () => fetchDogs(householdId),
+    persister: offlinePersister,
+    meta: { isPolled: true },
+  };
+}
+
+export function cacheDogStatus(dogId: string, status: DogStatus): void {
+  queryClient.setQueriesData<Dog[]>({ queryKey: ['dogs'] }, (dogs) =>
+    dogs?.some(({ id }) => id === dogId)
+      ? dogs.map((dog) => (dog.id === dogId ? mergeStatus(dog, status) : dog))
+      : undefined,
+  );
+}
+
+/** Adds or replaces a dog that a mutation returned. */
+export function cacheDog(dog: Dog): void {
+  queryClient.setQueryData<Dog[]>(getDogsKey(dog.householdId), (dogs = []) =>
+    dogs.some(({ id }) => id === dog.id)
+      ? dogs.map((cachedDog) =>
+          cachedDog.id === dog.id ? mergeStatus(dog, cachedDog.status) : cachedDog,
+        )
+      : [...dogs, dog],
+  );
+}

@@ -1,0 +1,20 @@
+import type { PushReceiver } from '@roamwell/contracts/push';
+import { createContext, useContext } from 'react';
+
+/** Tiles for the browser map. `urlTemplate` has `{z}`, `{x}` and `{y}`. */
+export type MapTileSource = { urlTemplate: string; attribution: string };
+
+/** What an entry point hands to `AppRoot`. */
+export type AppServices = {
+  apiUrl: string;
+  mapTileSource: MapTileSource | null;
+  pushGateway: PushReceiver;
+};
+
+export const AppServicesContext = createContext<AppServices | null>(null);
+
+export function useAppServices(): AppServices {
+  const services = useContext(AppServicesContext);
+  if (!services) throw new Error('useAppServices requires an AppServicesContext provider');
+  return services;
+}
