@@ -18,16 +18,14 @@ export async function runTransaction<Result>(
   work: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
   const effects: (() => void)[] = [];
-  const result = await context.db
-    .transaction()
-    .execute((db) =>
-      work({
-        ...context,
-        db,
-        now: context.clock.getNow(),
-        afterCommit: (effect) => effects.push(effect),
-      }),
-    );
+  const result = await context.db.transaction().execute((db) =>
+    work({
+      ...context,
+      db,
+      now: context.clock.getNow(),
+      afterCommit: (effect) => effects.push(effect),
+    }),
+  );
   for (const effect of effects) {
     try {
       effect();

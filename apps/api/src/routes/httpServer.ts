@@ -46,6 +46,8 @@ export async function createHttpServer(context: ServiceContext): Promise<Fastify
         imgSrc: ['*', 'data:', 'blob:'],
         connectSrc: ["'self'", 'data:', 'blob:'],
         scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        // mqtt.js runs its keepalive timer in a worker, which background tabs do not throttle.
+        workerSrc: ["'self'", 'blob:'],
         upgradeInsecureRequests: null,
       },
     },
