@@ -1,1 +1,16 @@
-export function useFenceUpdates(): void {}
+import { useEffect } from 'react';
+
+import { useHouseholdEvents } from '@/src/features/household/hooks/useHouseholdEvents';
+import { useIsOffline } from '@/src/services/connectivity';
+
+import { cacheFenceSyncs } from '../api/fenceCache';
+import { fenceOutbox } from '../outbox/fenceOutbox';
+
+/** Applies collar acknowledgements, and replays the outbox at launch and on reconnection. */
+export function useFenceUpdates(): void {
+  useHouseholdEvents((event, householdId) => {
+    if (event.type === 'fenceSync') cacheFenceSyncs(householdId, event.fences);
+  });
+  const isOffline = useIsOffline();
+  useEffect(() => void fenceOutbox.flushEdits(), [isOffline]);
+}
