@@ -1,1 +1,1 @@
-export const map = {} as const;
+export const map = { label: 'Map' } as const;

@@ -1,0 +1,5 @@
+import { createContext } from 'react';
+
+import type { MapLayer } from './MapView.types';
+
+export const MapLayerContext = createContext<MapLayer>('standard');
