@@ -102,4 +102,18 @@ export const dogEndpoints = {
     summary: 'Delete a dog with its history, and release its collar',
     params: idParamsSchema,
   },
+  releaseCollar: {
+    method: 'DELETE',
+    path: '/dogs/:id/collar',
+    summary: "Unpair a dog's collar so that it can be claimed again",
+    params: idParamsSchema,
+    response: dogSchema,
+  },
+  deletePhoto: {
+    method: 'DELETE',
+    path: DOG_PHOTO_PATH,
+    summary: "Remove a dog's photo",
+    params: idParamsSchema,
+    response: dogSchema,
+  },
 } as const satisfies Record<string, Endpoint>;

@@ -13,6 +13,12 @@ export const dogsMigration = `
   );
   CREATE INDEX ON dogs (household_id);
 
+  CREATE TABLE dog_photos (
+    dog_id uuid PRIMARY KEY REFERENCES dogs ON DELETE CASCADE,
+    content_hash text NOT NULL,
+    content bytea NOT NULL
+  );
+
   CREATE TABLE collars (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     serial text NOT NULL UNIQUE,
@@ -20,8 +26,12 @@ export const dogsMigration = `
     dog_id uuid UNIQUE REFERENCES dogs ON DELETE SET NULL,
     firmware text,
     -- Set for a previously owned collar: data older than this belongs to the earlier owner.
-    data_valid_from timestamptz
+    data_valid_from timestamptz,
+    config_state jsonb NOT NULL,
+    -- config_state.sendAtMs, as a column that the sweep can search.
+    config_due_at timestamptz
   );
+  CREATE INDEX ON collars (config_due_at) WHERE config_due_at IS NOT NULL;
 
   CREATE TABLE fences (
     id uuid PRIMARY KEY,
@@ -35,9 +45,19 @@ export const dogsMigration = `
     version integer NOT NULL,
     -- The config version that introduced this fence version. Unlike version, it never repeats.
     config_version bigint NOT NULL,
+    created_at timestamptz NOT NULL,
     updated_at timestamptz NOT NULL,
     CHECK ((type = 'restricted') = (parent_id IS NOT NULL))
   );
-  CREATE INDEX ON fences (household_id);
+  CREATE INDEX ON fences (household_id, config_version);
   CREATE INDEX ON fences (parent_id);
+
+  -- Tombstones: they name unacknowledged deletions and refuse a replayed create.
+  CREATE TABLE deleted_fences (
+    id uuid PRIMARY KEY,
+    household_id uuid NOT NULL REFERENCES households ON DELETE CASCADE,
+    name text NOT NULL,
+    config_version bigint NOT NULL
+  );
+  CREATE INDEX ON deleted_fences (household_id, config_version);
 `;

@@ -1,6 +1,7 @@
 import type { Dog } from '@roamwell/contracts/dogs';
 import type { FenceFeedback } from '@roamwell/contracts/feedback';
 import type { FenceType, Polygon } from '@roamwell/contracts/fences';
+import type { ConfigState } from '@roamwell/domain/sync';
 import type { Generated, JSONColumnType } from 'kysely';
 
 export type DogTables = {
@@ -16,6 +17,7 @@ export type DogTables = {
     dangerModeEnabled: Generated<boolean>;
     createdAt: Date;
   };
+  dogPhotos: { dogId: string; contentHash: string; content: Buffer };
   collars: {
     id: Generated<string>;
     serial: string;
@@ -23,6 +25,8 @@ export type DogTables = {
     dogId: string | null;
     firmware: string | null;
     dataValidFrom: Date | null;
+    configState: JSONColumnType<ConfigState>;
+    configDueAt: Date | null;
   };
   fences: {
     id: string;
@@ -35,6 +39,8 @@ export type DogTables = {
     enabled: boolean;
     version: number;
     configVersion: number;
+    createdAt: Date;
     updatedAt: Date;
   };
+  deletedFences: { id: string; householdId: string; name: string; configVersion: number };
 };

@@ -1,0 +1,72 @@
+import type { ConfigState } from '@roamwell/domain/sync';
+import { sql } from 'kysely';
+
+import type { Database } from '../db/database';
+
+type NewCollar = { id: string; serial: string; secretHash: Buffer; configState: ConfigState };
+export type CollarPairingRow = {
+  id: string;
+  dogId: string | null;
+  dogName: string | null;
+  householdId: string | null;
+};
+
+export async function insertCollars(db: Database, collars: NewCollar[]): Promise<void> {
+  await db
+    .insertInto('collars')
+    .values(
+      collars.map((collar) => ({ ...collar, configState: JSON.stringify(collar.configState) })),
+    )
+    .execute();
+}
+
+export async function findCollarSecretHash(
+  db: Database,
+  collarId: string,
+): Promise<Buffer | undefined> {
+  const collar = await db
+    .selectFrom('collars')
+    .select('secretHash')
+    .where('id', '=', collarId)
+    .executeTakeFirst();
+  return collar?.secretHash;
+}
+
+export function findCollarPairing(
+  db: Database,
+  filter: { serial: string } | { dogId: string },
+): Promise<CollarPairingRow | undefined> {
+  return db
+    .selectFrom('collars')
+    .leftJoin('dogs', 'dogs.id', 'collars.dogId')
+    .select(['collars.id', 'dogId', 'dogs.name as dogName', 'householdId'])
+    .where(({ and }) => and(filter))
+    .executeTakeFirst();
+}
+
+/** Returns false when the collar is on a dog already. */
+export async function attachCollar(
+  db: Database,
+  collarId: string,
+  dogId: string,
+  now: Date,
+): Promise<boolean> {
+  const { numUpdatedRows } = await db
+    .updateTable('collars')
+    .set({
+      dogId,
+      dataValidFrom: sql`CASE WHEN data_valid_from IS NOT NULL THEN ${now}::timestamptz END`,
+    })
+    .where('id', '=', collarId)
+    .where('dogId', 'is', null)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
+}
+
+export async function detachCollar(db: Database, collarId: string, now: Date): Promise<void> {
+  await db
+    .updateTable('collars')
+    .set({ dogId: null, dataValidFrom: now })
+    .where('id', '=', collarId)
+    .execute();
+}

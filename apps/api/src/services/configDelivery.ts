@@ -1,0 +1,88 @@
+import type { ConfigMessage } from '@roamwell/contracts/collarMessages';
+import { getDownlinkTopic, getHouseholdTopic } from '@roamwell/contracts/topics';
+import {
+  buildFenceSync,
+  type ConfigState,
+  getDesiredSettings,
+  isConfigDue,
+  markConfigSent,
+} from '@roamwell/domain/sync';
+
+import { publishAfterCommit, type Transaction } from '../core/transaction';
+import {
+  type CollarConfigRow,
+  listHouseholdCollars,
+  updateCollarConfigs,
+} from '../repositories/collarConfigs';
+import {
+  type ConfigFenceRow,
+  listChangedFenceVersions,
+  listConfigFences,
+} from '../repositories/fenceChanges';
+
+/** Maps each household of `collars` to the lowest version that one of them has accepted. */
+export function getLowestAcceptedVersions(collars: CollarConfigRow[]): Map<string, number> {
+  const versions = new Map<string, number>();
+  for (const { householdId, configState } of collars) {
+    if (householdId === null) continue;
+    const lowestVersion = versions.get(householdId) ?? Infinity;
+    versions.set(householdId, Math.min(lowestVersion, configState.acceptedVersion));
+  }
+  return versions;
+}
+
+function buildConfigMessage(state: ConfigState, fences: ConfigFenceRow[]): ConfigMessage {
+  return {
+    type: 'config',
+    configVersion: state.desiredVersion,
+    fences: fences.map(({ configVersion, polygon, ...fence }) =>
+      polygon && configVersion > state.acceptedVersion ? { ...fence, polygon } : fence,
+    ),
+    ...getDesiredSettings(state),
+  };
+}
+
+/** Writes `collars`, whose rows the caller has locked, and sends each config that is due. */
+export async function saveAndSendConfigs(
+  transaction: Transaction,
+  collars: CollarConfigRow[],
+): Promise<void> {
+  if (collars.length === 0) return;
+  const nowMs = transaction.now.getTime();
+  const dueCollars = new Set(collars.filter(({ configState }) => isConfigDue(configState, nowMs)));
+
+  const fencesByHousehold = new Map<string | null, ConfigFenceRow[]>();
+  for (const [householdId, version] of getLowestAcceptedVersions([...dueCollars])) {
+    fencesByHousehold.set(
+      householdId,
+      await listConfigFences(transaction.db, householdId, version),
+    );
+  }
+  for (const { id, householdId, configState } of dueCollars) {
+    const message = buildConfigMessage(configState, fencesByHousehold.get(householdId) ?? []);
+    publishAfterCommit(transaction, getDownlinkTopic(id), message);
+  }
+  await updateCollarConfigs(
+    transaction.db,
+    collars.map((collar) =>
+      dueCollars.has(collar)
+        ? { ...collar, configState: markConfigSent(collar.configState, nowMs) }
+        : collar,
+    ),
+  );
+}
+
+/** Publishes the sync state of the fences that were saved after `afterConfigVersion`. */
+export async function announceFenceSync(
+  transaction: Transaction,
+  householdId: string,
+  afterConfigVersion = 0,
+): Promise<void> {
+  const fences = await listChangedFenceVersions(transaction.db, householdId, afterConfigVersion);
+  if (fences.length === 0) return;
+  const collars = await listHouseholdCollars(transaction.db, householdId);
+  publishAfterCommit(transaction, getHouseholdTopic(householdId), {
+    type: 'fenceSync',
+    fences: fences.map((fence) => buildFenceSync(fence, collars)),
+  });
+}

@@ -1,0 +1,3 @@
+export type { CollarSettings } from './collarSettings';
+export * from './configState';
+export * from './syncStatus';
