@@ -31,7 +31,7 @@ const alertBaseSchema = z.object({
   readBy: z.array(idSchema),
 });
 
-const alertSchema = z.discriminatedUnion('kind', [
+export const alertSchema = z.discriminatedUnion('kind', [
   alertBaseSchema.extend({ kind: z.literal('fenceExit'), payload: zonePayloadSchema }),
   alertBaseSchema.extend({ kind: z.literal('restrictedEntry'), payload: zonePayloadSchema }),
   alertBaseSchema.extend({
@@ -50,13 +50,25 @@ type ContentOf<Variant> = Variant extends Alert ? Pick<Variant, 'kind' | 'ts' | 
 /** The part of an alert that a domain rule decides. */
 export type AlertContent = ContentOf<Alert>;
 
+const alertPageQuerySchema = pageQuerySchema.extend(householdScopeSchema.shape);
+export type AlertPageQuery = z.infer<typeof alertPageQuerySchema>;
+
+/** `unreadCount` covers every page. */
+const alertPageSchema = createListSchema(alertSchema).extend({ unreadCount: z.int() });
+export type AlertPage = z.infer<typeof alertPageSchema>;
+
+/** The app route that an alert opens, from the list, a notification or an e-mail. */
+export function getAlertPath({ dogId }: Pick<Alert, 'dogId'>): `/?dogId=${string}` {
+  return `/?dogId=${dogId}`;
+}
+
 export const alertEndpoints = {
   listAlerts: {
     method: 'GET',
     path: '/alerts',
     summary: "List alerts, newest first, from all of the user's households unless one is named",
-    query: pageQuerySchema.extend(householdScopeSchema.shape),
-    response: createListSchema(alertSchema).extend({ unreadCount: z.int() }),
+    query: alertPageQuerySchema,
+    response: alertPageSchema,
   },
   markAlertRead: {
     method: 'POST',

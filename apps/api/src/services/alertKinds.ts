@@ -1,0 +1,122 @@
+import type { Alert, AlertContent, AlertKind } from '@roamwell/contracts/alerts';
+import { DateTime } from 'luxon';
+
+import type { AlertSubject } from '../repositories/alerts';
+
+type AlertText = Pick<Alert, 'title' | 'message'>;
+type ContentByKind = { [Kind in AlertKind]: Extract<AlertContent, { kind: Kind }> };
+
+type TextContext = {
+  dogName: string;
+  /** "3:42 PM" in the household's time zone, or "3:42 PM on Jan 6" for another day. */
+  formatTime: (timestamp: string) => string;
+};
+
+type AlertKindDefinition<Kind extends AlertKind> = {
+  /** An urgent alert goes by e-mail when it stays unopened, even after a confirmed push. */
+  isUrgent: boolean;
+  buildText: (content: ContentByKind[Kind], context: TextContext) => AlertText;
+};
+
+/** At or below this threshold, the text asks to charge at once. */
+const CRITICAL_BATTERY_PCT = 5;
+
+const ALERT_KINDS: { [Kind in AlertKind]: AlertKindDefinition<Kind> } = {
+  fenceExit: {
+    isUrgent: true,
+    buildText({ ts, payload }, { dogName, formatTime }) {
+      const fenceName = payload.fenceName ?? 'the safe area';
+      if (payload.cause !== 'movement') {
+        return {
+          title: `${dogName} is outside the safe area`,
+          message:
+            payload.cause === 'fenceChanged'
+              ? `A fence changed, and ${dogName}'s last position is now outside it.`
+              : `The fence pause ended while ${dogName} was still outside.`,
+        };
+      }
+      return payload.isPast
+        ? {
+            title: `${dogName} left ${fenceName} earlier`,
+            message: `This happened at ${formatTime(ts)}. The collar could only report it later.`,
+          }
+        : {
+            title: `${dogName} left ${fenceName}`,
+            message: `Open the map to see where ${dogName} is now.`,
+          };
+    },
+  },
+  restrictedEntry: {
+    isUrgent: true,
+    buildText({ ts, payload }, { dogName, formatTime }) {
+      const fenceName = payload.fenceName ?? 'a restricted zone';
+      if (payload.cause !== 'movement') {
+        return {
+          title: `${dogName} is in a restricted zone`,
+          message:
+            payload.cause === 'fenceChanged'
+              ? `A fence changed, and ${dogName}'s last position is now in ${fenceName}.`
+              : `The fence pause ended while ${dogName} was still in ${fenceName}.`,
+        };
+      }
+      return payload.isPast
+        ? {
+            title: `${dogName} entered ${fenceName} earlier`,
+            message: `${dogName} went into this restricted zone at ${formatTime(ts)}. The collar could only report it later.`,
+          }
+        : {
+            title: `${dogName} entered ${fenceName}`,
+            message: `This zone is restricted. Open the map to see where ${dogName} is now.`,
+          };
+    },
+  },
+  lowBattery: {
+    isUrgent: false,
+    buildText: ({ payload }, { dogName }) =>
+      payload.thresholdPct <= CRITICAL_BATTERY_PCT
+        ? {
+            title: `${dogName}'s collar is almost out of battery`,
+            message: `${payload.batteryPct}% left. Charge it now: tracking and fences stop when it runs out.`,
+          }
+        : {
+            title: `${dogName}'s collar battery is low`,
+            message: `${payload.batteryPct}% left. Charge it soon to keep tracking and fences working.`,
+          },
+  },
+  offline: {
+    isUrgent: false,
+    buildText: ({ payload }, { dogName, formatTime }) =>
+      payload.cause === 'noContact'
+        ? {
+            title: `${dogName}'s collar is offline`,
+            message: `No signal since ${formatTime(payload.since)}. You won't get fence alerts until it reconnects.`,
+          }
+        : {
+            title: `${dogName}'s collar lost its position`,
+            message: `It's connected, but has had no GPS position since ${formatTime(payload.since)}. Fences can't work without one.`,
+          },
+  },
+};
+
+export function isUrgentAlert(kind: AlertKind): boolean {
+  return ALERT_KINDS[kind].isUrgent;
+}
+
+/** Omits the date when `timestamp` is on the same local day as `now`. */
+export function formatLocalTime(timestamp: string, timeZone: string, now: Date): string {
+  const time = DateTime.fromISO(timestamp, { zone: timeZone, locale: 'en-US' });
+  const isToday = time.hasSame(DateTime.fromJSDate(now, { zone: timeZone }), 'day');
+  return time.toFormat(isToday ? 'h:mm a' : "h:mm a 'on' MMM d");
+}
+
+export function buildAlertText<Kind extends AlertKind>(
+  content: ContentByKind[Kind] & { kind: Kind },
+  { dogName, timeZone }: AlertSubject,
+  now: Date,
+): AlertText {
+  const definition: AlertKindDefinition<Kind> = ALERT_KINDS[content.kind as Kind];
+  return definition.buildText(content, {
+    dogName,
+    formatTime: (timestamp) => formatLocalTime(timestamp, timeZone, now),
+  });
+}

@@ -1,0 +1,24 @@
+import { type Alert, getAlertPath } from '@roamwell/contracts/alerts';
+
+import type { MailMessage } from '../integrations/mailer';
+import { formatLocalTime } from './alertKinds';
+
+/** The message has a link and no position, since e-mail is stored and forwarded outside our control. */
+export function buildAlertMail(
+  alert: Alert,
+  { email, timeZone }: { email: string; timeZone: string },
+  publicUrl: string,
+  now: Date,
+): MailMessage {
+  const timeLines = [`Time: ${formatLocalTime(alert.ts, timeZone, now)}`];
+  if ('returnedAt' in alert.payload && alert.payload.returnedAt) {
+    timeLines.push(`Came back: ${formatLocalTime(alert.payload.returnedAt, timeZone, now)}`);
+  }
+  const paragraphs = [
+    `${alert.title}. ${alert.message}`,
+    timeLines.join('\n'),
+    `Open Roamwell:\n${publicUrl}${getAlertPath(alert)}`,
+    "We sent this e-mail because you hadn't opened this alert in the app.",
+  ];
+  return { to: email, subject: alert.title, text: paragraphs.join('\n\n') };
+}

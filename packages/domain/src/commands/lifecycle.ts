@@ -1,0 +1,81 @@
+import type { UplinkOf } from '@roamwell/contracts/collarMessages';
+import type { Command, CommandKind } from '@roamwell/contracts/commands';
+
+const COMMAND_LIFETIME_MS = 60_000;
+/** Shorter than the others, since a late stimulus punishes the wrong behavior. */
+const STATIC_LIFETIME_MS = 10_000;
+/** Applies to every kind: once for the delivery, and once more for the result. */
+const ACK_TIMEOUT_MS = 60_000;
+
+export type CommandProgress = Pick<Command, 'status' | 'failureReason' | 'revision'> & {
+  /** When an open command fails. Null once it has a result. */
+  timeoutAtMs: number | null;
+  /** True for a failure inferred from a timeout, false for one that the collar reported. */
+  isTimedOut: boolean;
+  /** When the server accepted the collar's first acknowledgement. */
+  acknowledgedAtMs: number | null;
+};
+
+type CommandAck = Pick<UplinkOf<'commandAck'>, 'status' | 'reason'>;
+
+export function getCommandExpiryMs(kind: CommandKind, createdAtMs: number): number {
+  return createdAtMs + (kind === 'static' ? STATIC_LIFETIME_MS : COMMAND_LIFETIME_MS);
+}
+
+export function isCommandOpen({ status }: Pick<Command, 'status'>): boolean {
+  return status === 'queued' || status === 'delivered';
+}
+
+export function createCommandProgress(nowMs: number): CommandProgress {
+  return {
+    status: 'queued',
+    failureReason: null,
+    revision: 1,
+    timeoutAtMs: nowMs + ACK_TIMEOUT_MS,
+    isTimedOut: false,
+    acknowledgedAtMs: null,
+  };
+}
+
+/** Returns `progress` itself unless its timeout is due. */
+export function applyCommandTimeout(progress: CommandProgress, nowMs: number): CommandProgress {
+  if (progress.timeoutAtMs === null || nowMs < progress.timeoutAtMs) return progress;
+  return {
+    ...progress,
+    status: 'failed',
+    failureReason: progress.status === 'queued' ? 'Collar unreachable' : 'Not confirmed',
+    revision: progress.revision + 1,
+    timeoutAtMs: null,
+    isTimedOut: true,
+  };
+}
+
+function isAckApplicable(progress: CommandProgress, ack: CommandAck): boolean {
+  switch (ack.status) {
+    case 'delivered':
+      return progress.status === 'queued';
+    case 'failed':
+      return isCommandOpen(progress);
+    case 'executed':
+      // Replacing a timeout failure keeps the user from repeating a stimulus that ran.
+      return isCommandOpen(progress) || progress.isTimedOut;
+  }
+}
+
+/** Applies a due timeout first, so that the result does not depend on when the sweep ran. */
+export function applyCommandAck(
+  storedProgress: CommandProgress,
+  ack: CommandAck,
+  nowMs: number,
+): CommandProgress {
+  const progress = applyCommandTimeout(storedProgress, nowMs);
+  if (!isAckApplicable(progress, ack)) return progress;
+  return {
+    status: ack.status,
+    failureReason: ack.status === 'failed' ? ack.reason || "The collar couldn't run it" : null,
+    revision: progress.revision + 1,
+    timeoutAtMs: ack.status === 'delivered' ? nowMs + ACK_TIMEOUT_MS : null,
+    isTimedOut: false,
+    acknowledgedAtMs: progress.acknowledgedAtMs ?? nowMs,
+  };
+}
