@@ -70,6 +70,8 @@ export type UplinkOf<Type extends UplinkMessage['type']> = Extract<UplinkMessage
 const configMessageSchema = z.object({
   type: z.literal('config'),
   configVersion: configVersionSchema,
+  /** False for an unclaimed or released collar, which must clear its buffer. */
+  claimed: z.boolean(),
   fences: z.array(
     z.object({
       id: idSchema,
