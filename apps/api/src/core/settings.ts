@@ -24,6 +24,8 @@ export const settingsSchema = z.object({
     .default('info'),
   userRateLimit: rateLimitSchema.default(600),
   addressRateLimit: rateLimitSchema.default(30),
+  ingestBatchSize: z.coerce.number('a positive number of messages').int().min(1).default(500),
+  ingestConcurrency: z.coerce.number('a number from 1 to 10').int().min(1).max(10).default(2),
   webRoot: z.string().optional(),
 });
 export type Settings = z.infer<typeof settingsSchema>;

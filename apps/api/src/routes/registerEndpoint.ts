@@ -9,10 +9,11 @@ import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
 import type { Actor } from '../core/context';
+import { SerializedJson } from '../core/serializedJson';
 
 type Handler<E extends Endpoint> = (
   request: EndpointRequest<E> & (E extends { isPublic: true } ? unknown : { actor: Actor }),
-) => Promise<EndpointResponse<E>>;
+) => Promise<EndpointResponse<E> | SerializedJson>;
 
 type EndpointOptions = {
   bodyLimitBytes?: number;
@@ -43,7 +44,10 @@ export function registerEndpoint<E extends Endpoint>(
     },
     handler: async (request, reply) => {
       const result = await handler(request as Parameters<Handler<E>>[0]);
-      return reply.status(status).send(result);
+      void reply.status(status);
+      return result instanceof SerializedJson
+        ? reply.type('application/json').send(result.text)
+        : reply.send(result);
     },
   });
 }
