@@ -1,1 +1,1 @@
-export { Slot as default } from 'expo-router';
+export { TabLayout as default } from '@/src/features/shell/components/TabLayout';

@@ -1,1 +1,22 @@
-export const shell = {} as const;
+export const shell = {
+  tabs: { map: 'Map', more: 'More' },
+  openProfile: 'Your profile',
+  chooseDate: 'Choose a date',
+  pageTitle: '{{title}} · Roamwell',
+  roles: { owner: 'Household owner', member: 'Household member' },
+  tiles: {
+    title: 'Manage',
+    fences: { title: 'Fences', subtitle: 'Safe and restricted areas' },
+    settings: { title: 'Settings', subtitle: 'Account, units and alerts' },
+  },
+  notFound: {
+    title: 'This trail goes nowhere',
+    message: "The link may be out of date, or the page isn't here any more.",
+    action: 'Go to the map',
+  },
+  crash: {
+    title: 'Something went wrong',
+    message:
+      'Roamwell hit a problem on this screen. Fences that are already on a collar keep working.',
+  },
+} as const;

@@ -1,0 +1,54 @@
+import type { Dog } from '@roamwell/contracts/dogs';
+import { Image } from 'expo-image';
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+
+import { DogHead } from '@/src/components/brand/DogHead';
+import { resolveApiUrl } from '@/src/services/apiClient';
+import { useSessionStore } from '@/src/services/session';
+import { radius, type Tone, useColors } from '@/src/theme';
+
+/** Tells dogs without a photo apart. */
+const BACKGROUND_TONES: Tone[] = ['primary', 'rest', 'restricted', 'safe'];
+
+type Props = {
+  dog: Pick<Dog, 'id' | 'photoUrl'>;
+  size?: number;
+  /** Called once the photo is on screen, so that a map marker can take its snapshot. */
+  onDisplay?: () => void;
+};
+
+/** Decorative. The mascot shows while the photo loads, and when there is none. */
+export function DogAvatar({ dog: { id, photoUrl }, size = 48, onDisplay }: Props): ReactElement {
+  const token = useSessionStore(({ credentials }) => credentials?.token);
+  // In browsers, expo-image fetches again whenever the identity of `source` changes.
+  const source = useMemo(
+    () =>
+      photoUrl && token
+        ? { uri: resolveApiUrl(photoUrl), headers: { Authorization: `Bearer ${token}` } }
+        : null,
+    [photoUrl, token],
+  );
+  const tone = BACKGROUND_TONES[id.charCodeAt(0) % BACKGROUND_TONES.length];
+  const backgroundColor = useColors().tones[tone].background;
+  return (
+    <View aria-hidden style={[styles.circle, { backgroundColor, height: size, width: size }]}>
+      <Svg height={size} viewBox="-56 -56 112 112" width={size}>
+        <DogHead expression="happy" />
+      </Svg>
+      {source && (
+        <Image
+          accessibilityLabel=""
+          contentFit="cover"
+          onDisplay={onDisplay}
+          source={source}
+          style={StyleSheet.absoluteFill}
+          testID="dog-photo"
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ circle: { borderRadius: radius.full, overflow: 'hidden' } });
