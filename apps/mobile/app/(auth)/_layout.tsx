@@ -1,1 +1,3 @@
-export { Slot as default } from 'expo-router';
+export { SignedOutLayout as default } from '@/src/features/auth/components/SignedOutLayout';
+
+export const unstable_settings = { anchor: 'sign-in' };

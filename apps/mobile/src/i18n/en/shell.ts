@@ -10,9 +10,9 @@ export const shell = {
     settings: { title: 'Settings', subtitle: 'Account, units and alerts' },
   },
   notFound: {
-    title: 'This trail goes nowhere',
+    title: "We can't find that page",
     message: "The link may be out of date, or the page isn't here any more.",
-    action: 'Go to the map',
+    action: 'Back to Roamwell',
   },
   crash: {
     title: 'Something went wrong',

@@ -1,14 +1,90 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { signInSchema } from '@roamwell/contracts/accounts';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { DogIllustration } from '@/src/components/brand/DogIllustration';
+import { Wordmark } from '@/src/components/brand/Wordmark';
+import { FormErrorBanner } from '@/src/components/feedback/FormErrorBanner';
 import { Screen } from '@/src/components/layout/Screen';
-import { Text } from '@/src/components/ui/Text';
+import { Button } from '@/src/components/ui/Button';
+import { FormTextField } from '@/src/components/ui/FormTextField';
+import { useFormSubmit } from '@/src/hooks/useFormSubmit';
+import { usePageTitle } from '@/src/hooks/usePageTitle';
+import { spacing } from '@/src/theme';
+
+import { AuthHeading } from '../components/AuthHeading';
+import { emailInputProps } from '../components/emailInputProps';
+import { useSignIn } from '../hooks/useAuthentication';
+
+const SHORT_WINDOW_HEIGHT = 740;
 
 export function SignInScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation('auth');
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const form = useForm({
+    defaultValues: { email: '', password: '' },
+    resolver: zodResolver(signInSchema),
+  });
+  const submitForm = useFormSubmit(form, useSignIn().mutateAsync);
+  usePageTitle(t('signIn.action'));
   return (
     <Screen>
-      <Text variant="display">{t('appName')}</Text>
+      <View style={styles.content}>
+        <View style={styles.brand}>
+          <Wordmark />
+        </View>
+        <AuthHeading
+          illustration={<DogIllustration scene="welcome" width={isShortWindow ? 120 : 260} />}
+          message={t('signIn.message')}
+          title={t('signIn.title')}
+        />
+        <FormTextField
+          {...emailInputProps}
+          control={form.control}
+          label={t('email')}
+          name="email"
+          onSubmitEditing={() => form.setFocus('password')}
+        />
+        <FormTextField
+          autoComplete="current-password"
+          control={form.control}
+          enterKeyHint="done"
+          icon="lock-closed-outline"
+          isPassword
+          label={t('password')}
+          name="password"
+          onSubmitEditing={submitForm}
+        />
+        <FormErrorBanner control={form.control} />
+        <View style={styles.actions}>
+          <Button
+            isBusy={form.formState.isSubmitting}
+            label={t('signIn.action')}
+            onPress={submitForm}
+          />
+          <Button
+            label={t('signIn.createAccount')}
+            onPress={() => router.push('/sign-up')}
+            variant="plain"
+          />
+        </View>
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { gap: spacing.xs, marginTop: spacing.xs },
+  brand: { alignItems: 'center' },
+  content: {
+    flexGrow: 1,
+    gap: spacing.lg,
+    justifyContent: 'center',
+    padding: spacing.sm,
+    paddingBottom: 0,
+  },
+});

@@ -1,16 +1,16 @@
 import { useFonts } from 'expo-font';
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
-import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useState } from 'react';
-import { KeyboardAvoidingView } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ConfirmDialog } from '@/src/components/feedback/ConfirmDialog';
 import { Toasts } from '@/src/components/feedback/Toasts';
 import { iconFontAssets } from '@/src/components/ui/Icon';
+import { useLinkCapture } from '@/src/features/auth/hooks/usePendingLink';
 import { useSessionStore } from '@/src/services/session';
-import { createThemedStyles, fontAssets, MAX_COLUMN_WIDTH, useColors } from '@/src/theme';
+import { fontAssets, useColors } from '@/src/theme';
+
+import { AppFrame } from './AppFrame';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -24,10 +24,11 @@ function useIsSessionRestored(): boolean {
 
 export function RootLayout(): ReactElement | null {
   const colors = useColors();
-  const styles = useStyles();
   const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...iconFontAssets });
   const isSignedIn = useSessionStore(({ credentials }) => credentials !== null);
-  const isReady = useIsSessionRestored() && (areFontsLoaded || fontError !== null);
+  const isSessionRestored = useIsSessionRestored();
+  useLinkCapture(isSessionRestored);
+  const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
@@ -43,33 +44,19 @@ export function RootLayout(): ReactElement | null {
     text,
   };
   return (
-    <GestureHandlerRootView style={styles.window}>
-      <KeyboardAvoidingView behavior="padding" style={styles.column}>
-        <ThemeProvider value={{ ...DefaultTheme, colors: navigationColors }}>
-          <Stack screenOptions={{ headerShown: false }}>
-            <Stack.Protected guard={isSignedIn}>
-              <Stack.Screen name="(app)" />
-            </Stack.Protected>
-            <Stack.Protected guard={!isSignedIn}>
-              <Stack.Screen name="(auth)" />
-            </Stack.Protected>
-          </Stack>
-        </ThemeProvider>
-        <ConfirmDialog />
-        <Toasts />
-      </KeyboardAvoidingView>
-      <StatusBar style="auto" />
-    </GestureHandlerRootView>
+    <AppFrame>
+      <ThemeProvider value={{ ...DefaultTheme, colors: navigationColors }}>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Protected guard={isSignedIn}>
+            <Stack.Screen name="(app)" />
+          </Stack.Protected>
+          <Stack.Protected guard={!isSignedIn}>
+            <Stack.Screen name="(auth)" />
+          </Stack.Protected>
+        </Stack>
+      </ThemeProvider>
+      <ConfirmDialog />
+      <Toasts />
+    </AppFrame>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  column: {
-    backgroundColor: colors.background,
-    flex: 1,
-    maxWidth: MAX_COLUMN_WIDTH,
-    overflow: 'hidden',
-    width: '100%',
-  },
-  window: { alignItems: 'center', backgroundColor: colors.tones.primary.background, flex: 1 },
-}));

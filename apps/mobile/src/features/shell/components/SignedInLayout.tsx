@@ -3,6 +3,8 @@ import { type ReactElement, useEffect } from 'react';
 
 import { QueryFallback } from '@/src/components/feedback/QueryFallback';
 import { Screen } from '@/src/components/layout/Screen';
+import { SignOutButton } from '@/src/features/auth/components/SignOutButton';
+import { usePendingLink } from '@/src/features/auth/hooks/usePendingLink';
 import { AccountContext, useAccountQuery } from '@/src/features/household/hooks/useAccount';
 import { startLiveUpdates } from '@/src/services/liveUpdates';
 import { useSessionStore } from '@/src/services/session';
@@ -13,11 +15,13 @@ export function SignedInLayout(): ReactElement {
   const { credentials } = useSessionStore();
   const accountQuery = useAccountQuery();
   useEffect(() => (credentials ? startLiveUpdates(credentials) : undefined), [credentials]);
+  usePendingLink(accountQuery.data !== undefined);
 
   if (!accountQuery.data) {
     return (
       <Screen>
         <QueryFallback query={accountQuery} />
+        {accountQuery.isError && <SignOutButton />}
       </Screen>
     );
   }

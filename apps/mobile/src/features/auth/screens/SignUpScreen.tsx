@@ -1,0 +1,93 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { MIN_PASSWORD_LENGTH, signUpSchema } from '@roamwell/contracts/accounts';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { DogIllustration } from '@/src/components/brand/DogIllustration';
+import { FormErrorBanner } from '@/src/components/feedback/FormErrorBanner';
+import { Screen } from '@/src/components/layout/Screen';
+import { TitleBar } from '@/src/components/layout/TitleBar';
+import { Button } from '@/src/components/ui/Button';
+import { FormTextField } from '@/src/components/ui/FormTextField';
+import { useFormSubmit } from '@/src/hooks/useFormSubmit';
+import { spacing } from '@/src/theme';
+
+import { AuthHeading } from '../components/AuthHeading';
+import { emailInputProps } from '../components/emailInputProps';
+import { useSignUp } from '../hooks/useAuthentication';
+import { getRegionalSettings } from '../utils/getRegionalSettings';
+
+const formSchema = signUpSchema.pick({ displayName: true, email: true, password: true });
+
+export function SignUpScreen(): ReactElement {
+  const { t } = useTranslation('auth');
+  const signUp = useSignUp();
+  const form = useForm({
+    defaultValues: { displayName: '', email: '', password: '' },
+    resolver: zodResolver(formSchema),
+  });
+  const submitForm = useFormSubmit(form, (values) =>
+    signUp.mutateAsync({ ...values, ...getRegionalSettings() }),
+  );
+  return (
+    <Screen header={<TitleBar title={t('signUp.screenTitle')} />}>
+      <View style={styles.content}>
+        <AuthHeading
+          illustration={<DogIllustration scene="fence" width={180} />}
+          message={t('signUp.message')}
+          title={t('signUp.title')}
+        />
+        <FormTextField
+          autoCapitalize="words"
+          autoComplete="name"
+          control={form.control}
+          enterKeyHint="next"
+          icon="person-outline"
+          label={t('name')}
+          name="displayName"
+          onSubmitEditing={() => form.setFocus('email')}
+          submitBehavior="submit"
+        />
+        <FormTextField
+          {...emailInputProps}
+          control={form.control}
+          label={t('email')}
+          name="email"
+          onSubmitEditing={() => form.setFocus('password')}
+        />
+        <FormTextField
+          autoComplete="new-password"
+          control={form.control}
+          enterKeyHint="done"
+          hint={t('signUp.passwordHint', { minLength: MIN_PASSWORD_LENGTH })}
+          icon="lock-closed-outline"
+          isPassword
+          label={t('password')}
+          name="password"
+          onSubmitEditing={submitForm}
+        />
+        <FormErrorBanner control={form.control} />
+        <View style={styles.actions}>
+          <Button
+            isBusy={form.formState.isSubmitting}
+            label={t('signUp.action')}
+            onPress={submitForm}
+          />
+          <Button
+            label={t('signUp.haveAccount')}
+            onPress={() => router.dismissTo('/sign-in')}
+            variant="plain"
+          />
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { gap: spacing.xs },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.sm },
+});
