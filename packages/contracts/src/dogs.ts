@@ -57,7 +57,10 @@ export const dogSchema = z.object({
 });
 export type Dog = z.infer<typeof dogSchema>;
 
-const dogCreationSchema = dogProfileSchema.extend(householdScopeSchema.shape);
+const dogCreationSchema = dogProfileSchema.extend({
+  id: idSchema.optional(),
+  ...householdScopeSchema.shape,
+});
 export type DogCreation = z.infer<typeof dogCreationSchema>;
 
 const dogUpdateSchema = dogProfileSchema
@@ -76,7 +79,7 @@ export const dogEndpoints = {
   createDog: {
     method: 'POST',
     path: '/dogs',
-    summary: 'Add a dog',
+    summary: 'Add a dog; repeating an id returns the stored dog',
     body: dogCreationSchema,
     response: dogSchema,
     status: 201,
@@ -109,7 +112,7 @@ export const dogEndpoints = {
     params: idParamsSchema,
     response: dogSchema,
   },
-  deletePhoto: {
+  deleteDogPhoto: {
     method: 'DELETE',
     path: DOG_PHOTO_PATH,
     summary: "Remove a dog's photo",

@@ -2,7 +2,6 @@ import type { ConfigMessage } from '@roamwell/contracts/collarMessages';
 import { getDownlinkTopic, getHouseholdTopic } from '@roamwell/contracts/topics';
 import {
   buildFenceSync,
-  type ConfigState,
   getDesiredSettings,
   isConfigDue,
   markConfigSent,
@@ -31,10 +30,14 @@ export function getLowestAcceptedVersions(collars: CollarConfigRow[]): Map<strin
   return versions;
 }
 
-function buildConfigMessage(state: ConfigState, fences: ConfigFenceRow[]): ConfigMessage {
+function buildConfigMessage(
+  { householdId, configState: state }: CollarConfigRow,
+  fences: ConfigFenceRow[],
+): ConfigMessage {
   return {
     type: 'config',
     configVersion: state.desiredVersion,
+    claimed: householdId !== null,
     fences: fences.map(({ configVersion, polygon, ...fence }) =>
       polygon && configVersion > state.acceptedVersion ? { ...fence, polygon } : fence,
     ),
@@ -58,9 +61,9 @@ export async function saveAndSendConfigs(
       await listConfigFences(transaction.db, householdId, version),
     );
   }
-  for (const { id, householdId, configState } of dueCollars) {
-    const message = buildConfigMessage(configState, fencesByHousehold.get(householdId) ?? []);
-    publishAfterCommit(transaction, getDownlinkTopic(id), message);
+  for (const collar of dueCollars) {
+    const message = buildConfigMessage(collar, fencesByHousehold.get(collar.householdId) ?? []);
+    publishAfterCommit(transaction, getDownlinkTopic(collar.id), message);
   }
   await updateCollarConfigs(
     transaction.db,

@@ -3,7 +3,7 @@ import type { PendingChange } from '@roamwell/contracts/collars';
 import { DEFAULT_FENCE_FEEDBACK } from '@roamwell/contracts/feedback';
 
 /** The config fields that a collar applies even when it rejects the fences. */
-export type CollarSettings = Omit<ConfigMessage, 'type' | 'configVersion' | 'fences'>;
+export type CollarSettings = Omit<ConfigMessage, 'type' | 'configVersion' | 'claimed' | 'fences'>;
 
 /** What a collar holds before its first config and after its release. */
 export const DEFAULT_COLLAR_SETTINGS: CollarSettings = {
