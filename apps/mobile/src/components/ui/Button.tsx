@@ -15,6 +15,8 @@ type Props = {
   variant?: Variant;
   icon?: IconName;
   isCompact?: boolean;
+  /** Truncates a label that holds a long name. */
+  isSingleLine?: boolean;
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
@@ -28,6 +30,7 @@ export function Button({
   variant = 'primary',
   icon,
   isCompact,
+  isSingleLine,
   isDisabled,
   isBusy,
   accessibilityLabel,
@@ -60,6 +63,7 @@ export function Button({
       {icon && !isBusy && <Icon color={foreground} name={icon} size={isCompact ? 18 : 20} />}
       <Text
         isCentered
+        numberOfLines={isSingleLine ? 1 : undefined}
         style={[styles.label, { color: foreground }]}
         variant={isCompact ? 'label' : 'strong'}
       >

@@ -1,1 +1,27 @@
-export const alerts = {} as const;
+export const alerts = {
+  title: 'Alerts',
+  bellWithUnread: 'Alerts, {{count}} unread',
+  unread: 'Unread',
+  markAllRead: 'Mark all read',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  cameBack: 'Came back at {{time}}, after {{duration}}',
+  showOlder: 'Show older alerts',
+  view: 'View',
+  offlineMessage: "New alerts can't reach this phone. These are the last ones it received.",
+  empty: {
+    title: 'All quiet',
+    message:
+      "You'll hear from us if a dog leaves a fence, or a collar goes offline or runs low on battery.",
+    action: 'Go to the map',
+  },
+  permission: {
+    title: 'Notifications are off',
+    message: 'Turn them on to hear right away when a dog gets out.',
+    browserMessage:
+      "Allow them for this site in your browser's settings to hear right away when a dog gets out.",
+    request: 'Turn on',
+    openSettings: 'Open Settings',
+  },
+  channelName: 'Dog alerts',
+} as const;

@@ -1,0 +1,36 @@
+import { alertEndpoints, getAlertPath } from '@roamwell/contracts/alerts';
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useCallback } from 'react';
+
+import { selectHousehold } from '@/src/features/household/stores/useHouseholdStore';
+import { callApi } from '@/src/services/apiClient';
+import { ApiError } from '@/src/services/apiError';
+import { invalidateResource } from '@/src/services/queryClient';
+
+import { localNotifications } from '../services/localNotifications';
+import type { AlertHandler } from '../services/localNotifications.types';
+
+const MAX_RETRY_COUNT = 5;
+
+/** Returns a function that shows an alert's dog on the Map and marks the alert as read. */
+export function useOpenAlert(): AlertHandler {
+  // A failure shows no error over the map: the alert stays unread, and the e-mail still goes.
+  const { mutate: markAlertRead } = useMutation({
+    mutationFn: (id: string) => callApi(alertEndpoints.markAlertRead, { params: { id } }),
+    retry: (failureCount, error) =>
+      failureCount < MAX_RETRY_COUNT && error instanceof ApiError && error.isTransient,
+    onSuccess: () => invalidateResource('alerts'),
+  });
+  return useCallback(
+    (alert) => {
+      markAlertRead(alert.id);
+      void localNotifications.dismissAlert(alert.id);
+      selectHousehold(alert.householdId);
+      // From a stacked screen, `navigate` would push a second copy of the tabs.
+      if (router.canDismiss()) router.dismissTo(getAlertPath(alert));
+      else router.navigate(getAlertPath(alert));
+    },
+    [markAlertRead],
+  );
+}

@@ -1,0 +1,75 @@
+import { alertSchema } from '@roamwell/contracts/alerts';
+import * as Notifications from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
+
+import { i18n } from '@/src/i18n';
+
+import type { LocalNotifications, PermissionState } from './localNotifications.types';
+
+const CHANNEL_ID = 'alerts';
+
+// Applies in the foreground only, where the app's own toast replaces the system banner.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: false,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+/** Android shows its permission prompt only once a channel exists. */
+async function createChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: i18n.t('channelName', { ns: 'alerts' }),
+    importance: Notifications.AndroidImportance.HIGH,
+    enableVibrate: true,
+  });
+}
+
+function toPermissionState({
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): PermissionState {
+  if (granted) return 'granted';
+  return canAskAgain ? 'requestable' : 'denied';
+}
+
+export const localNotifications: LocalNotifications = {
+  getPermission: async () => toPermissionState(await Notifications.getPermissionsAsync()),
+  async requestPermission() {
+    await createChannel();
+    return toPermissionState(await Notifications.requestPermissionsAsync());
+  },
+  openSettings: () => Linking.openSettings(),
+  async showAlert(alert) {
+    await createChannel();
+    await Notifications.scheduleNotificationAsync({
+      identifier: alert.id,
+      content: {
+        title: alert.title,
+        body: alert.message,
+        // A string crosses both platforms' native serialization unchanged, nulls included.
+        data: { alertJson: JSON.stringify(alert) },
+        sound: true,
+      },
+      trigger: { channelId: CHANNEL_ID },
+    });
+  },
+  dismissAlert: (alertId) => Notifications.dismissNotificationAsync(alertId),
+  dismissAllAlerts: () => Notifications.dismissAllNotificationsAsync(),
+  addTapHandler(handler) {
+    function handleResponse(response: Notifications.NotificationResponse | null): void {
+      const alertJson = response?.notification.request.content.data?.alertJson;
+      if (typeof alertJson !== 'string') return;
+      // Otherwise the next sign-in would replay this tap.
+      Notifications.clearLastNotificationResponse();
+      const alert = alertSchema.safeParse(JSON.parse(alertJson)).data;
+      if (alert) handler(alert);
+    }
+    const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+    handleResponse(Notifications.getLastNotificationResponse());
+    return () => subscription.remove();
+  },
+};

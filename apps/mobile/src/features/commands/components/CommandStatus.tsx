@@ -1,0 +1,46 @@
+import type { Command } from '@roamwell/contracts/commands';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/src/components/ui/Chip';
+import type { IconName } from '@/src/components/ui/Icon';
+import { Text } from '@/src/components/ui/Text';
+import { spacing, type Tone } from '@/src/theme';
+import { formatTime } from '@/src/utils/formatTime';
+
+const STATUS_APPEARANCES: Record<Command['status'], { icon: IconName; tone: Tone }> = {
+  queued: { icon: 'time-outline', tone: 'neutral' },
+  delivered: { icon: 'checkmark-outline', tone: 'primary' },
+  executed: { icon: 'checkmark-done-outline', tone: 'safe' },
+  failed: { icon: 'alert-circle-outline', tone: 'error' },
+};
+
+export type CommandSummary = Pick<Command, 'kind' | 'status' | 'failureReason' | 'createdAt'>;
+
+type Props = { command: CommandSummary; timeZone: string };
+
+export function CommandStatus({ command, timeZone }: Props): ReactElement {
+  const { t } = useTranslation('commands');
+  const { kind, status, failureReason, createdAt } = command;
+  return (
+    <View accessible aria-live="polite" role="status" style={styles.row} testID="command-status">
+      <View style={styles.text}>
+        <Text variant="label">
+          {t('heading', { kind: t(`kinds.${kind}`), time: formatTime(createdAt, timeZone) })}
+        </Text>
+        <Text isSecondary tone={status === 'failed' ? 'error' : undefined} variant="caption">
+          {status === 'failed' ? failureReason : t(`details.${status}`)}
+        </Text>
+      </View>
+      <View>
+        <Chip {...STATUS_APPEARANCES[status]} label={t(`statuses.${status}`)} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
+  text: { flex: 1 },
+});
