@@ -3,6 +3,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
+import { DogIllustration } from '@/src/components/brand/DogIllustration';
 import { ErrorBanner } from '@/src/components/feedback/ErrorBanner';
 import { MessageView } from '@/src/components/feedback/MessageView';
 import { OfflineBanner } from '@/src/components/feedback/OfflineBanner';
@@ -11,7 +12,6 @@ import { showErrorToast } from '@/src/components/feedback/Toasts';
 import { Screen } from '@/src/components/layout/Screen';
 import { TitleBar } from '@/src/components/layout/TitleBar';
 import { Button } from '@/src/components/ui/Button';
-import { IconCircle } from '@/src/components/ui/IconCircle';
 import { Text } from '@/src/components/ui/Text';
 import { useAccount } from '@/src/features/household/hooks/useAccount';
 import { useServerNow } from '@/src/hooks/useServerNow';
@@ -82,7 +82,7 @@ export function AlertsScreen(): ReactElement {
           keyExtractor={({ id }) => id}
           ListEmptyComponent={
             <MessageView
-              illustration={<IconCircle icon="notifications-outline" size={72} />}
+              illustration={<DogIllustration scene="resting" />}
               message={t('empty.message')}
               title={t('empty.title')}
             >
