@@ -1,0 +1,199 @@
+import { type Bounds, getCenterLongitude } from './bounds';
+import { alignLongitude, computeDegreeLengths, type Position } from './geodesy';
+import { containsPosition, type PreparedPolygon } from './preparedPolygon';
+import {
+  computeBoundaryDistanceM,
+  createSegmentIndex,
+  findSegments,
+  type SegmentIndex,
+} from './segmentIndex';
+
+/** About 5 cm of latitude. Polygons with a narrower gap between them count as joined. */
+const SEAM_WIDTH_DEG = 4.5e-7;
+/**
+ * Two rings can cross a quadratic number of times. Past this budget the remaining edges of a polygon
+ * stay whole, which can understate a distance to the outline and never overstates it.
+ */
+const MAX_EDGE_TEST_COUNT = 4_000_000;
+
+type Segment = [x1: number, y1: number, x2: number, y2: number];
+type Work = { edgeTestCount: number };
+
+/** Neighbors are identified by their `bounds` objects, so that an entry retains no other polygon. */
+const outlineCache = new WeakMap<
+  PreparedPolygon,
+  { neighborBounds: Bounds[]; outline: SegmentIndex }
+>();
+
+/** The degrees that convert `lng` into the longitude range of `bounds`. */
+function getLongitudeShift(lng: number, bounds: Bounds): number {
+  return alignLongitude(lng, getCenterLongitude(bounds)) - lng;
+}
+
+function areNeighbors({ bounds, xScale }: PreparedPolygon, other: Bounds): boolean {
+  const marginDeg = SEAM_WIDTH_DEG / xScale;
+  if (bounds.south > other.north + marginDeg || bounds.north < other.south - marginDeg)
+    return false;
+  const shiftDeg = getLongitudeShift(bounds.west, other);
+  return (
+    bounds.west + shiftDeg <= other.east + marginDeg &&
+    bounds.east + shiftDeg >= other.west - marginDeg
+  );
+}
+
+/** The fractions of `segment` at which an edge of `neighbor` passes one seam width from it. */
+function findSplitFractions(segment: Segment, neighbor: PreparedPolygon, work: Work): number[] {
+  const { coordinates, xScale } = neighbor;
+  const x = segment[0] + getLongitudeShift(segment[0], neighbor.bounds);
+  const y = segment[1];
+  const spanX = segment[2] - segment[0];
+  const spanY = segment[3] - segment[1];
+  const marginDeg = SEAM_WIDTH_DEG / xScale;
+  const edgeIndexes = findSegments(
+    neighbor,
+    x + Math.min(0, spanX) - marginDeg,
+    y + Math.min(0, spanY) - marginDeg,
+    x + Math.max(0, spanX) + marginDeg,
+    y + Math.max(0, spanY) + marginDeg,
+  );
+  work.edgeTestCount += 1 + edgeIndexes.length;
+
+  const length = Math.hypot(spanX * xScale, spanY);
+  const unitX = (spanX * xScale) / length;
+  const unitY = spanY / length;
+  function projectVertex(offset: number): { fraction: number; distance: number } {
+    const deltaX = (coordinates[offset] - x) * xScale;
+    const deltaY = coordinates[offset + 1] - y;
+    return {
+      fraction: (deltaX * unitX + deltaY * unitY) / length,
+      distance: deltaY * unitX - deltaX * unitY,
+    };
+  }
+
+  const fractions: number[] = [];
+  for (const index of edgeIndexes) {
+    const start = projectVertex(index * 4);
+    const end = projectVertex(index * 4 + 2);
+    for (const distance of [SEAM_WIDTH_DEG, -SEAM_WIDTH_DEG]) {
+      const edgeFraction = (distance - start.distance) / (end.distance - start.distance);
+      const fraction = start.fraction + edgeFraction * (end.fraction - start.fraction);
+      if (edgeFraction >= 0 && edgeFraction <= 1 && fraction > 0 && fraction < 1)
+        fractions.push(fraction);
+    }
+  }
+  return fractions;
+}
+
+function sliceSegment([x1, y1, x2, y2]: Segment, start: number, end: number): Segment {
+  return [
+    x1 + start * (x2 - x1),
+    y1 + start * (y2 - y1),
+    x1 + end * (x2 - x1),
+    y1 + end * (y2 - y1),
+  ];
+}
+
+/** The two points at one seam width on either side of a point of `segment`. */
+function getSidePositions([x1, y1, x2, y2]: Segment, fraction: number, xScale: number): Position[] {
+  const scale = SEAM_WIDTH_DEG / Math.hypot((x2 - x1) * xScale, y2 - y1);
+  return [scale, -scale].map((sideScale) => ({
+    lat: y1 + fraction * (y2 - y1) + sideScale * (x2 - x1) * xScale,
+    lng: x1 + fraction * (x2 - x1) - (sideScale * (y2 - y1)) / xScale,
+  }));
+}
+
+/** The parts of the polygon's edges that do not have the union on both sides. */
+function buildOutline(polygon: PreparedPolygon, neighbors: PreparedPolygon[]): SegmentIndex {
+  const { coordinates, xScale } = polygon;
+  const work: Work = { edgeTestCount: 0 };
+
+  function isInterior(edge: Segment, fraction: number): boolean {
+    const uncoveredSides = getSidePositions(edge, fraction, xScale).filter(
+      (side) => !neighbors.some((neighbor) => containsPosition(neighbor, side, work)),
+    );
+    return (
+      uncoveredSides.length < 2 &&
+      uncoveredSides.every((side) => containsPosition(polygon, side, work))
+    );
+  }
+
+  const outlineCoordinates: number[] = [];
+  for (let offset = 0; offset < coordinates.length; offset += 4) {
+    const edge: Segment = [
+      coordinates[offset],
+      coordinates[offset + 1],
+      coordinates[offset + 2],
+      coordinates[offset + 3],
+    ];
+    const fractions =
+      work.edgeTestCount < MAX_EDGE_TEST_COUNT
+        ? neighbors.flatMap((neighbor) => findSplitFractions(edge, neighbor, work))
+        : [];
+    fractions.sort((first, second) => first - second).push(1);
+    let start = 0;
+    for (const end of fractions) {
+      if (work.edgeTestCount >= MAX_EDGE_TEST_COUNT) break;
+      if (end > start && !isInterior(edge, (start + end) / 2))
+        outlineCoordinates.push(...sliceSegment(edge, start, end));
+      start = end;
+    }
+    if (start < 1) outlineCoordinates.push(...sliceSegment(edge, start, 1));
+  }
+  return createSegmentIndex(new Float64Array(outlineCoordinates), polygon.bounds);
+}
+
+function getOutline(polygon: PreparedPolygon, polygons: readonly PreparedPolygon[]): SegmentIndex {
+  const neighbors = polygons.filter(
+    (other) => other !== polygon && areNeighbors(polygon, other.bounds),
+  );
+  if (neighbors.length === 0) return polygon;
+  const cached = outlineCache.get(polygon);
+  if (
+    cached?.neighborBounds.length === neighbors.length &&
+    neighbors.every(({ bounds }, index) => bounds === cached.neighborBounds[index])
+  )
+    return cached.outline;
+
+  const outline = buildOutline(polygon, neighbors);
+  outlineCache.set(polygon, { neighborBounds: neighbors.map(({ bounds }) => bounds), outline });
+  return outline;
+}
+
+/**
+ * The nearest point of the outline of the polygons' union: its distance, and the index of the
+ * polygon that it belongs to (-1 without polygons). From outside the union, the nearest edge is
+ * always on the outline, so `isInsideUnion: false` skips building it.
+ */
+export function findNearestOutline(
+  polygons: readonly PreparedPolygon[],
+  position: Position,
+  isInsideUnion: boolean,
+): { polygonIndex: number; distanceM: number } {
+  const nearest = { polygonIndex: -1, distanceM: Infinity };
+  function visitPolygon(index: number): void {
+    const segments = isInsideUnion ? getOutline(polygons[index], polygons) : polygons[index];
+    const distanceM = computeBoundaryDistanceM(segments, position);
+    if (distanceM >= nearest.distanceM) return;
+    nearest.polygonIndex = index;
+    nearest.distanceM = distanceM;
+  }
+
+  if (polygons.length === 0) return nearest;
+  const { eastM, northM } = computeDegreeLengths(position.lat);
+  const boundsDistancesM = polygons.map(({ bounds }) => {
+    const lng = alignLongitude(position.lng, getCenterLongitude(bounds));
+    const gapEastM = Math.max(0, bounds.west - lng, lng - bounds.east) * eastM;
+    const gapNorthM =
+      Math.max(0, bounds.south - position.lat, position.lat - bounds.north) * northM;
+    return Math.sqrt(gapEastM * gapEastM + gapNorthM * gapNorthM);
+  });
+  const firstIndex = boundsDistancesM.reduce(
+    (minIndex, distanceM, index) => (distanceM < boundsDistancesM[minIndex] ? index : minIndex),
+    0,
+  );
+  visitPolygon(firstIndex);
+  boundsDistancesM.forEach((distanceM, index) => {
+    if (index !== firstIndex && distanceM < nearest.distanceM) visitPolygon(index);
+  });
+  return nearest;
+}
