@@ -1,0 +1,5 @@
+export { createDogState, type DogEffect, type DogEvent, type DogState } from './dogState';
+export { isStorableFix } from './fixes';
+export { getNextDeadlineMs, reduceDogState } from './reducer';
+export { buildDogStatus, getDisplayState, getSignalProblem } from './status';
+export { isPlausibleTimestamp } from './timestamps';
