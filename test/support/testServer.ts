@@ -56,6 +56,9 @@ export async function startTestServer(
     get context() {
       return server.context;
     },
+    get ingestCounters() {
+      return server.ingestCounters;
+    },
     /** Restarts on the same ports and database. `whileStopped` runs in between. */
     async restart(whileStopped?: () => unknown) {
       await server.close();

@@ -10,8 +10,12 @@ import type { Settings } from './core/settings';
 import { waitForListener } from './core/startupError';
 import { connectDatabase } from './db/database';
 import { migrateDatabase } from './db/migrate';
+import { createIngestPipeline, type IngestCounters } from './ingest/pipeline';
 import type { Mailer } from './integrations/mailer';
+import { createEmbeddedBroker } from './mqtt/embeddedBroker';
 import { createHttpServer } from './routes/httpServer';
+import { startNotificationWorker } from './workers/notificationWorker';
+import { startSweep } from './workers/sweep';
 
 export type Integrations = {
   clock: Clock;
@@ -21,19 +25,25 @@ export type Integrations = {
 
 export type Server = {
   context: ServiceContext;
+  ingestCounters: IngestCounters;
   httpPort: number;
   mqttPort: number;
   close: () => Promise<void>;
 };
 
-/** Migrates the database, then starts the listeners and the workers. */
-export async function createServer(
+type Cleanup = () => Promise<unknown>;
+
+/** Pushes a cleanup for each resource that it opens. */
+async function startComponents(
   settings: Settings,
   { createPushGateway, ...integrations }: Integrations,
-): Promise<Server> {
+  cleanups: Cleanup[],
+): Promise<Omit<Server, 'close'>> {
   const db = await connectDatabase(settings.databaseUrl);
+  cleanups.push(() => db.destroy());
   await migrateDatabase(db);
-  const broker: Broker = { publish: () => undefined, disconnectClients: () => undefined };
+
+  const broker = createEmbeddedBroker();
   const context: ServiceContext = {
     ...integrations,
     db,
@@ -44,18 +54,37 @@ export async function createServer(
     signals: new EventEmitter(),
   };
   const app = await createHttpServer(context);
-  await waitForListener(
-    app.listen({ host: settings.host, port: settings.port }),
-    'PORT',
-    settings.port,
-  );
+  cleanups.push(() => app.close());
+
+  // MQTT listens before HTTP, so that a reply from /healthz implies both.
+  const ingest = createIngestPipeline(context);
+  const mqttListener = await broker.listen(context, app.server, ingest.handleUplink);
+  cleanups.push(mqttListener.close, ingest.close);
+  const { host, port } = settings;
+  await waitForListener(app.listen({ host, port }), 'PORT', port);
+  cleanups.push(startNotificationWorker(context).stop, startSweep(context).stop);
+
   return {
     context,
+    ingestCounters: ingest.counters,
     httpPort: (app.server.address() as AddressInfo).port,
-    mqttPort: settings.mqttPort,
-    async close() {
-      await app.close();
-      await db.destroy();
-    },
+    mqttPort: mqttListener.port,
   };
+}
+
+/** Migrates the database, then starts the listeners and the workers. */
+export async function createServer(
+  settings: Settings,
+  integrations: Integrations,
+): Promise<Server> {
+  const cleanups: Cleanup[] = [];
+  async function close(): Promise<void> {
+    for (const runCleanup of cleanups.splice(0).reverse()) await runCleanup();
+  }
+  try {
+    return { ...(await startComponents(settings, integrations, cleanups)), close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
 }

@@ -16,6 +16,7 @@ const displayStateSchema = z.enum([...zoneStateSchema.options, 'danger', 'offlin
 export type DisplayState = z.infer<typeof displayStateSchema>;
 
 const positionFixSchema = z.object({
+  /** `ts` in epoch milliseconds, which is unique among the fixes of one dog. */
   id: z.number(),
   collarId: idSchema,
   ts: timestampSchema,

@@ -9,7 +9,7 @@ import type { Mailer } from '../integrations/mailer';
 import type { Clock } from './clock';
 import type { Settings } from './settings';
 
-/** `collarId` selects the collar itself and every app subscribed to its topics. */
+/** `collarId` selects the apps subscribed to that collar's topics. The collar stays connected. */
 export type ClientSelector = { sessionId: string } | { userId: string } | { collarId: string };
 
 export type Broker = {

@@ -1,5 +1,17 @@
+import { feedbackEndpoints } from '@roamwell/contracts/feedback';
+import { trackingEndpoints } from '@roamwell/contracts/tracking';
 import type { FastifyInstance } from 'fastify';
 
 import type { ServiceContext } from '../core/context';
+import { listFeedback } from '../services/feedbackEvents';
+import { listFixes } from '../services/fixes';
+import { registerEndpoint } from './registerEndpoint';
 
-export function registerTrackingRoutes(_app: FastifyInstance, _context: ServiceContext): void {}
+export function registerTrackingRoutes(app: FastifyInstance, context: ServiceContext): void {
+  registerEndpoint(app, trackingEndpoints.listFixes, ({ actor, params, query }) =>
+    listFixes(context, actor, params.id, query),
+  );
+  registerEndpoint(app, feedbackEndpoints.listFeedback, ({ actor, params, query }) =>
+    listFeedback(context, actor, params.id, query),
+  );
+}

@@ -1,10 +1,26 @@
+import type { FeedbackEvent } from '@roamwell/contracts/feedback';
+import type { DogState } from '@roamwell/domain/tracking';
 import type { JSONColumnType } from 'kysely';
 
 export type TrackingTables = {
   dogStates: {
     dogId: string;
     householdId: string;
-    state: JSONColumnType<object>;
+    state: JSONColumnType<DogState>;
     nextDeadlineAt: Date | null;
+  };
+  fixes: {
+    dogId: string;
+    ts: Date;
+    collarId: string;
+    lat: number;
+    lng: number;
+    accuracyM: number;
+    speedMps: number;
+  };
+  feedbackEvents: Pick<FeedbackEvent, 'eventId' | 'source' | 'kind'> & {
+    dogId: string;
+    ts: Date;
+    intensity: number | null;
   };
 };

@@ -1,0 +1,18 @@
+import { applyCommandAcks, sendOpenCommands } from '../services/commands';
+import { applyConfigReports } from '../services/configSync';
+import { type Batch, selectUplinks } from './batch';
+
+export async function ingestConfigReports(batch: Batch): Promise<void> {
+  const uplinks = selectUplinks(batch, 'sessionStart', 'configAck');
+  if (uplinks.length > 0) await applyConfigReports(batch.transaction, uplinks);
+}
+
+export async function ingestCommandAcks(batch: Batch): Promise<void> {
+  const uplinks = selectUplinks(batch, 'commandAck');
+  if (uplinks.length > 0) await applyCommandAcks(batch.transaction, uplinks);
+}
+
+export async function resendOpenCommands(batch: Batch): Promise<void> {
+  const collarIds = selectUplinks(batch, 'sessionStart').map(({ collarId }) => collarId);
+  if (collarIds.length > 0) await sendOpenCommands(batch.transaction, collarIds);
+}

@@ -1,0 +1,66 @@
+import type { ReportedFix } from '@roamwell/contracts/collarMessages';
+import type { PositionFix } from '@roamwell/contracts/tracking';
+import { isPlausibleTimestamp, isStorableFix } from '@roamwell/domain/tracking';
+
+import { storeFeedbackEvents } from '../services/feedbackEvents';
+import { storeFixes } from '../services/fixes';
+import { type LockedDog, reduceLockedDog } from '../services/lockedDogs';
+import { type Batch, selectUplinks } from './batch';
+
+/** Tells whether a record made at `tsMs` belongs to the collar's current dog. */
+function isOwnedRecord(dog: LockedDog | undefined, tsMs: number): dog is LockedDog {
+  return dog !== undefined && tsMs >= dog.dataValidFromMs;
+}
+
+/** Keeps the timestamped records that can be stored, and counts the others. */
+function filterRecords<Message extends { ts: string }>(
+  batch: Batch,
+  uplinks: { dog: LockedDog | undefined; message: Message }[],
+): { dog: LockedDog; message: Message }[] {
+  const nowMs = batch.transaction.now.getTime();
+  const records = uplinks.flatMap(({ dog, message }) => {
+    const tsMs = Date.parse(message.ts);
+    return isOwnedRecord(dog, tsMs) && isPlausibleTimestamp(tsMs, nowMs) ? [{ dog, message }] : [];
+  });
+  batch.discardedRecordCount += uplinks.length - records.length;
+  return records;
+}
+
+function buildPositionFix(collarId: string, reportedFix: ReportedFix, tsMs: number): PositionFix {
+  const { lat, lng, accuracyM, speedMps } = reportedFix;
+  return { id: tsMs, collarId, ts: new Date(tsMs).toISOString(), lat, lng, accuracyM, speedMps };
+}
+
+export function recordContact({ transaction, dogs }: Batch): void {
+  for (const dog of dogs) reduceLockedDog(transaction, dog, { type: 'contact' });
+}
+
+export async function ingestFixes(batch: Batch): Promise<void> {
+  const { transaction } = batch;
+  const fixes: { dog: LockedDog; fix: PositionFix }[] = [];
+  for (const { collarId, dog, message } of selectUplinks(batch, 'fix', 'fixBatch')) {
+    for (const reportedFix of message.type === 'fix' ? [message] : message.fixes) {
+      const tsMs = Date.parse(reportedFix.ts);
+      if (!isOwnedRecord(dog, tsMs) || !isStorableFix(reportedFix, transaction.now.getTime())) {
+        batch.discardedRecordCount++;
+        continue;
+      }
+      const fix = buildPositionFix(collarId, reportedFix, tsMs);
+      const { activityState } = reportedFix;
+      reduceLockedDog(transaction, dog, { type: 'fix', fix: { activityState, ...fix } });
+      fixes.push({ dog, fix });
+    }
+  }
+  await storeFixes(transaction, fixes);
+}
+
+export function ingestCollarStatuses(batch: Batch): void {
+  for (const { dog, message } of filterRecords(batch, selectUplinks(batch, 'collarStatus'))) {
+    reduceLockedDog(batch.transaction, dog, { type: 'collarStatus', status: message });
+  }
+}
+
+export function ingestFeedback(batch: Batch): Promise<void> {
+  const events = filterRecords(batch, selectUplinks(batch, 'feedback'));
+  return storeFeedbackEvents(batch.transaction, events);
+}

@@ -1,0 +1,73 @@
+import type { DogStatus } from '@roamwell/contracts/tracking';
+import { buildDogStatus, createDogState, type DogEvent } from '@roamwell/domain/tracking';
+
+import type { ServiceContext } from '../core/context';
+import { runTransaction, type Transaction } from '../core/transaction';
+import {
+  type DogSelector,
+  insertDogState,
+  listDogStates,
+  listDueDogIds,
+} from '../repositories/dogStates';
+import { lockDogs, reduceLockedDog, saveLockedDogs } from './lockedDogs';
+
+const DEADLINE_BATCH_SIZE = 200;
+
+export async function initializeDogState(
+  transaction: Transaction,
+  { dogId, householdId }: { dogId: string; householdId: string },
+): Promise<void> {
+  await insertDogState(transaction.db, { dogId, householdId, state: createDogState() });
+  await broadcastDogEvent(transaction, { dogIds: [dogId] }, { type: 'fencesChanged' });
+}
+
+export async function getDogStatuses(
+  { db }: ServiceContext,
+  dogIds: string[],
+): Promise<Map<string, DogStatus>> {
+  const rows = await listDogStates(db, { dogIds });
+  return new Map(rows.map(({ dogId, state }) => [dogId, buildDogStatus(state)]));
+}
+
+/** Applies `events` in order. An event for a deleted dog is ignored. */
+export async function applyDogEvents(
+  transaction: Transaction,
+  events: { dogId: string; event: DogEvent }[],
+): Promise<void> {
+  const dogs = await lockDogs(transaction, { dogIds: events.map(({ dogId }) => dogId) });
+  const dogsById = new Map(dogs.map((dog) => [dog.dogId, dog]));
+  for (const { dogId, event } of events) {
+    const dog = dogsById.get(dogId);
+    if (dog) reduceLockedDog(transaction, dog, event);
+  }
+  await saveLockedDogs(transaction, dogs);
+}
+
+async function broadcastDogEvent(
+  transaction: Transaction,
+  selector: DogSelector,
+  event: DogEvent,
+): Promise<void> {
+  const dogs = await lockDogs(transaction, selector);
+  for (const dog of dogs) reduceLockedDog(transaction, dog, event);
+  await saveLockedDogs(transaction, dogs);
+}
+
+/** Call after the transaction has written its fence changes. */
+export function reevaluateHousehold(transaction: Transaction, householdId: string): Promise<void> {
+  return broadcastDogEvent(transaction, { householdId }, { type: 'fencesChanged' });
+}
+
+/** Safe on many replicas: under the row lock, a second tick finds the deadline already applied. */
+export async function applyDogDeadlines(
+  context: ServiceContext,
+  listeningSinceMs: number,
+): Promise<void> {
+  const dueDogIds = await listDueDogIds(context.db, context.clock.getNow());
+  for (let offset = 0; offset < dueDogIds.length; offset += DEADLINE_BATCH_SIZE) {
+    const dogIds = dueDogIds.slice(offset, offset + DEADLINE_BATCH_SIZE);
+    await runTransaction(context, (transaction) =>
+      broadcastDogEvent(transaction, { dogIds }, { type: 'tick', listeningSinceMs }),
+    );
+  }
+}
