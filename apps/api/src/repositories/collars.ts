@@ -3,21 +3,26 @@ import { sql } from 'kysely';
 
 import type { Database } from '../db/database';
 
-type NewCollar = { id: string; serial: string; secretHash: Buffer; configState: ConfigState };
+type NewCollar = { id: string; serial: string; secretHash: Buffer };
 export type CollarPairingRow = {
   id: string;
-  dogId: string | null;
   dogName: string | null;
   householdId: string | null;
 };
 
-export async function insertCollars(db: Database, collars: NewCollar[]): Promise<void> {
-  await db
-    .insertInto('collars')
-    .values(
-      collars.map((collar) => ({ ...collar, configState: JSON.stringify(collar.configState) })),
+export async function insertCollars(
+  db: Database,
+  collars: NewCollar[],
+  configState: ConfigState,
+): Promise<void> {
+  await sql`
+    INSERT INTO collars (id, serial, secret_hash, config_state)
+    SELECT *, ${JSON.stringify(configState)}::jsonb FROM unnest(
+      ${collars.map(({ id }) => id)}::uuid[],
+      ${collars.map(({ serial }) => serial)}::text[],
+      ${collars.map(({ secretHash }) => secretHash)}::bytea[]
     )
-    .execute();
+  `.execute(db);
 }
 
 export async function findCollarSecretHash(
@@ -34,13 +39,13 @@ export async function findCollarSecretHash(
 
 export function findCollarPairing(
   db: Database,
-  filter: { serial: string } | { dogId: string },
+  serial: string,
 ): Promise<CollarPairingRow | undefined> {
   return db
     .selectFrom('collars')
     .leftJoin('dogs', 'dogs.id', 'collars.dogId')
-    .select(['collars.id', 'dogId', 'dogs.name as dogName', 'householdId'])
-    .where(({ and }) => and(filter))
+    .select(['collars.id', 'dogs.name as dogName', 'householdId'])
+    .where('serial', '=', serial)
     .executeTakeFirst();
 }
 

@@ -1,5 +1,19 @@
+import { collarEndpoints } from '@roamwell/contracts/collars';
+import { dogEndpoints } from '@roamwell/contracts/dogs';
 import type { FastifyInstance } from 'fastify';
 
 import type { ServiceContext } from '../core/context';
+import { claimCollar, releaseCollar } from '../services/collars';
+import { registerEndpoint } from './registerEndpoint';
 
-export function registerCollarRoutes(_app: FastifyInstance, _context: ServiceContext): void {}
+export function registerCollarRoutes(app: FastifyInstance, context: ServiceContext): void {
+  registerEndpoint(
+    app,
+    collarEndpoints.claimCollar,
+    ({ actor, body }) => claimCollar(context, actor, body),
+    { hasAddressRateLimit: true },
+  );
+  registerEndpoint(app, dogEndpoints.releaseCollar, ({ actor, params }) =>
+    releaseCollar(context, actor, params.id),
+  );
+}

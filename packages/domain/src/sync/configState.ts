@@ -54,6 +54,10 @@ export function getDesiredSettings({ settingsHistory }: ConfigState): CollarSett
   return settingsHistory[settingsHistory.length - 1].settings;
 }
 
+export function hasUnconfirmedFences(state: ConfigState): boolean {
+  return state.acceptedVersion < state.fencesVersion;
+}
+
 function setDesiredVersion(state: ConfigState, version: number, nowMs: number): ConfigState {
   const inFlightCount = state.sentVersions.filter((sent) => sent > state.answeredVersion).length;
   const delayMs = inFlightCount < MAX_IN_FLIGHT_VERSIONS ? 0 : MIN_RESEND_DELAY_MS;
@@ -146,8 +150,7 @@ export function applyConfigAck(
     return { ...answeredState, acceptedVersion: version, rejection };
   }
   // A collar that rejects fences which it already holds is missing nothing.
-  const isMissingFences = hasCurrentFences && state.acceptedVersion < state.fencesVersion;
-  return isMissingFences
+  return hasCurrentFences && hasUnconfirmedFences(state)
     ? { ...answeredState, rejection: { reason: reason || null } }
     : answeredState;
 }

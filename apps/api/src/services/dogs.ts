@@ -1,0 +1,109 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Dog, DogCreation, DogUpdate } from '@roamwell/contracts/dogs';
+import { DEFAULT_FENCE_FEEDBACK, requiresIntensity } from '@roamwell/contracts/feedback';
+import { getStaticRefusal } from '@roamwell/domain/feedback';
+import { DateTime } from 'luxon';
+
+import type { Actor, ServiceContext } from '../core/context';
+import { InvalidInputError } from '../core/errors';
+import { announceChange, runTransaction } from '../core/transaction';
+import { lockHousehold } from '../repositories/configVersions';
+import { deleteDogRow, insertDog, updateDogRow } from '../repositories/dogs';
+import { requireDogAccess, requireHouseholdAccess } from './access';
+import { unpairCollar } from './collars';
+import { syncDogSettings } from './configChanges';
+import { announceFenceSync } from './configDelivery';
+import { loadDog, loadDogs, lockDog } from './dogRecords';
+import { initializeDogState } from './dogStates';
+
+function checkBirthDate(birthDate: string, timeZone: string, now: Date): void {
+  if (DateTime.fromISO(birthDate, { zone: timeZone }).toMillis() > now.getTime()) {
+    throw new InvalidInputError("The birth date can't be in the future", { field: 'birthDate' });
+  }
+}
+
+function checkStaticSafety(dog: Dog, changes: DogUpdate, nowMs: number): void {
+  const changedDog = { ...dog, ...changes };
+  const refusal = changedDog.fenceFeedback.kind === 'static' && getStaticRefusal(changedDog, nowMs);
+  if (!refusal) return;
+  if (changes.fenceFeedback) throw new InvalidInputError(refusal, { field: 'fenceFeedback' });
+
+  const isTooYoung = getStaticRefusal({ ...dog, birthDate: changedDog.birthDate }, nowMs) !== null;
+  throw new InvalidInputError(`Change ${dog.name}'s fence feedback from Static first. ${refusal}`, {
+    field: isTooYoung ? 'birthDate' : 'weightKg',
+  });
+}
+
+export async function listDogs(
+  context: ServiceContext,
+  actor: Actor,
+  requestedHouseholdId?: string,
+): Promise<{ items: Dog[] }> {
+  const { householdId } = await requireHouseholdAccess(
+    context,
+    actor,
+    requestedHouseholdId,
+    'member',
+  );
+  return { items: await loadDogs(context, { householdId }) };
+}
+
+export async function getDog(context: ServiceContext, actor: Actor, dogId: string): Promise<Dog> {
+  await requireDogAccess(context, actor, dogId, 'member');
+  return loadDog(context, dogId);
+}
+
+export function createDog(
+  context: ServiceContext,
+  actor: Actor,
+  { id = randomUUID(), householdId: requestedHouseholdId, ...profile }: DogCreation,
+): Promise<Dog> {
+  return runTransaction(context, async (transaction) => {
+    const { householdId, timeZone } = await requireHouseholdAccess(
+      transaction,
+      actor,
+      requestedHouseholdId,
+      'owner',
+    );
+    const { db, now } = transaction;
+    checkBirthDate(profile.birthDate, timeZone, now);
+    // A concurrent fence change would otherwise miss the new dog.
+    await lockHousehold(db, householdId);
+    const fenceFeedback = DEFAULT_FENCE_FEEDBACK;
+    if (await insertDog(db, { ...profile, id, householdId, fenceFeedback, createdAt: now })) {
+      await initializeDogState(transaction, { dogId: id, householdId });
+      announceChange(transaction, householdId, 'dogs');
+    }
+    return getDog(transaction, actor, id);
+  });
+}
+
+export function updateDog(
+  context: ServiceContext,
+  actor: Actor,
+  dogId: string,
+  changes: DogUpdate,
+): Promise<Dog> {
+  return runTransaction(context, async (transaction) => {
+    const { dog, access } = await lockDog(transaction, actor, dogId, 'owner');
+    if (changes.birthDate) checkBirthDate(changes.birthDate, access.timeZone, transaction.now);
+    checkStaticSafety(dog, changes, transaction.now.getTime());
+
+    const { kind, intensity } = changes.fenceFeedback ?? dog.fenceFeedback;
+    const fenceFeedback = requiresIntensity(kind) ? { kind, intensity } : { kind };
+    await updateDogRow(transaction.db, dogId, { ...changes, fenceFeedback });
+    await syncDogSettings(transaction, { ...dog, ...changes, fenceFeedback });
+    return loadDog(transaction, dogId);
+  });
+}
+
+export function deleteDog(context: ServiceContext, actor: Actor, dogId: string): Promise<void> {
+  return runTransaction(context, async (transaction) => {
+    const { dog } = await lockDog(transaction, actor, dogId, 'owner');
+    await unpairCollar(transaction, dog);
+    await deleteDogRow(transaction.db, dogId);
+    await announceFenceSync(transaction, dog.householdId);
+    announceChange(transaction, dog.householdId, 'dogs', 'alerts');
+  });
+}
