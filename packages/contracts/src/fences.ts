@@ -15,10 +15,19 @@ import type { Endpoint } from './endpoint';
 
 export const MAX_FENCE_REQUEST_BYTES = 16 * 1024 * 1024;
 
-export const polygonSchema = z.array(z.tuple([latitudeSchema, longitudeSchema]));
+const vertexSchema = z.tuple([latitudeSchema, longitudeSchema]);
+export type Vertex = z.infer<typeof vertexSchema>;
 /** A ring of `[lat, lng]` vertices. Repeating the first vertex at the end is optional. */
-export type Polygon = z.infer<typeof polygonSchema>;
-export type Vertex = Polygon[number];
+export type Polygon = Vertex[];
+
+/** Stops at the first invalid vertex; `z.array` would build an issue for each of millions. */
+export const polygonSchema = z
+  .custom<Polygon>(
+    (polygon) =>
+      Array.isArray(polygon) && polygon.every((vertex) => vertexSchema.safeParse(vertex).success),
+    'Each corner needs a latitude from -90 to 90 and a longitude from -180 to 180',
+  )
+  .meta({ type: 'array', items: z.toJSONSchema(vertexSchema) });
 
 export const fenceTypeSchema = z.enum(['safe', 'restricted']);
 export type FenceType = z.infer<typeof fenceTypeSchema>;
