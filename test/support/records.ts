@@ -37,9 +37,17 @@ export async function createPairedDog(
   const { id } = await createDog(owner, overrides);
   const [collar] = await provisionCollars(server.context, 1);
   await owner.call(collarEndpoints.claimCollar, { body: { dogId: id, serial: collar.serial } });
-  return { dog: await owner.call(dogEndpoints.getDog, { params: { id } }), collar };
+  return { dog: await getDog(owner, id), collar };
 }
 
 export function createFence(owner: ApiClient, overrides?: Partial<FenceCreation>) {
   return owner.call(fenceEndpoints.createFence, { body: buildFenceBody(overrides) });
+}
+
+export function getDog(account: ApiClient, dogId: string) {
+  return account.call(dogEndpoints.getDog, { params: { id: dogId } });
+}
+
+export async function listFences(account: ApiClient) {
+  return (await account.call(fenceEndpoints.listFences)).items;
 }

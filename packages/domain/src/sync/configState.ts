@@ -174,8 +174,8 @@ export function applySessionStart(
 ): ConfigState {
   const nextState = applyConfigAck(state, { configVersion: reportedVersion, accepted: true });
   if (reportedVersion === nextState.desiredVersion && nextState.sendAtMs === null) return nextState;
-  // Version 0 can also mean that the collar is back at its default settings.
-  const resetHistory = reportedVersion === 0 ? createConfigState().settingsHistory : [];
+  // A collar that holds no known config may also be back at its default settings.
+  const resetHistory = nextState.acceptedVersion === 0 ? createConfigState().settingsHistory : [];
   return {
     ...nextState,
     settingsHistory: deduplicateHistory([...resetHistory, ...nextState.settingsHistory], nowMs),
