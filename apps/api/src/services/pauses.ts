@@ -33,10 +33,10 @@ export function startPause(
         `Only the household owner can pause fences for more than ${MAX_MEMBER_PAUSE_MINUTES / 60} hours`,
       );
     }
-    const untilMs = transaction.now.getTime() + durationMinutes * 60_000;
+    const until = new Date(transaction.now.getTime() + durationMinutes * 60_000).toISOString();
     return applyPauseEvent(transaction, dogId, {
       type: 'pauseStarted',
-      untilMs,
+      until,
       userId: actor.userId,
     });
   });
