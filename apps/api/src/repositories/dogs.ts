@@ -1,7 +1,7 @@
 import type { DogProfile, DogUpdate } from '@roamwell/contracts/dogs';
 import type { FenceFeedback } from '@roamwell/contracts/feedback';
 import type { ConfigState } from '@roamwell/domain/sync';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
 
 import type { Database } from '../db/database';
 
@@ -25,11 +25,17 @@ export function listDogRows(db: Database, filter: DogFilter): Promise<DogRow[]> 
     .selectAll('dogs')
     .select(({ selectFrom }) => [
       'contentHash as photoHash',
-      jsonObjectFrom(
-        selectFrom('collars')
-          .select(['collars.id', 'serial', 'firmware', 'configState'])
-          .whereRef('collars.dogId', '=', 'dogs.id'),
-      ).as('collar'),
+      selectFrom('collars')
+        .select(({ ref }) =>
+          jsonBuildObject({
+            id: ref('collars.id'),
+            serial: ref('serial'),
+            firmware: ref('firmware'),
+            configState: ref('configState'),
+          }).as('collar'),
+        )
+        .whereRef('collars.dogId', '=', 'dogs.id')
+        .as('collar'),
     ])
     .where(({ and }) => and(filter))
     .orderBy('createdAt')
