@@ -1,0 +1,92 @@
+import type { Dog } from '@roamwell/contracts/dogs';
+import type { ActivityState } from '@roamwell/contracts/tracking';
+import { getSignalProblem, LOW_BATTERY_PCT } from '@roamwell/domain/tracking';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { IconName } from '@/src/components/ui/Icon';
+import { Text } from '@/src/components/ui/Text';
+import { useHousehold } from '@/src/features/household/hooks/useAccount';
+import { useServerNow } from '@/src/hooks/useServerNow';
+import { useIsOffline } from '@/src/services/connectivity';
+import { spacing } from '@/src/theme';
+import { formatDateTime, formatDuration, formatTime } from '@/src/utils/formatTime';
+
+import { IconText } from './IconText';
+
+const FULL_BATTERY_ICON_PCT = 70;
+/** An older time is ambiguous without its date. */
+const MAX_TIME_ONLY_AGE_MS = 12 * 3_600_000;
+
+const ACTIVITY_ICONS: Record<ActivityState, IconName> = {
+  run: 'flash-outline',
+  walk: 'paw-outline',
+  rest: 'moon-outline',
+  jump: 'trending-up-outline',
+};
+
+function BatteryLevel({ percent, isCharging }: { percent: number; isCharging: boolean }): ReactElement {
+  const { t } = useTranslation('liveMap');
+  const isLow = percent <= LOW_BATTERY_PCT && !isCharging;
+  const level = t(isCharging ? 'battery.charging' : 'battery.level', { percent });
+  let icon: IconName = percent >= FULL_BATTERY_ICON_PCT ? 'battery-full' : 'battery-half';
+  if (isLow) icon = 'battery-dead';
+  if (isCharging) icon = 'battery-charging';
+  return (
+    <IconText
+      accessibilityLabel={t('battery.label', { level })}
+      icon={icon}
+      text={level}
+      tone={isLow ? 'error' : undefined}
+    />
+  );
+}
+
+type Props = { dog: Dog };
+
+/** Live activity, battery and signal age, with the cause when the location is out of date. */
+export function DogVitals({ dog }: Props): ReactElement | null {
+  const { t } = useTranslation('liveMap');
+  const { timeZone } = useHousehold(dog.householdId);
+  const nowMs = useServerNow();
+  const isPhoneOffline = useIsOffline();
+  const { activityState, batteryPct, charging, lastFix, lastUsableFixAt } = dog.status;
+  const signalProblem = getSignalProblem(dog.status, nowMs);
+  if (!dog.collarId || (!lastFix && batteryPct === null && !signalProblem)) return null;
+
+  function describeSignal(problem: string): string {
+    if (!lastUsableFixAt) return problem;
+    const isRecent = nowMs - Date.parse(lastUsableFixAt) < MAX_TIME_ONLY_AGE_MS;
+    const time = (isRecent ? formatTime : formatDateTime)(lastUsableFixAt, timeZone);
+    return t('signal.withTime', { problem, time });
+  }
+
+  const isActivityLive = signalProblem !== 'noSignal' && !isPhoneOffline && !charging;
+  return (
+    <View style={styles.items}>
+      {activityState && isActivityLive && (
+        <IconText icon={ACTIVITY_ICONS[activityState]} text={t(`activities.${activityState}`)} />
+      )}
+      {batteryPct !== null && <BatteryLevel isCharging={charging} percent={batteryPct} />}
+      {lastFix && (
+        <Text isSecondary style={styles.age} variant="caption">
+          {t('updated', { age: formatDuration(nowMs - Date.parse(lastFix.ts)) })}
+        </Text>
+      )}
+      {signalProblem && (
+        <IconText
+          icon="cellular-outline"
+          text={describeSignal(t(`signal.${signalProblem}`))}
+          tone="warning"
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Room for two digits, so that the line does not wrap and unwrap as the age ticks.
+  age: { minWidth: 114 },
+  items: { columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap', rowGap: 2 },
+});

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from '@/src/components/ui/Icon';
+import { Text } from '@/src/components/ui/Text';
+import { spacing, type Tone } from '@/src/theme';
+
+type Props = { icon: IconName; text: string; tone?: Tone; accessibilityLabel?: string };
+
+export function IconText({ icon, text, tone, accessibilityLabel }: Props): ReactElement {
+  return (
+    <View
+      accessible
+      aria-label={accessibilityLabel}
+      role={accessibilityLabel ? 'img' : undefined}
+      style={styles.row}
+    >
+      <View style={styles.icon}>
+        <Icon name={icon} size={15} tone={tone} />
+      </View>
+      <Text isSecondary style={styles.text} tone={tone} variant={tone ? 'label' : 'caption'}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  icon: { paddingTop: 1 },
+  row: { flexDirection: 'row', gap: spacing.xs, maxWidth: '100%' },
+  text: { flexShrink: 1 },
+});
