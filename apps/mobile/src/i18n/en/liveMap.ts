@@ -42,7 +42,6 @@ export const liveMap = {
   },
   pins: { dog: '{{name}} on the map: {{state}}', phone: 'Your location' },
   controls: {
-    fences: 'Fences',
     follow: 'Follow {{name}}',
     stopFollowing: 'Stop following {{name}}',
     recenter: 'Recenter the map',
@@ -63,6 +62,7 @@ export const liveMap = {
     collapse: 'Show more of the map',
     openDetail: 'Details for {{name}}',
     pairCollar: 'Pair collar',
+    fences: 'Fences',
     drawFence: 'Draw fence',
   },
   empty: {

@@ -8,8 +8,14 @@ const WATCH_OPTIONS = {
 };
 
 /** Calls `listener` with each reading, or null on a failure. Returns a function that stops it. */
-export function watchCoordinates(listener: (coordinates: LocationObjectCoords | null) => void): () => void {
+export function watchCoordinates(
+  listener: (coordinates: LocationObjectCoords | null) => void,
+): () => void {
   const reportFailure = (): void => listener(null);
-  const subscription = watchPositionAsync(WATCH_OPTIONS, ({ coords }) => listener(coords), reportFailure).catch(reportFailure);
+  const subscription = watchPositionAsync(
+    WATCH_OPTIONS,
+    ({ coords }) => listener(coords),
+    reportFailure,
+  ).catch(reportFailure);
   return () => void subscription.then((started) => started?.remove());
 }

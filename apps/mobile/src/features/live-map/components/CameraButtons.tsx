@@ -12,7 +12,9 @@ type Props = { dog: DogRecord; cameraMode: CameraMode; onChange: (cameraMode: Ca
 export function CameraButtons({ dog, cameraMode, onChange }: Props): ReactElement {
   const { t } = useTranslation('liveMap');
   const [isLocating, setIsLocating] = useState(false);
-  const isDogLocated = useDogSelection((dogs) => dogs.flatMap(({ id, status }) => (status.lastFix ? id : []))).includes(dog.id);
+  const isDogLocated = useDogSelection((dogs) =>
+    dogs.flatMap(({ id, status }) => (status.lastFix ? id : [])),
+  ).includes(dog.id);
   const isFollowing = cameraMode === 'follow';
 
   async function showPhone(): Promise<void> {
@@ -31,7 +33,12 @@ export function CameraButtons({ dog, cameraMode, onChange }: Props): ReactElemen
         label={t(isLocating ? 'controls.locating' : 'controls.locate')}
         onPress={showPhone}
       />
-      <IconButton icon="scan-outline" isFloating label={t('controls.recenter')} onPress={() => onChange('overview')} />
+      <IconButton
+        icon="scan-outline"
+        isFloating
+        label={t('controls.recenter')}
+        onPress={() => onChange('overview')}
+      />
       {isDogLocated && (
         <IconButton
           icon={isFollowing ? 'paw' : 'paw-outline'}

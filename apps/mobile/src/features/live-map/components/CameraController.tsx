@@ -32,7 +32,9 @@ export function CameraController({ mapRef, focus, selectedDogId, fences, viewpor
   const phonePosition = usePhonePosition();
   const dogPositions = useDogSelection((dogs) =>
     dogs.flatMap(({ id, collarId, status: { lastFix }, ...dog }) =>
-      lastFix && collarId && dog.householdId === householdId ? { id, lat: lastFix.lat, lng: lastFix.lng } : [],
+      lastFix && collarId && dog.householdId === householdId
+        ? { id, lat: lastFix.lat, lng: lastFix.lng }
+        : [],
     ),
   );
   const framingRef = useRef<Framing>(undefined);
@@ -51,13 +53,18 @@ export function CameraController({ mapRef, focus, selectedDogId, fences, viewpor
       const zoom = (isUnchanged ? previous.camera : useMapViewStore.getState().camera)?.zoom ?? 0;
       const padding = { ...viewport.padding, top: viewport.padding.top + PIN_HEIGHT };
       camera = centerCamera(selectedPositions[0], Math.max(zoom, MIN_FOLLOW_ZOOM), padding);
-    } else if (!isUnchanged || !positions.every((position) => isPinVisible(position, previous.camera, viewport))) {
+    } else if (
+      !isUnchanged ||
+      !positions.every((position) => isPinVisible(position, previous.camera, viewport))
+    ) {
       const polygons = isShowingPhone ? [] : fences.map(({ vertices }) => vertices);
       camera = framePositions(positions, polygons, viewport);
     }
     // Another dog's fix must not restart the animation toward the same camera.
     if (!camera || (isUnchanged && shallow(camera, previous.camera))) return;
-    mapRef.current?.setCamera(camera, { isAnimated: previous?.contentKey === contentKey || isShowingPhone });
+    mapRef.current?.setCamera(camera, {
+      isAnimated: previous?.contentKey === contentKey || isShowingPhone,
+    });
     framingRef.current = { focus, contentKey, camera };
   });
 

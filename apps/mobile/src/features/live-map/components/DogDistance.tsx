@@ -9,7 +9,16 @@ import { formatDistance } from '@/src/utils/formatUnits';
 import { usePhonePosition } from '../hooks/usePhonePosition';
 import { IconText } from './IconText';
 
-const DIRECTIONS = ['north', 'northeast', 'east', 'southeast', 'south', 'southwest', 'west', 'northwest'] as const;
+const DIRECTIONS = [
+  'north',
+  'northeast',
+  'east',
+  'southeast',
+  'south',
+  'southwest',
+  'west',
+  'northwest',
+] as const;
 const MAX_NEARBY_UNCERTAINTY_M = 50;
 
 type Props = { fix: PositionFix };
@@ -27,7 +36,9 @@ export function DogDistance({ fix }: Props): ReactElement | null {
   const hasDirection = distanceM > uncertaintyM;
   if (!hasDirection && uncertaintyM > MAX_NEARBY_UNCERTAINTY_M) return null;
 
-  const sectorIndex = Math.round(((computeBearingDeg(phonePosition, fix) + 360) / 360) * DIRECTIONS.length);
+  const sectorIndex = Math.round(
+    ((computeBearingDeg(phonePosition, fix) + 360) / 360) * DIRECTIONS.length,
+  );
   const direction = t(`directions.${DIRECTIONS[sectorIndex % DIRECTIONS.length]}`);
   const text = hasDirection
     ? t('distance.away', { distance: formatDistance(distanceM, units), direction })

@@ -44,10 +44,20 @@ export const DogPinBadge = memo(function DogPinBadge({
       </View>
       <View style={styles.drop}>
         <Svg height={62} width={52}>
-          <Path d={DROP_PATH} fill={color} stroke={lightColors.surface} strokeLinejoin="round" strokeWidth={2} />
+          <Path
+            d={DROP_PATH}
+            fill={color}
+            stroke={lightColors.surface}
+            strokeLinejoin="round"
+            strokeWidth={2}
+          />
         </Svg>
         <View style={styles.photo}>
-          <DogAvatar dog={{ id: dogId, photoUrl }} onDisplay={() => onPhotoDisplay(photoUrl)} size={38} />
+          <DogAvatar
+            dog={{ id: dogId, photoUrl }}
+            onDisplay={() => onPhotoDisplay(photoUrl)}
+            size={38}
+          />
         </View>
         <View style={[styles.state, { backgroundColor: color }]}>
           <Icon color={lightColors.surface} name={icon} size={12} />

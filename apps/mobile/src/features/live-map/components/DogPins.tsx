@@ -17,7 +17,12 @@ const TIP_ANCHOR = { x: 0.5, y: 1 };
 type Props = { selectedDogId?: string; onSelect?: (dogId: string) => void };
 type PinProps = Pick<Props, 'onSelect'> & { isSelected: boolean };
 
-function DogPin({ dog, fix, isSelected, onSelect }: PinProps & { dog: Dog; fix: PositionFix }): ReactElement {
+function DogPin({
+  dog,
+  fix,
+  isSelected,
+  onSelect,
+}: PinProps & { dog: Dog; fix: PositionFix }): ReactElement {
   const { t } = useTranslation('liveMap');
   const [displayedPhotoUrl, setDisplayedPhotoUrl] = useState<string | null>(null);
   const { labelKey, icon, tone } = useDogAppearance(dog);

@@ -17,7 +17,11 @@ export function DogStateChip({ dog }: Props): ReactElement {
     <View style={styles.lines}>
       <Chip icon={icon} label={t(labelKey)} testID="dog-state" tone={tone} />
       {coveredState && (
-        <IconText icon={coveredState.icon} text={t(coveredState.labelKey)} tone={coveredState.tone} />
+        <IconText
+          icon={coveredState.icon}
+          text={t(coveredState.labelKey)}
+          tone={coveredState.tone}
+        />
       )}
     </View>
   );

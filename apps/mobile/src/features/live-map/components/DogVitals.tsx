@@ -26,7 +26,13 @@ const ACTIVITY_ICONS: Record<ActivityState, IconName> = {
   jump: 'trending-up-outline',
 };
 
-function BatteryLevel({ percent, isCharging }: { percent: number; isCharging: boolean }): ReactElement {
+function BatteryLevel({
+  percent,
+  isCharging,
+}: {
+  percent: number;
+  isCharging: boolean;
+}): ReactElement {
   const { t } = useTranslation('liveMap');
   const isLow = percent <= LOW_BATTERY_PCT && !isCharging;
   const level = t(isCharging ? 'battery.charging' : 'battery.level', { percent });

@@ -16,7 +16,10 @@ const DOT_COLOR = lightColors.tones.rest.foreground;
 export function PhoneDot(): ReactElement | null {
   const { t } = useTranslation('liveMap');
   const position = usePhonePosition();
-  const circles = useMemo(() => (position ? [createAccuracyCircle(position, DOT_COLOR)] : []), [position]);
+  const circles = useMemo(
+    () => (position ? [createAccuracyCircle(position, DOT_COLOR)] : []),
+    [position],
+  );
   if (!position) return null;
   return (
     <>

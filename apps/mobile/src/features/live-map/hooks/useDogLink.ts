@@ -9,7 +9,9 @@ import { setMapFocus } from '../stores/useMapFocusStore';
 /** Follows the dog that `/?dogId=` names, in whichever of the user's households it is. */
 export function useDogLink(): void {
   const { dogId } = useLocalSearchParams<{ dogId?: string }>();
-  const householdId = useDogSelection((dogs) => dogs.flatMap((dog) => (dog.id === dogId ? dog.householdId : []))).at(0);
+  const householdId = useDogSelection((dogs) =>
+    dogs.flatMap((dog) => (dog.id === dogId ? dog.householdId : [])),
+  ).at(0);
 
   useFocusEffect(
     useCallback(() => {

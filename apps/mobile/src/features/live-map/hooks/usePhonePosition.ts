@@ -83,7 +83,8 @@ function readFirstPosition(): Promise<PhonePosition | null> {
 /** Asks for permission, so call it only on a tap. On failure it tells the user and returns null. */
 export async function requestPhonePosition(): Promise<PhonePosition | null> {
   const isGranted = await checkPermission(requestForegroundPermissionsAsync());
-  const position = isGranted && (usePositionStore.getState().position ?? (await readFirstPosition()));
+  const position =
+    isGranted && (usePositionStore.getState().position ?? (await readFirstPosition()));
   if (position) return position;
 
   const cause = isGranted ? 'unavailable' : 'denied';

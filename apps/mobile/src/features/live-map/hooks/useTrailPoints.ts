@@ -37,7 +37,10 @@ async function fetchTrail(dogId: string): Promise<Trail> {
     isPolling ? getCachedTrail(dogId).fetchedUntilMs : 0,
   );
   const since = new Date(sinceMs).toISOString();
-  const { items } = await callApi(trackingEndpoints.listFixes, { params: { id: dogId }, query: { since } });
+  const { items } = await callApi(trackingEndpoints.listFixes, {
+    params: { id: dogId },
+    query: { since },
+  });
   return { ...extendTrail(dogId, items), fetchedUntilMs: Date.parse(items.at(-1)?.ts ?? since) };
 }
 

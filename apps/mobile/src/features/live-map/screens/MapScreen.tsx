@@ -1,14 +1,138 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { type ReactElement, useCallback, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { OfflineBanner } from '@/src/components/feedback/OfflineBanner';
 import { Screen } from '@/src/components/layout/Screen';
-import { Text } from '@/src/components/ui/Text';
+import { type MapCamera, MIN_ZOOM, NO_PADDING } from '@/src/components/map/camera';
+import { MapView } from '@/src/components/map/MapView';
+import type { MapViewHandle } from '@/src/components/map/MapView.types';
+import { useDogs } from '@/src/features/dogs/hooks/useDogs';
+import { useFencePolygons } from '@/src/features/fences/hooks/useFencePolygons';
+import { useAccount, useHousehold } from '@/src/features/household/hooks/useAccount';
+import { AppHeader } from '@/src/features/shell/components/AppHeader';
+import { useLayoutSize } from '@/src/hooks/useLayoutSize';
+import { shadow, spacing } from '@/src/theme';
+
+import { CameraButtons } from '../components/CameraButtons';
+import { CameraController } from '../components/CameraController';
+import { DogPins } from '../components/DogPins';
+import { DogSheet } from '../components/DogSheet';
+import { DogTrail } from '../components/DogTrail';
+import { LayerButton } from '../components/LayerButton';
+import { MapFooter } from '../components/MapFooter';
+import { PhoneDot } from '../components/PhoneDot';
+import { useDogLink } from '../hooks/useDogLink';
+import { type CameraMode, setMapFocus, useMapFocus } from '../stores/useMapFocusStore';
+import { rememberCamera, useMapViewStore } from '../stores/useMapViewStore';
+
+const WORLD_CAMERA: MapCamera = { lat: 0, lng: -40, zoom: MIN_ZOOM };
 
 export function MapScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { units } = useAccount().user;
+  const householdId = useHousehold().id;
+  const { data: dogs = [] } = useDogs();
+  const fences = useFencePolygons();
+  const layer = useMapViewStore((state) => state.layer);
+  const focus = useMapFocus();
+  useDogLink();
+
+  const mapRef = useRef<MapViewHandle>(null);
+  const [size, handleLayout] = useLayoutSize();
+  const [topOverlaySize, handleTopOverlayLayout] = useLayoutSize();
+  const [footerSize, handleFooterLayout] = useLayoutSize();
+  const [sheetHeight, setSheetHeight] = useState(0);
+
+  const selectedDog =
+    dogs.find(({ id }) => id === focus.dogId) ??
+    dogs.find(({ collarId }) => collarId) ??
+    dogs.at(0);
+  const followDog = useCallback(
+    (dogId: string) => setMapFocus(householdId, { dogId, cameraMode: 'follow' }),
+    [householdId],
+  );
+  function setCameraMode(cameraMode: CameraMode): void {
+    setMapFocus(householdId, { ...focus, cameraMode });
+  }
+
+  const footerHeight = footerSize?.height ?? 0;
+  const padding = {
+    ...NO_PADDING,
+    top: topOverlaySize?.height ?? 0,
+    bottom: footerHeight + (selectedDog ? sheetHeight : 0),
+  };
   return (
-    <Screen>
-      <Text variant="display">{t('appName')}</Text>
+    <Screen header={<AppHeader />} isScrollable={false} isTab>
+      <View onLayout={handleLayout} style={styles.area}>
+        <MapView
+          initialCamera={WORLD_CAMERA}
+          layer={layer}
+          onCameraChange={rememberCamera}
+          onGestureStart={() => focus.cameraMode !== 'manual' && setCameraMode('manual')}
+          padding={padding}
+          polygons={fences}
+          ref={mapRef}
+          units={units}
+        >
+          {selectedDog?.collarId && <DogTrail dogId={selectedDog.id} />}
+          <PhoneDot />
+          <DogPins onSelect={followDog} selectedDogId={selectedDog?.id} />
+        </MapView>
+        {size && (sheetHeight > 0 || !selectedDog) && (
+          <CameraController
+            fences={fences}
+            focus={focus}
+            mapRef={mapRef}
+            selectedDogId={selectedDog?.id}
+            viewport={{ size, padding }}
+          />
+        )}
+
+        <View onLayout={handleTopOverlayLayout} style={styles.topOverlay}>
+          <OfflineBanner style={styles.banner} />
+        </View>
+        <View style={styles.layerButton}>
+          <LayerButton />
+        </View>
+
+        {size && selectedDog && (
+          <>
+            <View style={[styles.cameraButtons, { bottom: padding.bottom }]}>
+              <CameraButtons
+                cameraMode={focus.cameraMode}
+                dog={selectedDog}
+                onChange={setCameraMode}
+              />
+            </View>
+            <DogSheet
+              availableHeight={size.height - footerHeight}
+              bottomInset={footerHeight}
+              dogs={dogs}
+              focus={focus}
+              onHeightChange={setSheetHeight}
+              onSelect={followDog}
+              selectedDog={selectedDog}
+            />
+          </>
+        )}
+        <View onLayout={handleFooterLayout} style={styles.footer}>
+          <MapFooter selectedDog={selectedDog} />
+        </View>
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  area: { flex: 1, overflow: 'hidden' },
+  banner: { marginTop: spacing.sm, ...shadow.floating },
+  cameraButtons: {
+    gap: spacing.sm,
+    marginBottom: spacing.xl,
+    pointerEvents: 'box-none',
+    position: 'absolute',
+    right: spacing.md,
+  },
+  footer: { bottom: 0, left: 0, maxHeight: '85%', position: 'absolute', right: 0 },
+  layerButton: { alignSelf: 'flex-start', margin: spacing.md },
+  topOverlay: { paddingHorizontal: spacing.md, pointerEvents: 'box-none' },
+});

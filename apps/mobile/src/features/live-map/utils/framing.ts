@@ -9,10 +9,10 @@ import {
   projectPosition,
 } from '@/src/components/map/camera';
 
-/** The room that a pin takes around its position. */
-const PIN_MARGIN: MapPadding = { top: 56, right: 24, bottom: 8, left: 24 };
+/** The room that a pin takes around its position, and at the right that of the camera buttons. */
+const PIN_MARGIN: MapPadding = { top: 60, right: 64, bottom: 8, left: 24 };
 /** Wider than `PIN_MARGIN`, so that a dog at the edge can move before the camera has to. */
-const FRAME_MARGIN: MapPadding = { top: 88, right: 48, bottom: 36, left: 48 };
+const FRAME_MARGIN: MapPadding = { top: 84, right: 76, bottom: 32, left: 52 };
 /** Framing a fence that reaches farther from the dog would hide the dog's movement. */
 const MAX_FRAMED_FENCE_DISTANCE_M = 500;
 
@@ -27,7 +27,11 @@ function addMargin(padding: MapPadding, margin: MapPadding): MapPadding {
   };
 }
 
-export function isPinVisible(position: Position, camera: MapCamera, { size, padding }: Viewport): boolean {
+export function isPinVisible(
+  position: Position,
+  camera: MapCamera,
+  { size, padding }: Viewport,
+): boolean {
   const { top, right, bottom, left } = addMargin(padding, PIN_MARGIN);
   const { x, y } = projectPosition(position, camera, size);
   return x >= left && x <= size.width - right && y >= top && y <= size.height - bottom;
@@ -39,15 +43,23 @@ function frameVertices(vertices: Vertex[], { size, padding }: Viewport): MapCame
 
 function isFenceNear(fence: Polygon, positions: Position[]): boolean {
   const { south, west, north, east } = computeBounds(fence);
-  const corners = [{ lat: south, lng: west }, { lat: north, lng: east }];
+  const corners = [
+    { lat: south, lng: west },
+    { lat: north, lng: east },
+  ];
   return positions.some((position) =>
     corners.every((corner) => computeDistanceM(position, corner) <= MAX_FRAMED_FENCE_DISTANCE_M),
   );
 }
 
 /** Frames `positions` with the fences near them, or every fence when there is no position. */
-export function framePositions(positions: Position[], fences: Polygon[], viewport: Viewport): MapCamera | undefined {
-  if (positions.length === 0) return fences.length > 0 ? frameVertices(fences.flat(), viewport) : undefined;
+export function framePositions(
+  positions: Position[],
+  fences: Polygon[],
+  viewport: Viewport,
+): MapCamera | undefined {
+  if (positions.length === 0)
+    return fences.length > 0 ? frameVertices(fences.flat(), viewport) : undefined;
   const vertices = positions.map(({ lat, lng }): Vertex => [lat, lng]);
   const nearbyFences = fences.filter((fence) => isFenceNear(fence, positions));
   return frameVertices([vertices, ...nearbyFences].flat(), viewport);

@@ -9,7 +9,11 @@ const MAX_TRAIL_GAP_MS = 60_000;
 export type TrailPoint = { timeMs: number; vertex: Vertex };
 
 /** Returns the points after `startMs`, oldest first and unique by time. */
-export function mergeTrailPoints(points: TrailPoint[], fixes: PositionFix[], startMs: number): TrailPoint[] {
+export function mergeTrailPoints(
+  points: TrailPoint[],
+  fixes: PositionFix[],
+  startMs: number,
+): TrailPoint[] {
   const pointsByTime = new Map(points.map((point) => [point.timeMs, point]));
   for (const { ts, lat, lng } of fixes.filter(isUsableFix)) {
     const timeMs = Date.parse(ts);

@@ -1,0 +1,85 @@
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '@/src/components/ui/Icon';
+import { Text } from '@/src/components/ui/Text';
+import { Touchable } from '@/src/components/ui/Touchable';
+import { CollarSyncNotice } from '@/src/features/dogs/components/CollarSyncNotice';
+import { DogAvatar } from '@/src/features/dogs/components/DogAvatar';
+import { PauseNotice } from '@/src/features/dogs/components/PauseNotice';
+import { useDog } from '@/src/features/dogs/hooks/useDogs';
+import { createThemedStyles, radius, spacing } from '@/src/theme';
+
+import { DogDistance } from './DogDistance';
+import { DogStateChip } from './DogStateChip';
+import { DogVitals } from './DogVitals';
+
+type Props = {
+  dogId: string;
+  isSelected: boolean;
+  /** True when the map already follows this dog, so that a press opens its details. */
+  isFollowed: boolean;
+  onSelect: (dogId: string) => void;
+};
+
+export const DogRow = memo(function DogRow({
+  dogId,
+  isSelected,
+  isFollowed,
+  onSelect,
+}: Props): ReactElement | null {
+  const { t } = useTranslation('liveMap');
+  const styles = useStyles();
+  const dog = useDog(dogId);
+  if (!dog) return null;
+
+  const { lastFix } = dog.status;
+  const openDetail = (): void => router.push(`/dogs/${dogId}`);
+  return (
+    <View style={styles.row} testID="dog-row">
+      <View style={[styles.card, isSelected && styles.selectedCard]}>
+        <Touchable onPress={isFollowed ? openDetail : () => onSelect(dogId)} style={styles.summary}>
+          <DogAvatar dog={dog} size={44} />
+          <View style={styles.lines}>
+            <View style={styles.title}>
+              <Text style={styles.name} variant="heading">
+                {dog.name}
+              </Text>
+              <DogStateChip dog={dog} />
+            </View>
+            <DogVitals dog={dog} />
+            {lastFix && <DogDistance fix={lastFix} />}
+          </View>
+        </Touchable>
+        <Touchable
+          aria-label={t('sheet.openDetail', { name: dog.name })}
+          onPress={openDetail}
+          style={styles.detailButton}
+        >
+          <Icon name="chevron-forward" />
+        </Touchable>
+      </View>
+      <CollarSyncNotice dog={dog} />
+      <PauseNotice dog={dog} />
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { borderColor: colors.border, borderRadius: radius.lg, borderWidth: 1 },
+  detailButton: { alignItems: 'center', justifyContent: 'center', position: 'absolute', right: 0 },
+  lines: { flex: 1, gap: 3 },
+  name: { maxWidth: '100%' },
+  row: { gap: spacing.xs },
+  selectedCard: { backgroundColor: colors.surfaceMuted, borderColor: colors.primary },
+  summary: { flexDirection: 'row', gap: 10, padding: 10 },
+  title: {
+    columnGap: spacing.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingRight: spacing.xl,
+    rowGap: 2,
+  },
+}));

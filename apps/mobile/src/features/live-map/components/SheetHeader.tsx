@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/src/components/ui/Button';
+import { Touchable } from '@/src/components/ui/Touchable';
+import { useHousehold } from '@/src/features/household/hooks/useAccount';
+import { createThemedStyles, radius, spacing } from '@/src/theme';
+
+type Props = { toggleLabel: string; onToggle: () => void };
+
+export function SheetHeader({ toggleLabel, onToggle }: Props): ReactElement {
+  const { t } = useTranslation('liveMap');
+  const styles = useStyles();
+  const { role } = useHousehold();
+  return (
+    <View style={styles.header}>
+      <View style={styles.start}>
+        <Button
+          icon="shield-outline"
+          isCompact
+          label={t('sheet.fences')}
+          onPress={() => router.push('/fences')}
+          variant="plain"
+        />
+      </View>
+      <Touchable aria-label={toggleLabel} onPress={onToggle} style={styles.toggle}>
+        <View style={styles.grabber} />
+      </Touchable>
+      <View style={styles.end}>
+        {role === 'owner' && (
+          <Button
+            icon="pencil-outline"
+            isCompact
+            label={t('sheet.drawFence')}
+            onPress={() => router.push('/fences/new')}
+            variant="plain"
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  end: { alignItems: 'flex-end', flex: 1 },
+  grabber: {
+    backgroundColor: colors.controlBorder,
+    borderRadius: radius.full,
+    height: 4,
+    width: 36,
+  },
+  header: { flexDirection: 'row', paddingHorizontal: spacing.sm, paddingTop: 2 },
+  start: { alignItems: 'flex-start', flex: 1 },
+  toggle: { alignItems: 'center', paddingTop: spacing.sm },
+}));
