@@ -1,16 +1,83 @@
 import type { ExpoConfig } from 'expo/config';
 
+const BRAND_COLOR = '#0F766E';
+const CAMERA_PERMISSION =
+  "Roamwell uses the camera to scan a collar's QR code and to take your dog's photo.";
+
 const config: ExpoConfig = {
   name: 'Roamwell',
   slug: 'roamwell',
   scheme: 'roamwell',
   version: '1.0.0',
+  description: "Live location, virtual fences and health for your dog's GPS collar.",
+  icon: './assets/icon.png',
   orientation: 'portrait',
+  primaryColor: BRAND_COLOR,
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: 'app.roamwell.mobile' },
-  android: { package: 'app.roamwell.mobile' },
-  web: { output: 'single' },
-  plugins: [['expo-router', { sitemap: false }]],
+  ios: { bundleIdentifier: 'app.roamwell.mobile', config: { usesNonExemptEncryption: false } },
+  android: {
+    package: 'app.roamwell.mobile',
+    adaptiveIcon: {
+      backgroundColor: BRAND_COLOR,
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+    },
+    // The cache holds the positions of dogs and homes, and the server restores all of it.
+    allowBackup: false,
+    // Expo's template and libraries request these; the system photo picker needs none.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  web: { output: 'single', favicon: './assets/favicon.png', lang: 'en', themeColor: BRAND_COLOR },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 120,
+        backgroundColor: '#FFFFFF',
+        dark: { backgroundColor: '#111917' },
+      },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: CAMERA_PERMISSION,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: CAMERA_PERMISSION,
+        microphonePermission: false,
+        photosPermission: "Roamwell uses the photo you choose for your dog's profile.",
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        locationWhenInUsePermission:
+          'Roamwell shows where you are on the map, and how far away your dog is.',
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-notifications', { color: BRAND_COLOR, icon: './assets/notification-icon.png' }],
+    ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
+    [
+      'react-native-maps',
+      {
+        androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY,
+        iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_API_KEY,
+      },
+    ],
+  ],
 };
 
 export default config;

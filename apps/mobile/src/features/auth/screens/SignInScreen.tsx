@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { DogIllustration } from '@/src/components/brand/DogIllustration';
 import { Wordmark } from '@/src/components/brand/Wordmark';
@@ -13,6 +13,7 @@ import { Screen } from '@/src/components/layout/Screen';
 import { Button } from '@/src/components/ui/Button';
 import { FormTextField } from '@/src/components/ui/FormTextField';
 import { useFormSubmit } from '@/src/hooks/useFormSubmit';
+import { useIsShortWindow } from '@/src/hooks/useIsShortWindow';
 import { usePageTitle } from '@/src/hooks/usePageTitle';
 import { spacing } from '@/src/theme';
 
@@ -20,11 +21,9 @@ import { AuthHeading } from '../components/AuthHeading';
 import { emailInputProps } from '../components/emailInputProps';
 import { useSignIn } from '../hooks/useAuthentication';
 
-const SHORT_WINDOW_HEIGHT = 740;
-
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation('auth');
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   const form = useForm({
     defaultValues: { email: '', password: '' },
     resolver: zodResolver(signInSchema),

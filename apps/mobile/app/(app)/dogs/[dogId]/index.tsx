@@ -1,0 +1,1 @@
+export { DogDetailScreen as default } from '@/src/features/dogs/screens/DogDetailScreen';

@@ -1,0 +1,1 @@
+export { PairCollarScreen as default } from '@/src/features/dogs/screens/PairCollarScreen';

@@ -1,0 +1,1 @@
+export { AddDogScreen as default } from '@/src/features/dogs/screens/AddDogScreen';
