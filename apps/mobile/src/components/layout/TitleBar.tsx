@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/src/components/ui/IconButton';
 import { Text } from '@/src/components/ui/Text';
+import { usePageTitle } from '@/src/hooks/usePageTitle';
 import { spacing } from '@/src/theme';
 import { navigateBack } from '@/src/utils/navigateBack';
 
@@ -11,6 +12,7 @@ type Props = { title: string; action?: ReactNode };
 
 export function TitleBar({ title, action }: Props): ReactElement {
   const { t } = useTranslation();
+  usePageTitle(title);
   return (
     <View style={styles.bar}>
       <IconButton icon="chevron-back" label={t('back')} onPress={navigateBack} />

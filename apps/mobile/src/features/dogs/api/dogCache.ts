@@ -12,7 +12,13 @@ function getDogsKey(householdId: string): string[] {
 
 /** A slow response must not replace a status that arrived over MQTT meanwhile. */
 function mergeStatus(dog: Dog, status: DogStatus | undefined): Dog {
-  return status && status.revision > dog.status.revision ? { ...dog, status } : dog;
+  if (!status || status.revision <= dog.status.revision) return dog;
+  const { collarSync } = dog;
+  const isNewPause = status.pause !== null && status.pause.until !== dog.status.pause?.until;
+  if (!isNewPause || !collarSync) return { ...dog, status };
+  // `collarSync` predates this pause, so the pause is unconfirmed until the next fetch.
+  const pendingChanges = [...new Set([...collarSync.pendingChanges, 'pause' as const])];
+  return { ...dog, status, collarSync: { ...collarSync, pendingChanges } };
 }
 
 async function fetchDogs(householdId: string): Promise<Dog[]> {
@@ -48,5 +54,11 @@ export function cacheDog(dog: Dog): void {
           cachedDog.id === dog.id ? mergeStatus(dog, cachedDog.status) : cachedDog,
         )
       : [...dogs, dog],
+  );
+}
+
+export function removeCachedDog(dog: Dog): void {
+  queryClient.setQueryData<Dog[]>(getDogsKey(dog.householdId), (dogs) =>
+    dogs?.filter(({ id }) => id !== dog.id),
   );
 }

@@ -6,11 +6,16 @@ import Svg from 'react-native-svg';
 
 import { DogHead } from '@/src/components/brand/DogHead';
 import { resolveApiUrl } from '@/src/services/apiClient';
-import { useSessionStore } from '@/src/services/session';
+import { onSessionEnd, useSessionStore } from '@/src/services/session';
 import { radius, type Tone, useColors } from '@/src/theme';
 
 /** Tells dogs without a photo apart. */
 const BACKGROUND_TONES: Tone[] = ['primary', 'rest', 'restricted', 'safe'];
+
+onSessionEnd(() => {
+  void Image.clearMemoryCache();
+  void Image.clearDiskCache();
+});
 
 type Props = {
   dog: Pick<Dog, 'id' | 'photoUrl'>;

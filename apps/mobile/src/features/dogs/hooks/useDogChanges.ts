@@ -43,7 +43,7 @@ function uploadPhoto(
 export function useChangePhoto(id: string): DogMutation<PhotoChange> {
   return useDogMutation((change) =>
     change === 'removal'
-      ? callApi(dogEndpoints.deletePhoto, { params: { id } })
+      ? callApi(dogEndpoints.deleteDogPhoto, { params: { id } })
       : uploadPhoto(id, change),
   );
 }

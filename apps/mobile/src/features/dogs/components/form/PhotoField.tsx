@@ -18,6 +18,9 @@ const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = {
   allowsEditing: true,
   aspect: [1, 1],
   mediaTypes: 'images',
+  // The server does not read HEIC, so iOS converts it.
+  preferredAssetRepresentationMode:
+    ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
   quality: 0.6,
 };
 
