@@ -51,9 +51,8 @@ const sceneRenderers: Record<Scene, (colors: SceneryColors) => ReactElement> = {
   ),
   collar: () => (
     <>
-      <Stroke d="M84 96q-5 9 0 18M73 91q-8 14 0 28" />
-      <Circle cx={192} cy={72} fill={tealLight} r={19} />
-      <Stroke color={white} d="M182 69q10-9 20 0M186.5 74.5q5.5-5 11 0M192 80v0.1" />
+      <Stroke d="M86 94q-5 7 0 14M76 90q-8 11 0 22M154 94q5 7 0 14M164 90q6 8 3 16" />
+      <Cloud x={190} y={66} />
       <Cloud scale={0.8} x={46} y={68} />
       <Plant scale={0.8} x={44} y={162} />
       <SittingDog headTiltDeg={0} x={120} />

@@ -13,7 +13,7 @@ type Props = { x: number; expression?: DogExpression; headTiltDeg?: number };
 export function SittingDog({ x, expression = 'happy', headTiltDeg = -6 }: Props): ReactElement {
   return (
     <G transform={`translate(${x} 162)`}>
-      <Path d="M26-9C48-8 61-26 55-51 54-55 50-55 48-51 44-38 40-28 24-26Z" fill={coatShade} />
+      <Path d="M26-9C48-8 61-26 55-51 54-55 50-55 48-51 44-38 40-28 24-26Z" fill={ear} />
       <Path
         d="M56.4-37C56.7-42 56.3-46 55-51 54-55 50-55 48-51L44-40 49-42 51-36 54-40Z"
         fill={cream}
