@@ -1,0 +1,114 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Clock } from '@roamwell/api/core/clock';
+import type { DownlinkMessage } from '@roamwell/contracts/collarMessages';
+import type { Position } from '@roamwell/domain/geometry';
+
+import { createSimulatedDog, type DogMotion, type SimulatedDog } from './dog/dog';
+import {
+  createFirmware,
+  type Firmware,
+  type FirmwareEvent,
+  type FirmwareState,
+} from './firmware/firmware';
+import { createGpsReceiver } from './gpsReceiver';
+import { createRandom } from './random';
+
+export const STEP_DURATION_MS = 1000;
+const MAX_LOG_LENGTH = 100;
+const DISCHARGE_PCT_PER_STEP = 100 / (48 * 3600);
+const CHARGE_PCT_PER_STEP = 0.2;
+
+type Hardware = { batteryPct: number; isCharging: boolean; hasWeakGps: boolean };
+export type LogEntry = FirmwareEvent & { ts: string };
+/** `log` is newest first. */
+export type DeviceState = FirmwareState & Hardware & { motion: DogMotion; log: LogEntry[] };
+
+export type DeviceOptions = {
+  clock: Clock;
+  /** Determines the dog's movement and the GPS error. */
+  seed: number;
+  home: Position;
+  start?: Position;
+  batteryPct?: number;
+};
+
+export type CollarDevice = {
+  dog: SimulatedDog;
+  firmware: Firmware;
+  /** Simulates `STEP_DURATION_MS` of movement, then takes a fix at the clock's current time. */
+  advanceStep: () => void;
+  handleDownlink: (message: DownlinkMessage) => void;
+  updateHardware: (changes: Partial<Hardware>) => void;
+  getState: () => DeviceState;
+};
+
+/** A collar on a dog, with no network: the firmware, its sensors, and the dog's reactions. */
+export function createCollarDevice({
+  clock,
+  seed,
+  home,
+  start = home,
+  batteryPct = 100,
+}: DeviceOptions): CollarDevice {
+  const random = createRandom(seed);
+  const dog = createSimulatedDog({ home, start, random });
+  const gpsReceiver = createGpsReceiver(random);
+  const hardware: Hardware = { batteryPct, isCharging: false, hasWeakGps: false };
+  let log: LogEntry[] = [];
+  const firmware = createFirmware({
+    // Not seeded: the server would discard the ids of a second run as duplicates.
+    createEventId: randomUUID,
+    onEvent(event) {
+      log = [{ ...event, ts: clock.getNow().toISOString() }, ...log].slice(0, MAX_LOG_LENGTH);
+      if (event.type === 'fenceFeedback') dog.handleFenceFeedback();
+      if (event.type === 'commandExecuted') dog.handleCommand(event.kind);
+      if (event.type === 'configAccepted' || event.type === 'configErased')
+        dog.setFences(firmware.getState(getNowMs()).config.fences);
+    },
+  });
+
+  function getNowMs(): number {
+    return clock.getNow().getTime();
+  }
+
+  /** A charging collar is off the dog, so it is stationary. */
+  function getMotion(): DogMotion {
+    const motion = dog.getMotion();
+    if (!hardware.isCharging) return motion;
+    return { ...motion, speedMps: 0, activityState: 'rest', behavior: 'resting' };
+  }
+
+  function readPower(): void {
+    const reading = { batteryPct: Math.ceil(hardware.batteryPct), charging: hardware.isCharging };
+    firmware.handlePowerReading(reading, getNowMs());
+  }
+
+  return {
+    dog,
+    firmware,
+    advanceStep() {
+      if (!firmware.getState(getNowMs()).isClaimed) return;
+      if (!hardware.isCharging) dog.advanceStep();
+      const changePct = hardware.isCharging ? CHARGE_PCT_PER_STEP : -DISCHARGE_PCT_PER_STEP;
+      hardware.batteryPct = Math.max(1, Math.min(100, hardware.batteryPct + changePct));
+      firmware.handleFix(gpsReceiver.measureFix(getMotion(), clock.getNow(), hardware.hasWeakGps));
+      readPower();
+    },
+    handleDownlink(message) {
+      firmware.handleDownlink(message, getNowMs());
+      readPower();
+    },
+    updateHardware(changes) {
+      Object.assign(hardware, changes);
+      readPower();
+    },
+    getState: () => ({
+      ...firmware.getState(getNowMs()),
+      ...hardware,
+      batteryPct: Math.ceil(hardware.batteryPct),
+      motion: getMotion(),
+      log,
+    }),
+  };
+}

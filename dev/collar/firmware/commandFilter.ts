@@ -1,0 +1,23 @@
+import type { CommandMessage } from '@roamwell/contracts/collarMessages';
+
+/** Ids outlive `expiresAt`, so that a late duplicate of an executed command is not reported failed. */
+const COMMAND_ID_RETENTION_MS = 24 * 60 * 60_000;
+
+type CommandVerdict = 'execute' | 'duplicate' | 'expired';
+type CommandFilter = { admitCommand: (command: CommandMessage, nowMs: number) => CommandVerdict };
+
+/** Rule 6 of docs/collar-protocol.md: a command runs at most once, and never after `expiresAt`. */
+export function createCommandFilter(): CommandFilter {
+  const expiryMsById = new Map<string, number>();
+  return {
+    admitCommand({ commandId, expiresAt }, nowMs) {
+      if (expiryMsById.has(commandId)) return 'duplicate';
+      for (const [id, expiryMs] of expiryMsById) {
+        if (nowMs - expiryMs > COMMAND_ID_RETENTION_MS) expiryMsById.delete(id);
+      }
+      const expiryMs = Date.parse(expiresAt);
+      expiryMsById.set(commandId, expiryMs);
+      return nowMs < expiryMs ? 'execute' : 'expired';
+    },
+  };
+}

@@ -1,0 +1,200 @@
+import type {
+  CommandMessage,
+  ConfigMessage,
+  DownlinkMessage,
+  ReportedFix,
+  UplinkOf,
+} from '@roamwell/contracts/collarMessages';
+import type { CommandKind } from '@roamwell/contracts/commands';
+import type { FenceFeedback } from '@roamwell/contracts/feedback';
+import type { FeedbackMode } from '@roamwell/contracts/tracking';
+
+import { createCommandFilter } from './commandFilter';
+import { applyConfig, EMPTY_CONFIG, type StoredConfig } from './config';
+import { createFenceEnforcer } from './fenceEnforcer';
+import { createUplinkBuffer, type PendingUplink } from './uplinkBuffer';
+
+const FIRMWARE_VERSION = '1.0.0-sim';
+const MOVING_FIX_INTERVAL_MS = 2000;
+const RESTING_FIX_INTERVAL_MS = 4000;
+const STATUS_INTERVAL_MS = 60_000;
+const EXPIRED_COMMAND_REASON = 'The command arrived too late';
+const FEEDBACK_OVERRIDE_MS: Partial<Record<CommandKind, number>> = { recall: 30_000, stay: 60_000 };
+
+export type PowerReading = { batteryPct: number; charging: boolean };
+
+export type FirmwareEvent =
+  | ({ type: 'fenceFeedback' } & FenceFeedback)
+  | { type: 'commandExecuted' | 'commandExpired'; kind: CommandKind; intensity?: number }
+  | { type: 'configAccepted'; configVersion: number; fenceCount: number }
+  | { type: 'configRejected'; configVersion: number; reason: string }
+  | { type: 'configErased' };
+
+type FirmwareOptions = { createEventId: () => string; onEvent: (event: FirmwareEvent) => void };
+
+export type FirmwareState = {
+  isClaimed: boolean;
+  config: StoredConfig;
+  feedbackMode: FeedbackMode;
+  bufferedMessageCount: number;
+  rejectsNextConfig: boolean;
+};
+
+export type Firmware = {
+  /** Returns the first message of a new connection. */
+  startSession: () => UplinkOf<'sessionStart'>;
+  handleDownlink: (message: DownlinkMessage, nowMs: number) => void;
+  handleFix: (fix: ReportedFix) => void;
+  handlePowerReading: (reading: PowerReading, nowMs: number) => void;
+  getNextUplink: () => PendingUplink | null;
+  getState: (nowMs: number) => FirmwareState;
+  /** Fault injection: the next config is rejected with `reason`. Null clears the fault. */
+  setStorageFailure: (reason: string | null) => void;
+  /** Fault injection: a reboot with corrupt config storage. The caller must reconnect. */
+  eraseConfig: () => void;
+};
+
+/** The collar's logic. It has no I/O, timer or clock, so it behaves the same with no connection. */
+export function createFirmware({ createEventId, onEvent }: FirmwareOptions): Firmware {
+  const buffer = createUplinkBuffer();
+  const enforcer = createFenceEnforcer();
+  const commandFilter = createCommandFilter();
+  let config = EMPTY_CONFIG;
+  let isClaimed = false;
+  let isCharging = false;
+  let overrideUntilMs = 0;
+  /** The reply to the highest config version of this connection. */
+  let sessionConfigAck: UplinkOf<'configAck'> | null = null;
+  let storageFailure: string | null = null;
+  let lastReportedFix: ReportedFix | null = null;
+  let lastStatus: UplinkOf<'collarStatus'> | null = null;
+
+  function isFeedbackSuppressed(nowMs: number): boolean {
+    return isCharging || nowMs < config.pausedUntilMs || nowMs < overrideUntilMs;
+  }
+
+  /** Suppression disarms the fences, so that its end cannot start feedback. */
+  function applySuppression(nowMs: number): void {
+    if (isFeedbackSuppressed(nowMs)) enforcer.disarmFences();
+  }
+
+  function getFeedbackMode(nowMs: number): FeedbackMode {
+    if (isFeedbackSuppressed(nowMs)) return 'off';
+    return enforcer.isToneOnly(nowMs) ? 'toneOnly' : 'normal';
+  }
+
+  function storeConfig(nextConfig: StoredConfig): void {
+    config = nextConfig;
+    enforcer.setFences(config.fences);
+  }
+
+  function handleConfig(message: ConfigMessage): void {
+    const { configVersion } = message;
+    if (sessionConfigAck && configVersion <= sessionConfigAck.configVersion) {
+      if (configVersion === sessionConfigAck.configVersion) buffer.addMessage(sessionConfigAck);
+      return;
+    }
+    if (isClaimed && !message.claimed) {
+      buffer.clearMessages();
+      lastStatus = null;
+    }
+    isClaimed = message.claimed;
+
+    const isStored = configVersion === config.version;
+    // A release deletes fences and stores none, so it cannot fail.
+    const failure = isStored || !isClaimed ? null : storageFailure;
+    if (failure) storageFailure = null;
+    const { config: nextConfig, rejectionReason: reason } = applyConfig(config, message, failure);
+    storeConfig(nextConfig);
+    sessionConfigAck = {
+      type: 'configAck',
+      configVersion,
+      accepted: !reason,
+      ...(reason && { reason }),
+    };
+    buffer.addMessage(sessionConfigAck);
+    if (reason) onEvent({ type: 'configRejected', configVersion, reason });
+    else if (!isStored)
+      onEvent({ type: 'configAccepted', configVersion, fenceCount: config.fences.length });
+  }
+
+  function handleCommand(command: CommandMessage, nowMs: number): void {
+    const { commandId, kind, intensity } = command;
+    const verdict = commandFilter.admitCommand(command, nowMs);
+    // The first delivery's result is buffered until its PUBACK, so a duplicate needs no reply.
+    if (verdict === 'duplicate') return;
+    if (verdict === 'expired') {
+      const reason = EXPIRED_COMMAND_REASON;
+      buffer.addMessage({ type: 'commandAck', commandId, status: 'failed', reason });
+      onEvent({ type: 'commandExpired', kind, intensity });
+      return;
+    }
+    buffer.addMessage({ type: 'commandAck', commandId, status: 'delivered' });
+    overrideUntilMs = Math.max(overrideUntilMs, nowMs + (FEEDBACK_OVERRIDE_MS[kind] ?? 0));
+    onEvent({ type: 'commandExecuted', kind, intensity });
+    buffer.addMessage({ type: 'commandAck', commandId, status: 'executed' });
+  }
+
+  function isFixReportDue(fix: ReportedFix): boolean {
+    if (!lastReportedFix || fix.activityState !== lastReportedFix.activityState) return true;
+    const intervalMs =
+      fix.activityState === 'rest' ? RESTING_FIX_INTERVAL_MS : MOVING_FIX_INTERVAL_MS;
+    return Date.parse(fix.ts) - Date.parse(lastReportedFix.ts) >= intervalMs;
+  }
+
+  return {
+    getNextUplink: buffer.getNextUplink,
+    startSession() {
+      sessionConfigAck = null;
+      return { type: 'sessionStart', firmware: FIRMWARE_VERSION, configVersion: config.version };
+    },
+    handleDownlink(message, nowMs) {
+      if (message.type === 'config') handleConfig(message);
+      else handleCommand(message, nowMs);
+      applySuppression(nowMs);
+    },
+    handleFix(fix) {
+      if (!isClaimed) return;
+      const isSuppressed = isFeedbackSuppressed(Date.parse(fix.ts));
+      const feedback = enforcer.evaluateFix(fix, isSuppressed ? null : config.fenceFeedback);
+      if (feedback || isFixReportDue(fix)) {
+        buffer.addMessage({ type: 'fix', ...fix });
+        lastReportedFix = fix;
+      }
+      if (!feedback) return;
+      const eventId = createEventId();
+      buffer.addMessage({ type: 'feedback', eventId, ts: fix.ts, source: 'fence', ...feedback });
+      onEvent({ type: 'fenceFeedback', ...feedback });
+    },
+    handlePowerReading({ batteryPct, charging }, nowMs) {
+      isCharging = charging;
+      applySuppression(nowMs);
+      const feedbackMode = getFeedbackMode(nowMs);
+      const isCurrent =
+        lastStatus?.batteryPct === batteryPct &&
+        lastStatus.charging === charging &&
+        lastStatus.feedbackMode === feedbackMode &&
+        nowMs - Date.parse(lastStatus.ts) < STATUS_INTERVAL_MS;
+      if (!isClaimed || isCurrent) return;
+      const ts = new Date(nowMs).toISOString();
+      lastStatus = { type: 'collarStatus', ts, batteryPct, charging, feedbackMode };
+      buffer.addMessage(lastStatus);
+    },
+    getState: (nowMs) => ({
+      isClaimed,
+      config,
+      feedbackMode: getFeedbackMode(nowMs),
+      bufferedMessageCount: buffer.getMessageCount(),
+      rejectsNextConfig: storageFailure !== null,
+    }),
+    setStorageFailure(reason) {
+      storageFailure = reason;
+    },
+    eraseConfig() {
+      storeConfig(EMPTY_CONFIG);
+      // A buffered acknowledgement would confirm fences that the collar no longer holds.
+      buffer.clearMessages(['configAck']);
+      onEvent({ type: 'configErased' });
+    },
+  };
+}

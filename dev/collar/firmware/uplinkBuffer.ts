@@ -1,0 +1,61 @@
+import {
+  MAX_FIX_BATCH_SIZE,
+  type UplinkMessage,
+  type UplinkOf,
+} from '@roamwell/contracts/collarMessages';
+
+/** More than two days at the fastest reporting rate. Past it, the oldest fixes are dropped. */
+const MAX_BUFFERED_FIX_COUNT = 100_000;
+
+/** Message types in transmission order. Each type is first in, first out. */
+const TYPES_BY_PRIORITY = ['configAck', 'commandAck', 'fix', 'feedback', 'collarStatus'] as const;
+
+type BufferedType = (typeof TYPES_BY_PRIORITY)[number];
+export type BufferedMessage = UplinkOf<BufferedType>;
+
+/** `message` stays buffered until `confirmDelivery` is called for its PUBACK. */
+export type PendingUplink = { message: UplinkMessage; confirmDelivery: () => void };
+
+type UplinkBuffer = {
+  addMessage: (message: BufferedMessage) => void;
+  getNextUplink: () => PendingUplink | null;
+  getMessageCount: () => number;
+  clearMessages: (types?: readonly BufferedType[]) => void;
+};
+
+export function createUplinkBuffer(): UplinkBuffer {
+  const queues = Object.fromEntries(TYPES_BY_PRIORITY.map((type) => [type, new Set()])) as Record<
+    BufferedType,
+    Set<BufferedMessage>
+  >;
+
+  function getFixBatch(): PendingUplink {
+    const messages = [...queues.fix].slice(0, MAX_FIX_BATCH_SIZE) as UplinkOf<'fix'>[];
+    return {
+      message: { type: 'fixBatch', fixes: messages.map(({ type, ...fix }) => fix) },
+      confirmDelivery: () => messages.forEach((message) => queues.fix.delete(message)),
+    };
+  }
+
+  return {
+    addMessage(message) {
+      const queue = queues[message.type];
+      // A status describes the present, so a newer one replaces it.
+      if (message.type === 'collarStatus') queue.clear();
+      queue.add(message);
+      if (queues.fix.size > MAX_BUFFERED_FIX_COUNT) {
+        const [oldestFix] = queues.fix;
+        queues.fix.delete(oldestFix);
+      }
+    },
+    getNextUplink() {
+      const queue = Object.values(queues).find(({ size }) => size > 0);
+      if (!queue) return null;
+      if (queue === queues.fix && queue.size > 1) return getFixBatch();
+      const [message] = queue;
+      return { message, confirmDelivery: () => void queue.delete(message) };
+    },
+    getMessageCount: () => Object.values(queues).reduce((count, { size }) => count + size, 0),
+    clearMessages: (types = TYPES_BY_PRIORITY) => types.forEach((type) => queues[type].clear()),
+  };
+}
