@@ -1,0 +1,45 @@
+import { once } from 'node:events';
+import { type AddressInfo, createServer } from 'node:net';
+import { fileURLToPath } from 'node:url';
+
+import { waitForListener } from '@roamwell/api/core/startupError';
+
+import { isLoopbackHost } from './addresses';
+import { spawnExpo } from './expoCli';
+import type { DevSettings } from './settings';
+import type { DevStack } from './stack';
+
+const APP_DIRECTORY = fileURLToPath(new URL('app', import.meta.url));
+
+type AppServer = { exited: Promise<unknown>; close: () => Promise<void> };
+
+/** Returns `appPort` once it is known to be free, or a free port for 0. Expo would prompt instead. */
+export async function resolveAppPort({ host, appPort }: DevSettings): Promise<number> {
+  const listener = createServer().listen(appPort, host);
+  await waitForListener(once(listener, 'listening'), 'APP_PORT', appPort);
+  const { port } = listener.address() as AddressInfo;
+  await once(listener.close(), 'close');
+  return port;
+}
+
+/** Starts Expo's development server for dev/app. */
+export function startAppServer({ host, appPort }: DevSettings, stack: DevStack): AppServer {
+  const hostType = isLoopbackHost(host) ? 'localhost' : 'lan';
+  const expo = spawnExpo(['start', '--port', String(appPort), '--host', hostType], {
+    cwd: APP_DIRECTORY,
+    env: {
+      EXPO_PUBLIC_API_PORT: String(stack.apiPort),
+      EXPO_PUBLIC_CONSOLE_PORT: String(stack.consolePort),
+    },
+  });
+  const exited = once(expo, 'exit');
+  // Also runs after an uncaught exception, which would otherwise leave Expo holding its port.
+  process.once('exit', () => expo.kill());
+  return {
+    exited,
+    async close() {
+      expo.kill();
+      await exited;
+    },
+  };
+}

@@ -1,0 +1,88 @@
+import { latitudeSchema, longitudeSchema } from '@roamwell/contracts/common';
+import { z } from 'zod';
+
+import type { CollarSimulator, SimulatorState } from '../collar/simulator';
+
+const positionSchema = z.object({ lat: latitudeSchema, lng: longitudeSchema });
+const switchSchema = z.boolean();
+const percentageSchema = z.int().min(1).max(100);
+
+export type ConsoleAction = {
+  group: string;
+  label: string;
+  control: 'map' | 'button' | 'switch' | 'percentage';
+  /** The current value of a `switch` or `percentage` control. */
+  getValue?: (state: SimulatorState) => boolean | number;
+  /** Throws a ZodError for an invalid `value`. */
+  run: (simulator: CollarSimulator, value: unknown) => void;
+};
+
+/** Each entry is a control on the page, and the route `POST /collars/:id/actions/:name`. */
+export const CONSOLE_ACTIONS: Record<string, ConsoleAction> = {
+  runToPosition: {
+    group: 'Dog',
+    label: 'Click the map to send the dog there',
+    control: 'map',
+    run: ({ dog }, value) => dog.runToPosition(positionSchema.parse(value)),
+  },
+  leaveFence: {
+    group: 'Dog',
+    label: 'Leave the fence',
+    control: 'button',
+    run: ({ dog }) => dog.leaveFence(),
+  },
+  approachBoundary: {
+    group: 'Dog',
+    label: 'Walk to the edge',
+    control: 'button',
+    run: ({ dog }) => dog.approachBoundary(),
+  },
+  returnHome: {
+    group: 'Dog',
+    label: 'Come home',
+    control: 'button',
+    run: ({ dog }) => dog.returnHome(),
+  },
+  setSilent: {
+    group: 'Signal',
+    label: 'Go silent',
+    control: 'switch',
+    getValue: ({ isSilent }) => isSilent,
+    run: (simulator, value) => simulator.setSilent(switchSchema.parse(value)),
+  },
+  setWeakGps: {
+    group: 'Signal',
+    label: 'Weak GPS',
+    control: 'switch',
+    getValue: ({ hasWeakGps }) => hasWeakGps,
+    run: (simulator, value) => simulator.updateHardware({ hasWeakGps: switchSchema.parse(value) }),
+  },
+  setBattery: {
+    group: 'Power',
+    label: 'Battery',
+    control: 'percentage',
+    getValue: ({ batteryPct }) => batteryPct,
+    run: (simulator, value) =>
+      simulator.updateHardware({ batteryPct: percentageSchema.parse(value) }),
+  },
+  setCharging: {
+    group: 'Power',
+    label: 'Charging',
+    control: 'switch',
+    getValue: ({ isCharging }) => isCharging,
+    run: (simulator, value) => simulator.updateHardware({ isCharging: switchSchema.parse(value) }),
+  },
+  setRejectsNextConfig: {
+    group: 'Config',
+    label: 'Reject the next config',
+    control: 'switch',
+    getValue: ({ rejectsNextConfig }) => rejectsNextConfig,
+    run: (simulator, value) => simulator.setRejectsNextConfig(switchSchema.parse(value)),
+  },
+  eraseConfig: {
+    group: 'Config',
+    label: 'Lose its config',
+    control: 'button',
+    run: (simulator) => simulator.eraseConfig(),
+  },
+};

@@ -1,0 +1,64 @@
+import type { Position } from '@roamwell/domain/geometry';
+import * as leaflet from 'leaflet';
+
+import { FARM_ORIGIN } from '../../demo-farm/layout';
+import type { CollarView, FenceView } from '../snapshot';
+import { createElement, getElement } from './dom';
+
+const INITIAL_ZOOM = 18;
+const MAX_ZOOM = 21;
+const FENCE_COLORS = { safe: '#1B7340', restricted: '#6B46B0' };
+const SELECTED_DOG_COLOR = '#FF8A4C';
+const OTHER_DOG_COLOR = '#5C5A55';
+
+type FarmMap = {
+  showDogs: (collars: CollarView[], selectedCollar: CollarView | undefined) => void;
+  showFences: (fences: FenceView[]) => void;
+  panToPosition: (position: Position) => void;
+};
+
+export function createFarmMap(onClick: (position: Position) => void): FarmMap {
+  const map = leaflet.map(getElement('map'), { center: FARM_ORIGIN, zoom: INITIAL_ZOOM });
+  map.attributionControl.setPrefix(false);
+  leaflet
+    .tileLayer('/tiles/{z}/{x}/{y}.svg', { maxZoom: MAX_ZOOM, attribution: 'Demo map' })
+    .addTo(map);
+  map.on('click', ({ latlng }) => onClick(latlng.wrap()));
+  const fenceLayer = leaflet.layerGroup().addTo(map);
+  const markers = new Map<string, leaflet.CircleMarker>();
+
+  function addMarker({ id, motion }: CollarView): leaflet.CircleMarker {
+    const style = { radius: 8, color: '#FFFFFF', fillOpacity: 1 };
+    const marker = leaflet
+      .circleMarker(motion.position, { ...style, pane: 'markerPane', interactive: false })
+      .bindTooltip('', { permanent: true, direction: 'top', offset: [0, -8] })
+      .addTo(map);
+    markers.set(id, marker);
+    return marker;
+  }
+
+  return {
+    showDogs(collars, selectedCollar) {
+      for (const [id, marker] of markers) {
+        if (collars.some((collar) => collar.id === id)) continue;
+        marker.remove();
+        markers.delete(id);
+      }
+      for (const collar of collars) {
+        (markers.get(collar.id) ?? addMarker(collar))
+          .setLatLng(collar.motion.position)
+          .setStyle({ fillColor: collar === selectedCollar ? SELECTED_DOG_COLOR : OTHER_DOG_COLOR })
+          // Leaflet parses a string as HTML.
+          .setTooltipContent(createElement('span', {}, collar.dogName));
+      }
+    },
+    showFences(fences) {
+      fenceLayer.clearLayers();
+      for (const { type, polygon } of fences) {
+        const style = { color: FENCE_COLORS[type], fillOpacity: 0.1, interactive: false };
+        leaflet.polygon(polygon, style).addTo(fenceLayer);
+      }
+    },
+    panToPosition: (position) => void map.panInside(position, { padding: [80, 80] }),
+  };
+}

@@ -1,0 +1,57 @@
+import { readSettings } from '@roamwell/api/core/settings';
+import { runEntryPoint, StartupError } from '@roamwell/api/core/startupError';
+
+import { getPublicHost, isLoopbackHost } from './addresses';
+import { resolveAppPort, startAppServer } from './appServer';
+import { DEMO_MEMBER, DEMO_OWNER } from './seed/demoData';
+import { type DevSettings, devSettingsSchema } from './settings';
+import { type DevStack, startDevStack } from './stack';
+
+const LABEL_WIDTH = 19;
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
+
+function formatSummary({ host, appPort }: DevSettings, stack: DevStack): string {
+  const publicHost = getPublicHost(host);
+  const unclaimedCollars = stack.fleet.listCollars().filter(({ dogId }) => !dogId);
+  const rows = [
+    ['App', `http://${publicHost}:${appPort}`],
+    ...(isLoopbackHost(host) ? [] : [['App on a phone', `exp://${publicHost}:${appPort}`]]),
+    ['Collar console', `http://${publicHost}:${stack.consolePort}`],
+    ['API', `http://${publicHost}:${stack.apiPort}`],
+    ['MQTT', `mqtt://${publicHost}:${stack.mqttPort}`],
+    [],
+    ...[DEMO_OWNER, DEMO_MEMBER].map(({ displayName, email, password }) => [
+      displayName,
+      `${email} / ${password}`,
+    ]),
+    [],
+    ...unclaimedCollars.map(({ serial }) => ['Unclaimed collar', serial]),
+  ];
+  const lines = rows.map(([label, value]) =>
+    label ? `  ${label.padEnd(LABEL_WIDTH)}${value}` : '',
+  );
+  return ['Roamwell is running. Press Ctrl-C to stop.', '', ...lines, ''].join('\n');
+}
+
+await runEntryPoint(async () => {
+  const environmentSettings = readSettings(devSettingsSchema);
+  const settings = { ...environmentSettings, appPort: await resolveAppPort(environmentSettings) };
+  const stack = await startDevStack(settings);
+  // The listeners stay registered: npm forwards a terminal's SIGINT, so it arrives twice.
+  let isStopRequested = false;
+  const stopRequested = new Promise<void>((resolve) => {
+    for (const signal of STOP_SIGNALS) {
+      process.on(signal, () => {
+        isStopRequested = true;
+        resolve();
+      });
+    }
+  });
+  const appServer = startAppServer(settings, stack);
+  console.log(formatSummary(settings, stack));
+
+  await Promise.race([stopRequested, appServer.exited]);
+  await Promise.all([appServer.close(), stack.close()]);
+  if (!isStopRequested)
+    throw new StartupError('Expo exited: fix the error above, then run npm run dev again.');
+});
