@@ -3,6 +3,7 @@ import { buildDogStatus, createDogState, type DogEvent } from '@roamwell/domain/
 
 import type { ServiceContext } from '../core/context';
 import { runTransaction, type Transaction } from '../core/transaction';
+import { classifyFailure } from '../db/failures';
 import {
   type DogSelector,
   insertDogState,
@@ -58,6 +59,24 @@ export function reevaluateHousehold(transaction: Transaction, householdId: strin
   return broadcastDogEvent(transaction, { householdId }, { type: 'fencesChanged' });
 }
 
+/** Bisects a failing batch, so that one dog cannot block the deadlines of the others. */
+async function applyTick(context: ServiceContext, dogIds: string[], tick: DogEvent): Promise<void> {
+  try {
+    await runTransaction(context, (transaction) =>
+      broadcastDogEvent(transaction, { dogIds }, tick),
+    );
+  } catch (error) {
+    if (classifyFailure(error) === 'unavailable') throw error;
+    if (dogIds.length === 1) {
+      context.logger.error({ err: error, dogId: dogIds[0] }, 'Applying a deadline failed');
+      return;
+    }
+    const middleIndex = Math.ceil(dogIds.length / 2);
+    await applyTick(context, dogIds.slice(0, middleIndex), tick);
+    await applyTick(context, dogIds.slice(middleIndex), tick);
+  }
+}
+
 /** Safe on many replicas: under the row lock, a second tick finds the deadline already applied. */
 export async function applyDogDeadlines(
   context: ServiceContext,
@@ -66,8 +85,6 @@ export async function applyDogDeadlines(
   const dueDogIds = await listDueDogIds(context.db, context.clock.getNow());
   for (let offset = 0; offset < dueDogIds.length; offset += DEADLINE_BATCH_SIZE) {
     const dogIds = dueDogIds.slice(offset, offset + DEADLINE_BATCH_SIZE);
-    await runTransaction(context, (transaction) =>
-      broadcastDogEvent(transaction, { dogIds }, { type: 'tick', listeningSinceMs }),
-    );
+    await applyTick(context, dogIds, { type: 'tick', listeningSinceMs });
   }
 }
