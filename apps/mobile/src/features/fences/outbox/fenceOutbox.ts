@@ -47,3 +47,7 @@ export function discardFailedEdit(fenceId: string): Promise<void> {
     edits.filter((edit) => edit.fenceId !== fenceId || !edit.failure),
   );
 }
+
+export function retryStorageWrite(): Promise<void> {
+  return fenceOutbox.updateEdits((edits) => edits);
+}

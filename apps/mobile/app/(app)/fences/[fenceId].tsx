@@ -1,0 +1,1 @@
+export { FenceEditorScreen as default } from '@/src/features/fences/screens/FenceEditorScreen';

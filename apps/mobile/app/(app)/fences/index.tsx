@@ -1,0 +1,1 @@
+export { FencesScreen as default } from '@/src/features/fences/screens/FencesScreen';
