@@ -58,6 +58,10 @@ export async function startCollarFleet(
         simulator: simulators.get(row.id) ?? (await startSimulator(row)),
       })),
     );
+    // The console has no controls for a released collar, so it must not stay silent.
+    for (const { dogId, simulator } of collars) {
+      if (!dogId && simulator.getState().isSilent) simulator.setSilent(false);
+    }
   }
 
   async function runRefreshLoop(): Promise<void> {

@@ -27,9 +27,6 @@ export async function startTestDevStack() {
     settings,
     baseUrl,
     consoleUrl: `http://127.0.0.1:${consolePort}`,
-    /** Moves every dog one extra step, ahead of real time. */
-    advanceStep: () =>
-      stack.fleet.listCollars().forEach(({ simulator }) => simulator.advanceStep()),
     async signIn(body: SignInRequest) {
       const session = await createApiClient(baseUrl).call(accountEndpoints.signIn, { body });
       return { ...createApiClient(baseUrl, session.token), ...session };

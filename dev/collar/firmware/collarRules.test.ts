@@ -122,7 +122,7 @@ it('rule 6: runs each unexpired command once, and no expired command', () => {
   });
 });
 
-it('rule 8: delivers every fix in order and every feedback, whenever PUBACKs arrive', () => {
+it('rule 7: delivers every fix in order and every feedback, whenever PUBACKs arrive', () => {
   const listFixTimes = (uplinks) =>
     uplinks
       .flatMap((message) => (message.type === 'fix' ? message : (message.fixes ?? [])))
