@@ -45,6 +45,19 @@ function buildConfigMessage(
   };
 }
 
+/** Returns `collar` with the send recorded. */
+function sendConfig(
+  transaction: Transaction,
+  collar: CollarConfigRow,
+  fences: ConfigFenceRow[],
+): CollarConfigRow {
+  const message = buildConfigMessage(collar, fences);
+  publishAfterCommit(transaction, getDownlinkTopic(collar.id), message);
+  const vertexCount = message.fences.reduce((sum, { polygon = [] }) => sum + polygon.length, 0);
+  const configState = markConfigSent(collar.configState, transaction.now.getTime(), vertexCount);
+  return { ...collar, configState };
+}
+
 /** Writes `collars`, whose rows the caller has locked, and sends each config that is due. */
 export async function saveAndSendConfigs(
   transaction: Transaction,
@@ -61,15 +74,11 @@ export async function saveAndSendConfigs(
       await listConfigFences(transaction.db, householdId, version),
     );
   }
-  for (const collar of dueCollars) {
-    const message = buildConfigMessage(collar, fencesByHousehold.get(collar.householdId) ?? []);
-    publishAfterCommit(transaction, getDownlinkTopic(collar.id), message);
-  }
   await updateCollarConfigs(
     transaction.db,
     collars.map((collar) =>
       dueCollars.has(collar)
-        ? { ...collar, configState: markConfigSent(collar.configState, nowMs) }
+        ? sendConfig(transaction, collar, fencesByHousehold.get(collar.householdId) ?? [])
         : collar,
     ),
   );

@@ -155,7 +155,7 @@ test('shows a rejection with its reason until Retry, and still confirms settings
 test('resends a config until it is acknowledged', async () => {
   await createFence(owner);
   const config = await waitForConfig(1);
-  nowMs += 5000;
+  nowMs += 6000;
   expect(await waitForConfig(2)).toEqual(config);
   await acceptConfig(config);
 

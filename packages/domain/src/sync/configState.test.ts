@@ -71,6 +71,10 @@ test('doubles the resend delay up to 10 minutes', () => {
   expect(delaysS).toEqual([5, 10, 20, 40, 80, 160, 320, 600, 600]);
 });
 
+test('gives a large config time to transfer before the first resend', () => {
+  expect(markConfigSent(changeFences(syncedState, 2, 0), 0, 100_000).sendAtMs).toBe(305_000);
+});
+
 test('coalesces changes for a silent collar and keeps its state small', () => {
   let state = syncedState;
   for (let version = 2; version < 1000; version++) {

@@ -8,6 +8,8 @@ import {
 
 const MIN_RESEND_DELAY_MS = 5000;
 const MAX_RESEND_DELAY_MS = 10 * 60_000;
+/** About 30 bytes a vertex on a cellular link of 10 KB/s. */
+const VERTEX_TRANSFER_MS = 3;
 /** Past this many unanswered versions, changes are coalesced into the next resend. */
 const MAX_IN_FLIGHT_VERSIONS = 8;
 /** A collar that reports an older version than these gets a full config. */
@@ -121,13 +123,15 @@ export function isConfigDue({ sendAtMs }: ConfigState, nowMs: number): boolean {
   return sendAtMs !== null && sendAtMs <= nowMs;
 }
 
-export function markConfigSent(state: ConfigState, nowMs: number): ConfigState {
+/** The resend waits for `vertexCount` vertices to transfer, or copies would queue ahead of commands. */
+export function markConfigSent(state: ConfigState, nowMs: number, vertexCount = 0): ConfigState {
+  const backoffMs = Math.min(MIN_RESEND_DELAY_MS * 2 ** state.sendCount, MAX_RESEND_DELAY_MS);
   const sentVersions = [...new Set([...state.sentVersions, state.desiredVersion])];
   return {
     ...state,
     sentVersions: sentVersions.slice(-MAX_SENT_VERSIONS),
     sendCount: state.sendCount + 1,
-    sendAtMs: nowMs + Math.min(MIN_RESEND_DELAY_MS * 2 ** state.sendCount, MAX_RESEND_DELAY_MS),
+    sendAtMs: nowMs + vertexCount * VERTEX_TRANSFER_MS + backoffMs,
   };
 }
 
