@@ -1,0 +1,153 @@
+import { provisionCollars } from '@roamwell/api/services/collars';
+import { insertMembership } from '@roamwell/api/repositories/households';
+import { accountEndpoints } from '@roamwell/contracts/accounts';
+import { alertEndpoints } from '@roamwell/contracts/alerts';
+import { collarEndpoints } from '@roamwell/contracts/collars';
+import { commandEndpoints } from '@roamwell/contracts/commands';
+import { dogEndpoints } from '@roamwell/contracts/dogs';
+import { fenceEndpoints } from '@roamwell/contracts/fences';
+import { trackingEndpoints } from '@roamwell/contracts/tracking';
+import { createOwner } from '@roamwell/test/support/accounts';
+import { createRectangle } from '@roamwell/test/support/coordinates';
+import {
+  buildDogBody,
+  buildFenceBody,
+  createDog,
+  createFence,
+  getDog,
+  listFences,
+} from '@roamwell/test/support/records';
+import { startTestServer } from '@roamwell/test/support/testServer';
+import { afterAll, describe, expect, test } from 'vitest';
+
+import { startApiStandIn } from './server';
+
+const server = await startTestServer();
+const realApi = {
+  ...server,
+  provisionCollar: async () => (await provisionCollars(server.context, 1))[0],
+  addMember: (householdId, userId) => insertMembership(server.context.db, householdId, userId),
+};
+
+describe.each([
+  ['real API', realApi],
+  ['stand-in', await startApiStandIn()],
+])('%s', (_name, api) => {
+  afterAll(() => api.close());
+
+  async function createHousehold() {
+    const [owner, member] = [await createOwner(api), await createOwner(api)];
+    await api.addMember(owner.householdId, member.user.id);
+    const dog = await createDog(owner);
+    const { serial } = await api.provisionCollar();
+    const collar = await owner.call(collarEndpoints.claimCollar, {
+      body: { dogId: dog.id, serial: serial.toLowerCase() },
+    });
+    return { owner, member, dog, collar };
+  }
+
+  test('signs up, in and out', async () => {
+    const owner = await createOwner(api);
+    const body = { email: owner.user.email.toUpperCase(), password: owner.password };
+    expect((await owner.call(accountEndpoints.signIn, { body })).user).toEqual(owner.user);
+    expect(
+      (await owner.send(accountEndpoints.signIn, { body: { ...body, password: 'wrong' } })).status,
+    ).toBe(401);
+    await expect(createOwner(api, body)).rejects.toThrow('409');
+    expect((await owner.send(accountEndpoints.signOut)).status).toBe(204);
+    expect((await owner.send(accountEndpoints.getAccount)).status).toBe(401);
+  });
+
+  test('validates, changes and deletes a dog, and hides it from other households', async () => {
+    const { owner, member, dog } = await createHousehold();
+    const params = { id: dog.id };
+    expect(dog).toMatchObject({
+      collarId: null,
+      fenceFeedback: { kind: 'vibrate', intensity: 3 },
+      status: { displayState: 'unknown' },
+    });
+    expect(
+      await owner.send(dogEndpoints.createDog, { body: buildDogBody({ name: ' ' }) }),
+    ).toMatchObject({ status: 422, body: { field: 'name', message: "Enter your dog's name" } });
+    await owner.call(dogEndpoints.updateDog, { params, body: { name: 'Pepper' } });
+    expect((await member.call(dogEndpoints.listDogs)).items).toMatchObject([{ name: 'Pepper' }]);
+    expect((await member.call(trackingEndpoints.listFixes, { params })).items).toEqual([]);
+    expect((await (await createOwner(api)).send(dogEndpoints.getDog, { params })).status).toBe(404);
+    expect((await member.send(dogEndpoints.deleteDog, { params })).status).toBe(403);
+    expect((await owner.send(dogEndpoints.deleteDog, { params })).status).toBe(204);
+  });
+
+  test('claims a collar once', async () => {
+    const { owner, dog, collar } = await createHousehold();
+    const otherOwner = await createOwner(api);
+    const dogId = (await createDog(otherOwner)).id;
+    const claimCollar = (serial) =>
+      otherOwner.send(collarEndpoints.claimCollar, { body: { dogId, serial } });
+    expect(await getDog(owner, dog.id)).toMatchObject({ collar, collarSync: { state: 'pending' } });
+    expect(await claimCollar(collar.serial)).toMatchObject({
+      status: 409,
+      body: { message: 'Collar is registered to another account' },
+    });
+    expect((await claimCollar('RW-0000-0000-0000')).status).toBe(404);
+  });
+
+  test('validates, versions and deletes fences', async () => {
+    const { owner, member, collar } = await createHousehold();
+    const fence = await createFence(owner);
+    const params = { id: fence.id };
+    const renameFence = (name) =>
+      owner.send(fenceEndpoints.updateFence, { params, body: { ...fence, name } });
+    const child = { type: 'restricted', parentId: fence.id };
+    expect(fence).toMatchObject({
+      version: 1,
+      syncState: 'pending',
+      collars: [{ collarId: collar.id, state: 'pending' }],
+    });
+    expect(await createFence(owner, { id: fence.id, name: 'Replayed' })).toEqual(fence);
+    expect((await renameFence('Paddock')).body.version).toBe(2);
+    expect((await renameFence('Paddock')).body.version).toBe(2);
+    expect(await renameFence('Stale')).toMatchObject({
+      status: 409,
+      body: { code: 'versionConflict' },
+    });
+    expect(
+      await owner.send(fenceEndpoints.createFence, {
+        body: buildFenceBody({ ...child, polygon: createRectangle(50, 10, 150, 90) }),
+      }),
+    ).toMatchObject({ status: 422, body: { vertexIndexes: [1, 2] } });
+
+    await createFence(owner, { ...child, polygon: createRectangle(10, 10, 90, 90) });
+    expect((await member.send(fenceEndpoints.deleteFence, { params })).status).toBe(403);
+    expect(await listFences(member)).toHaveLength(2);
+    await owner.call(fenceEndpoints.deleteFence, { params });
+    expect(await listFences(member)).toEqual([]);
+  });
+
+  test('queues the commands that a role may send', async () => {
+    const { owner, member, dog } = await createHousehold();
+    const { status, body } = await member.send(commandEndpoints.createCommand, {
+      body: { dogId: dog.id, kind: 'recall' },
+    });
+    expect([status, body.status, body.senderId]).toEqual([201, 'queued', member.user.id]);
+    expect(await owner.call(commandEndpoints.getCommand, { params: { id: body.id } })).toEqual(
+      body,
+    );
+    expect(
+      (await member.send(commandEndpoints.createCommand, { body: { dogId: dog.id, kind: 'tone' } }))
+        .status,
+    ).toBe(403);
+    expect(
+      (await owner.call(commandEndpoints.listCommands, { params: { id: dog.id } })).items,
+    ).toEqual([body]);
+  });
+
+  test('starts with no alerts', async () => {
+    const owner = await createOwner(api);
+    expect((await owner.send(alertEndpoints.markAllAlertsRead)).status).toBe(204);
+    expect(await owner.call(alertEndpoints.listAlerts)).toEqual({
+      items: [],
+      nextCursor: null,
+      unreadCount: 0,
+    });
+  });
+});
