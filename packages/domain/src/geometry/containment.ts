@@ -24,8 +24,15 @@ const LOWER_BOUNDARY_RANK = -1;
 const CHILD_RANK = 0;
 const UPPER_BOUNDARY_RANK = 1;
 
-/** One endpoint of `edge`. */
-type SweepEvent = { x: number; y: number; edge: SweepEdge; vertexIndex: number; isStart: boolean };
+/** One endpoint of `edge`. An end refers to its `start`, which holds the edge's node. */
+type SweepEvent = {
+  x: number;
+  y: number;
+  edge: SweepEdge;
+  vertexIndex: number;
+  start: SweepEvent | null;
+  node: SweepNode | null;
+};
 
 function isCounterclockwise(ring: Ring): boolean {
   let first = 0;
@@ -53,10 +60,25 @@ function createEvents(parent: Ring, child: Ring): SweepEvent[] {
       startIndex,
       isForward ? forwardRank : 0 - forwardRank,
     );
-    events.push(
-      { x: edge.x1, y: edge.y1, edge, vertexIndex: startIndex, isStart: true },
-      { x: edge.x2, y: edge.y2, edge, vertexIndex: endIndex, isStart: false },
-    );
+    const start: SweepEvent = {
+      x: edge.x1,
+      y: edge.y1,
+      edge,
+      vertexIndex: startIndex,
+      start: null,
+      node: null,
+    };
+    const end: SweepEvent = {
+      x: edge.x2,
+      y: edge.y2,
+      edge,
+      vertexIndex: endIndex,
+      start,
+      node: null,
+    };
+    // Ring order leaves monotone runs, which the sort only has to merge.
+    if (isForward) events.push(start, end);
+    else events.push(end, start);
   }
 
   let west = Infinity;
@@ -75,7 +97,7 @@ function createEvents(parent: Ring, child: Ring): SweepEvent[] {
   }
   return events.sort(
     (first, second) =>
-      first.x - second.x || first.y - second.y || Number(first.isStart) - Number(second.isStart),
+      first.x - second.x || first.y - second.y || Number(!first.start) - Number(!second.start),
   );
 }
 
@@ -107,7 +129,6 @@ function isPointCovered(head: SweepNode, x: number, y: number): boolean {
 export function findUncontainedVertices(parent: Ring, child: Ring): number[] {
   const events = createEvents(parent, child);
   const head = createSweepLine();
-  const nodesByEdge = new Map<SweepEdge, SweepNode>();
   const uncheckedNodes: SweepNode[] = [];
   const outsideIndexes: number[] = [];
   const leavingEdgeIndexes: number[] = [];
@@ -117,16 +138,15 @@ export function findUncontainedVertices(parent: Ring, child: Ring): number[] {
     let childIndex: number | undefined;
     let isParentVertex = false;
     do {
-      const { edge, vertexIndex, isStart } = events[order++];
-      if (edge.rank === CHILD_RANK) childIndex = vertexIndex;
+      const event = events[order++];
+      if (event.edge.rank === CHILD_RANK) childIndex = event.vertexIndex;
       else isParentVertex = true;
-      if (isStart) {
-        const node = insertEdge(head, edge);
-        nodesByEdge.set(edge, node);
-        uncheckedNodes.push(node, node.below[0]);
-      } else {
-        const node = nodesByEdge.get(edge)!;
-        if (!node.isRemoved) uncheckedNodes.push(removeNode(node));
+      const endingNode = event.start?.node;
+      if (!endingNode) {
+        event.node = insertEdge(head, event.edge);
+        uncheckedNodes.push(event.node, event.node.below[0]);
+      } else if (!endingNode.isRemoved) {
+        uncheckedNodes.push(removeNode(endingNode));
       }
     } while (order < events.length && events[order].x === x && events[order].y === y);
 

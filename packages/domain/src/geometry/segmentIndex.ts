@@ -5,7 +5,7 @@ import { alignLongitude, computeDegreeLengths, computeDistanceM, type Position }
 
 /** Up to this count, a scan is faster than a tree. */
 const MAX_SCANNED_SEGMENT_COUNT = 32;
-/** Up to this distance, the local plane is within 2 cm of the geodesic below latitude 80°. */
+/** Up to this distance, the local plane is within 0.01% of the geodesic below latitude 80°. */
 const MAX_PLANAR_DISTANCE_M = 300;
 const ROUNDING_MARGIN_DEG = 1e-11;
 
@@ -44,12 +44,14 @@ export function createSegmentIndex(coordinates: Float64Array, bounds: Bounds): S
 
 /** A superset of the segments that meet the box. */
 export function findSegments(
-  { tree, xScale, scannedIndexes }: SegmentIndex,
+  { bounds, tree, xScale, scannedIndexes }: SegmentIndex,
   west: number,
   south: number,
   east: number,
   north: number,
 ): number[] {
+  if (west > bounds.east || east < bounds.west || south > bounds.north || north < bounds.south)
+    return [];
   return tree ? tree.search(west * xScale, south, east * xScale, north) : scannedIndexes;
 }
 

@@ -19,11 +19,11 @@ const MAX_EDGE_TEST_COUNT = 4_000_000;
 type Segment = [x1: number, y1: number, x2: number, y2: number];
 type Work = { edgeTestCount: number };
 
-/** Neighbors are identified by their `bounds` objects, so that an entry retains no other polygon. */
-const outlineCache = new WeakMap<
-  PreparedPolygon,
-  { neighborBounds: Bounds[]; outline: SegmentIndex }
->();
+/** Each polygon's part of the outline, built on first use; null when that is all of its edges. */
+type Outlines = (SegmentIndex | null | undefined)[];
+
+/** Keyed by a union's first polygon. Members are identified by `bounds`, so none is retained. */
+const outlineCache = new WeakMap<PreparedPolygon, { memberBounds: Bounds[]; outlines: Outlines }>();
 
 /** The degrees that convert `lng` into the longitude range of `bounds`. */
 function getLongitudeShift(lng: number, bounds: Bounds): number {
@@ -142,21 +142,32 @@ function buildOutline(polygon: PreparedPolygon, neighbors: PreparedPolygon[]): S
   return createSegmentIndex(new Float64Array(outlineCoordinates), polygon.bounds);
 }
 
-function getOutline(polygon: PreparedPolygon, polygons: readonly PreparedPolygon[]): SegmentIndex {
-  const neighbors = polygons.filter(
-    (other) => other !== polygon && areNeighbors(polygon, other.bounds),
-  );
-  if (neighbors.length === 0) return polygon;
-  const cached = outlineCache.get(polygon);
+function getCachedOutlines(polygons: readonly PreparedPolygon[]): Outlines {
+  const cached = outlineCache.get(polygons[0]);
   if (
-    cached?.neighborBounds.length === neighbors.length &&
-    neighbors.every(({ bounds }, index) => bounds === cached.neighborBounds[index])
+    cached?.memberBounds.length === polygons.length &&
+    polygons.every(({ bounds }, index) => bounds === cached.memberBounds[index])
   )
-    return cached.outline;
+    return cached.outlines;
 
-  const outline = buildOutline(polygon, neighbors);
-  outlineCache.set(polygon, { neighborBounds: neighbors.map(({ bounds }) => bounds), outline });
-  return outline;
+  const outlines: Outlines = new Array(polygons.length);
+  outlineCache.set(polygons[0], { memberBounds: polygons.map(({ bounds }) => bounds), outlines });
+  return outlines;
+}
+
+function getOutline(
+  polygons: readonly PreparedPolygon[],
+  index: number,
+  outlines: Outlines,
+): SegmentIndex {
+  const polygon = polygons[index];
+  if (outlines[index] === undefined) {
+    const neighbors = polygons.filter(
+      (other) => other !== polygon && areNeighbors(polygon, other.bounds),
+    );
+    outlines[index] = neighbors.length > 0 ? buildOutline(polygon, neighbors) : null;
+  }
+  return outlines[index] ?? polygon;
 }
 
 /**
@@ -169,16 +180,20 @@ export function findNearestOutline(
   position: Position,
   isInsideUnion: boolean,
 ): { polygonIndex: number; distanceM: number } {
+  if (polygons.length === 1)
+    return { polygonIndex: 0, distanceM: computeBoundaryDistanceM(polygons[0], position) };
   const nearest = { polygonIndex: -1, distanceM: Infinity };
-  function visitPolygon(index: number): void {
-    const segments = isInsideUnion ? getOutline(polygons[index], polygons) : polygons[index];
+  if (polygons.length === 0) return nearest;
+  const outlines = isInsideUnion ? getCachedOutlines(polygons) : null;
+
+  const visitPolygon = (index: number): void => {
+    const segments = outlines ? getOutline(polygons, index, outlines) : polygons[index];
     const distanceM = computeBoundaryDistanceM(segments, position);
     if (distanceM >= nearest.distanceM) return;
     nearest.polygonIndex = index;
     nearest.distanceM = distanceM;
-  }
+  };
 
-  if (polygons.length === 0) return nearest;
   const { eastM, northM } = computeDegreeLengths(position.lat);
   const boundsDistancesM = polygons.map(({ bounds }) => {
     const lng = alignLongitude(position.lng, getCenterLongitude(bounds));
