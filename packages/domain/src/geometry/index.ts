@@ -1,5 +1,11 @@
 export { computeAreaAcres } from './area';
 export { type Bounds, computeBounds, unwrapLongitudes } from './bounds';
-export { computeBearingDeg, computeDistanceM, offsetPosition, type Position } from './geodesy';
+export {
+  alignLongitude,
+  computeBearingDeg,
+  computeDistanceM,
+  offsetPosition,
+  type Position,
+} from './geodesy';
 export { containsPosition, type PreparedPolygon, preparePolygon } from './preparedPolygon';
 export { computeBoundaryDistanceM } from './segmentIndex';

@@ -1,7 +1,2 @@
-export {
-  classifyPosition,
-  getActiveFences,
-  type ZoneClassification,
-  type ZoneFence,
-} from './classifyPosition';
+export { classifyPosition, getActiveFences, type ZoneFence } from './classifyPosition';
 export { isDrift, isMarginalFix, isUsableFix } from './fixQuality';
