@@ -3,7 +3,6 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useCallback } from 'react';
 
-import { selectHousehold } from '@/src/features/household/stores/useHouseholdStore';
 import { callApi } from '@/src/services/apiClient';
 import { ApiError } from '@/src/services/apiError';
 import { invalidateResource } from '@/src/services/queryClient';
@@ -26,7 +25,6 @@ export function useOpenAlert(): AlertHandler {
     (alert) => {
       markAlertRead(alert.id);
       void localNotifications.dismissAlert(alert.id);
-      selectHousehold(alert.householdId);
       // From a stacked screen, `navigate` would push a second copy of the tabs.
       if (router.canDismiss()) router.dismissTo(getAlertPath(alert));
       else router.navigate(getAlertPath(alert));
