@@ -57,6 +57,11 @@ export type AlertPageQuery = z.infer<typeof alertPageQuerySchema>;
 const alertPageSchema = createListSchema(alertSchema).extend({ unreadCount: z.int() });
 export type AlertPage = z.infer<typeof alertPageSchema>;
 
+/** Null while the dog is away, and for a kind that has no return. */
+export function getReturnTime({ payload }: Alert): string | null {
+  return 'returnedAt' in payload ? payload.returnedAt : null;
+}
+
 /** The app route that an alert opens, from the list, a notification or an e-mail. */
 export function getAlertPath({ dogId }: Pick<Alert, 'dogId'>): `/?dogId=${string}` {
   return `/?dogId=${dogId}`;

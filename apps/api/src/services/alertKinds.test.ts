@@ -8,10 +8,10 @@ const NOW = new Date('2027-01-08T02:00:00Z');
 const TS = '2027-01-07T21:42:00Z';
 
 test.each([
-  ['Biscuit left Yard', 'Open the map', buildZoneContent()],
+  ['Biscuit left Yard', 'past the fence at 3:42 PM.', buildZoneContent()],
   [
     'Biscuit left the safe area',
-    'Open the map',
+    'past the fence at 3:42 PM.',
     buildZoneContent('fenceExit', { fenceName: null }),
   ],
   ['Biscuit left Yard earlier', 'at 3:42 PM.', buildZoneContent('fenceExit', { isPast: true })],
@@ -43,7 +43,7 @@ test.each([
     { kind: 'lowBattery', payload: { batteryPct: 4, thresholdPct: 5 } },
   ],
   [
-    "Biscuit's collar is offline",
+    "Biscuit's collar went offline",
     'since 11:55 PM on Jan 6.',
     { kind: 'offline', payload: { cause: 'noContact', since: '2027-01-07T05:55:00Z' } },
   ],

@@ -21,6 +21,13 @@ type AlertKindDefinition<Kind extends AlertKind> = {
 /** At or below this threshold, the text asks to charge at once. */
 const CRITICAL_BATTERY_PCT = 5;
 
+function toPastText({ title, message }: AlertText): AlertText {
+  return {
+    title: `${title} earlier`,
+    message: `${message} The collar could only report it later.`,
+  };
+}
+
 const ALERT_KINDS: { [Kind in AlertKind]: AlertKindDefinition<Kind> } = {
   fenceExit: {
     isUrgent: true,
@@ -35,15 +42,11 @@ const ALERT_KINDS: { [Kind in AlertKind]: AlertKindDefinition<Kind> } = {
               : `The fence pause ended while ${dogName} was still outside.`,
         };
       }
-      return payload.isPast
-        ? {
-            title: `${dogName} left ${fenceName} earlier`,
-            message: `This happened at ${formatTime(ts)}. The collar could only report it later.`,
-          }
-        : {
-            title: `${dogName} left ${fenceName}`,
-            message: `Open the map to see where ${dogName} is now.`,
-          };
+      const text = {
+        title: `${dogName} left ${fenceName}`,
+        message: `Seen past the fence at ${formatTime(ts)}.`,
+      };
+      return payload.isPast ? toPastText(text) : text;
     },
   },
   restrictedEntry: {
@@ -59,15 +62,11 @@ const ALERT_KINDS: { [Kind in AlertKind]: AlertKindDefinition<Kind> } = {
               : `The fence pause ended while ${dogName} was still in ${fenceName}.`,
         };
       }
-      return payload.isPast
-        ? {
-            title: `${dogName} entered ${fenceName} earlier`,
-            message: `${dogName} went into this restricted zone at ${formatTime(ts)}. The collar could only report it later.`,
-          }
-        : {
-            title: `${dogName} entered ${fenceName}`,
-            message: `This zone is restricted. Open the map to see where ${dogName} is now.`,
-          };
+      const text = {
+        title: `${dogName} entered ${fenceName}`,
+        message: `Seen in this restricted zone at ${formatTime(ts)}.`,
+      };
+      return payload.isPast ? toPastText(text) : text;
     },
   },
   lowBattery: {
@@ -88,7 +87,7 @@ const ALERT_KINDS: { [Kind in AlertKind]: AlertKindDefinition<Kind> } = {
     buildText: ({ payload }, { dogName, formatTime }) =>
       payload.cause === 'noContact'
         ? {
-            title: `${dogName}'s collar is offline`,
+            title: `${dogName}'s collar went offline`,
             message: `No signal since ${formatTime(payload.since)}. You won't get fence alerts until it reconnects.`,
           }
         : {

@@ -1,4 +1,4 @@
-import { type Alert, getAlertPath } from '@roamwell/contracts/alerts';
+import { type Alert, getAlertPath, getReturnTime } from '@roamwell/contracts/alerts';
 
 import type { MailMessage } from '../integrations/mailer';
 import { formatLocalTime } from './alertKinds';
@@ -11,8 +11,9 @@ export function buildAlertMail(
   now: Date,
 ): MailMessage {
   const timeLines = [`Time: ${formatLocalTime(alert.ts, timeZone, now)}`];
-  if ('returnedAt' in alert.payload && alert.payload.returnedAt) {
-    timeLines.push(`Came back: ${formatLocalTime(alert.payload.returnedAt, timeZone, now)}`);
+  const returnedAt = getReturnTime(alert);
+  if (returnedAt) {
+    timeLines.push(`Came back: ${formatLocalTime(returnedAt, timeZone, now)}`);
   }
   const paragraphs = [
     `${alert.title}. ${alert.message}`,

@@ -67,7 +67,7 @@ test('e-mails a link after 15 s, only to the user whose devices did not confirm'
     to: member.user.email,
     subject: 'Biscuit left Yard',
     text: [
-      'Biscuit left Yard. Open the map to see where Biscuit is now.',
+      'Biscuit left Yard. Seen past the fence at 3:42 PM.',
       'Time: 3:42 PM',
       `Open Roamwell:\nhttps://roamwell.test/?dogId=${dog.id}`,
       "We sent this e-mail because you hadn't opened this alert in the app.",

@@ -6,6 +6,7 @@ export const alerts = {
   today: 'Today',
   yesterday: 'Yesterday',
   cameBack: 'Came back at {{time}}, after {{duration}}',
+  messageWithReturn: '{{message}} Came back after {{duration}}.',
   showOlder: 'Show older alerts',
   view: 'View',
   offlineMessage: "New alerts can't reach this phone. These are the last ones it received.",

@@ -1,4 +1,4 @@
-import type { Alert } from '@roamwell/contracts/alerts';
+import { type Alert, getReturnTime } from '@roamwell/contracts/alerts';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -22,11 +22,12 @@ export const AlertRow = memo(function AlertRow({ alert, onPress }: Props): React
   const { user } = useAccount();
   const { timeZone } = useHousehold(alert.householdId);
   const isUnread = !alert.readBy.includes(user.id);
-  const returnedAt = 'returnedAt' in alert.payload ? alert.payload.returnedAt : null;
+  const returnedAt = getReturnTime(alert);
+  const { icon, tone } = ALERT_APPEARANCES[alert.kind];
   return (
     <Touchable onPress={() => onPress(alert)} testID="alert-row">
       <Card style={[styles.card, isUnread && styles.unreadCard]}>
-        <IconCircle {...ALERT_APPEARANCES[alert.kind]} />
+        <IconCircle icon={icon} tone={tone} />
         <View style={styles.body}>
           <View style={styles.line}>
             <Text isSecondary style={styles.lineText} variant="micro">

@@ -5,6 +5,7 @@ import { useAccount } from '@/src/features/household/hooks/useAccount';
 import { useHouseholdEvents } from '@/src/features/household/hooks/useHouseholdEvents';
 import { useAppServices } from '@/src/services/appServices';
 import { invalidateResource } from '@/src/services/queryClient';
+import { getServerNowMs } from '@/src/services/serverClock';
 
 import { presentAlert, recordPresentation, wasAlertPresented } from '../services/alertPresenter';
 import { localNotifications } from '../services/localNotifications';
@@ -12,6 +13,9 @@ import type { AlertHandler } from '../services/localNotifications.types';
 import { useAlerts } from './useAlerts';
 import { useNotificationSetup } from './useNotificationSetup';
 import { useOpenAlert } from './useOpenAlert';
+
+/** An older alert is history, such as that of a household that the user has just joined. */
+const MAX_MISSED_ALERT_AGE_MS = 12 * 3_600_000;
 
 /** Keeps the first of `alerts` for each dog and kind, so that a backlog is not replayed in full. */
 function omitSupersededAlerts(alerts: Alert[]): Alert[] {
@@ -34,8 +38,11 @@ function useMissedAlerts(openAlert: AlertHandler): void {
     if (!alerts || !previousAlerts) return;
     const previousIds = new Set(previousAlerts.map(({ id }) => id));
     const missedAlerts = omitSupersededAlerts(alerts).filter(
-      ({ id, readBy }) =>
-        !previousIds.has(id) && !readBy.includes(userId) && !wasAlertPresented(id),
+      ({ id, readBy, ts }) =>
+        getServerNowMs() - Date.parse(ts) < MAX_MISSED_ALERT_AGE_MS &&
+        !previousIds.has(id) &&
+        !readBy.includes(userId) &&
+        !wasAlertPresented(id),
     );
     // Oldest first, which leaves the newest in the toast.
     for (const alert of missedAlerts.reverse()) void presentAlert(alert, openAlert);

@@ -1,10 +1,11 @@
-import { type Alert, alertEndpoints } from '@roamwell/contracts/alerts';
+import { type Alert, alertEndpoints, getReturnTime } from '@roamwell/contracts/alerts';
 import { AppState } from 'react-native';
 
 import { showToast } from '@/src/components/feedback/Toasts';
 import { i18n } from '@/src/i18n';
 import { callApi } from '@/src/services/apiClient';
 import { onSessionEnd } from '@/src/services/session';
+import { formatDuration } from '@/src/utils/formatTime';
 
 import { ALERT_APPEARANCES } from '../utils/alertAppearances';
 import { localNotifications } from './localNotifications';
@@ -15,9 +16,11 @@ const TOAST_DURATION_MS = 10_000;
 const DUPLICATE_WINDOW_MS = 60_000;
 
 const presentationTimesMs = new Map<string, number>();
+let lastToast: { priority: number; endMs: number } | undefined;
 
 onSessionEnd(() => {
   presentationTimesMs.clear();
+  lastToast = undefined;
   void localNotifications.dismissAllAlerts();
 });
 
@@ -27,6 +30,25 @@ export function recordPresentation(alertId: string): void {
 
 export function wasAlertPresented(alertId: string): boolean {
   return presentationTimesMs.has(alertId);
+}
+
+/** An alert that reaches this device late may already have a return. */
+function formatMessage(alert: Alert): string {
+  const returnedAt = getReturnTime(alert);
+  if (!returnedAt) return alert.message;
+  const duration = formatDuration(Date.parse(returnedAt) - Date.parse(alert.ts));
+  return i18n.t('messageWithReturn', { ns: 'alerts', message: alert.message, duration });
+}
+
+/** Returns false in the background, and while a more important alert holds the toast. */
+function showAlertToast(alert: Alert, openAlert: AlertHandler): boolean {
+  const { icon, tone, priority } = ALERT_APPEARANCES[alert.kind];
+  if (AppState.currentState === 'background') return false;
+  if (lastToast && priority < lastToast.priority && Date.now() < lastToast.endMs) return false;
+  lastToast = { priority, endMs: Date.now() + TOAST_DURATION_MS };
+  const action = { label: i18n.t('view', { ns: 'alerts' }), onPress: () => openAlert(alert) };
+  showToast({ icon, tone, title: alert.title, message: alert.message, action }, TOAST_DURATION_MS);
+  return true;
 }
 
 /** Returns false when the system did not show the notification. */
@@ -45,14 +67,10 @@ export async function presentAlert(alert: Alert, openAlert: AlertHandler): Promi
   if (Date.now() - (presentationTimesMs.get(alert.id) ?? -Infinity) < DUPLICATE_WINDOW_MS) return;
   recordPresentation(alert.id);
 
-  const isInForeground = AppState.currentState !== 'background';
-  if (isInForeground) {
-    const action = { label: i18n.t('view', { ns: 'alerts' }), onPress: () => openAlert(alert) };
-    const { title, message } = alert;
-    showToast({ ...ALERT_APPEARANCES[alert.kind], title, message, action }, TOAST_DURATION_MS);
-  }
-  const isNotificationShown = await showNotification(alert);
-  if (!isInForeground && !isNotificationShown) return;
+  const displayedAlert = { ...alert, message: formatMessage(alert) };
+  const isToastShown = showAlertToast(displayedAlert, openAlert);
+  const isNotificationShown = await showNotification(displayedAlert);
+  if (!isToastShown && !isNotificationShown) return;
   // A lost confirmation only causes an e-mail.
   await callApi(alertEndpoints.confirmAlertDelivery, { params: { id: alert.id } }).catch(
     () => undefined,

@@ -3,9 +3,12 @@ import type { AlertKind } from '@roamwell/contracts/alerts';
 import type { IconName } from '@/src/components/ui/Icon';
 import type { Tone } from '@/src/theme';
 
-export const ALERT_APPEARANCES: Record<AlertKind, { icon: IconName; tone: Tone }> = {
-  fenceExit: { icon: 'exit-outline', tone: 'warning' },
-  restrictedEntry: { icon: 'ban-outline', tone: 'restricted' },
-  lowBattery: { icon: 'battery-dead-outline', tone: 'accent' },
-  offline: { icon: 'cloud-offline-outline', tone: 'neutral' },
+/** A toast never replaces one with a higher `priority`. */
+type AlertAppearance = { icon: IconName; tone: Tone; priority: number };
+
+export const ALERT_APPEARANCES: Record<AlertKind, AlertAppearance> = {
+  fenceExit: { icon: 'exit-outline', tone: 'warning', priority: 1 },
+  restrictedEntry: { icon: 'ban-outline', tone: 'restricted', priority: 1 },
+  lowBattery: { icon: 'battery-dead-outline', tone: 'accent', priority: 0 },
+  offline: { icon: 'cloud-offline-outline', tone: 'neutral', priority: 0 },
 };
