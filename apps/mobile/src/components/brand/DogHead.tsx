@@ -1,17 +1,18 @@
 import type { ReactElement } from 'react';
 import { Circle, Ellipse, G, Path } from 'react-native-svg';
 
-import { brandColors } from './palette';
+import { brandColors, type CoatColors, COATS } from './palette';
 
 export type DogExpression = 'happy' | 'curious' | 'asleep';
 
-const { coat, cream, ear, ink, tongue, white } = brandColors;
+const { cream, ink, tongue, white } = brandColors;
 const lineProps = { fill: 'none', stroke: ink, strokeLinecap: 'round', strokeWidth: 1.8 } as const;
 
-type Props = { expression: DogExpression };
+type Props = { expression: DogExpression; coatColors?: CoatColors };
 
 /** SVG shapes centered on the origin, 96 units wide and 64 high. */
-export function DogHead({ expression }: Props): ReactElement {
+export function DogHead({ expression, coatColors = COATS[0] }: Props): ReactElement {
+  const { coat, ear } = coatColors;
   return (
     <G>
       <Path

@@ -15,6 +15,20 @@ export const brandColors = {
   white: '#FFFFFF',
 } as const;
 
+export type CoatColors = { coat: string; ear: string };
+
+/** The mascot's coat comes first. Each is light enough for the eyes to show. */
+export const COATS: CoatColors[] = [
+  brandColors,
+  { coat: '#AEB8C2', ear: '#5F6C7A' },
+  { coat: '#B57F58', ear: '#6B4128' },
+  { coat: '#EBD0A0', ear: '#C2955A' },
+  { coat: '#DE9550', ear: '#4A4340' },
+  { coat: '#E7E0D6', ear: '#8A4F33' },
+  { coat: '#E57F48', ear: '#96401C' },
+  { coat: '#8D8884', ear: '#504B49' },
+];
+
 const lightScenery = {
   sky: '#E3F5F2',
   hill: '#C6E9D6',

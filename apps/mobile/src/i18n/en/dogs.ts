@@ -61,6 +61,7 @@ export const dogs = {
     scan: 'Scan QR code',
     stopScan: 'Stop scanning',
     serial: 'Serial number',
+    serialPlaceholder: 'RW-XXXX-XXXX-XXXX',
     submit: 'Pair collar',
     skip: 'Skip for now',
     paired: 'Collar paired',
@@ -71,6 +72,10 @@ export const dogs = {
     cameraUnavailable: {
       title: "The camera didn't start",
       message: 'Type the serial number below instead.',
+    },
+    foreignCode: {
+      title: "That isn't a Roamwell collar code",
+      message: 'Scan the QR code on the collar itself, or type the serial number below.',
     },
     openSettings: 'Open Settings',
   },
@@ -129,7 +134,7 @@ export const dogs = {
     pausedBy: 'Paused by {{name}}.',
     pausedByFormerMember: 'Paused by a former member.',
     confirmed: 'Confirmed by the collar.',
-    unconfirmed: "The collar hasn't confirmed, so {{name}} may still get fence feedback.",
+    unconfirmed: "The collar hasn't confirmed and may still give feedback.",
     end: 'End pause',
   },
   feedback: {
@@ -140,7 +145,7 @@ export const dogs = {
     descriptions: {
       tone: 'Only beeps, near the boundary and past it.',
       vibrate: 'Beeps near the boundary, and vibrates past it.',
-      static: 'Beeps near the boundary, and gives a static pulse past it.',
+      static: 'Beeps near the boundary, and gives a pulse past it.',
     },
     intensity: 'Intensity',
     intensityValue: '{{intensity}} of {{max}}',

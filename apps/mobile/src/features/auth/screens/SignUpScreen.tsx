@@ -13,6 +13,7 @@ import { TitleBar } from '@/src/components/layout/TitleBar';
 import { Button } from '@/src/components/ui/Button';
 import { FormTextField } from '@/src/components/ui/FormTextField';
 import { useFormSubmit } from '@/src/hooks/useFormSubmit';
+import { useIsShortWindow } from '@/src/hooks/useIsShortWindow';
 import { spacing } from '@/src/theme';
 
 import { AuthHeading } from '../components/AuthHeading';
@@ -24,6 +25,7 @@ const formSchema = signUpSchema.pick({ displayName: true, email: true, password:
 
 export function SignUpScreen(): ReactElement {
   const { t } = useTranslation('auth');
+  const isShortWindow = useIsShortWindow();
   const signUp = useSignUp();
   const form = useForm({
     defaultValues: { displayName: '', email: '', password: '' },
@@ -36,7 +38,7 @@ export function SignUpScreen(): ReactElement {
     <Screen header={<TitleBar title={t('signUp.screenTitle')} />}>
       <View style={styles.content}>
         <AuthHeading
-          illustration={<DogIllustration scene="fence" width={180} />}
+          illustration={<DogIllustration scene="fence" width={isShortWindow ? 120 : 200} />}
           message={t('signUp.message')}
           title={t('signUp.title')}
         />

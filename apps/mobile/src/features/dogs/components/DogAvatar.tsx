@@ -5,12 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { DogHead } from '@/src/components/brand/DogHead';
+import { COATS } from '@/src/components/brand/palette';
 import { resolveApiUrl } from '@/src/services/apiClient';
 import { onSessionEnd, useSessionStore } from '@/src/services/session';
-import { radius, type Tone, useColors } from '@/src/theme';
-
-/** Tells dogs without a photo apart. */
-const BACKGROUND_TONES: Tone[] = ['primary', 'rest', 'restricted', 'safe'];
+import { radius, useColors } from '@/src/theme';
 
 onSessionEnd(() => {
   void Image.clearMemoryCache();
@@ -35,12 +33,13 @@ export function DogAvatar({ dog: { id, photoUrl }, size = 48, onDisplay }: Props
         : null,
     [photoUrl, token],
   );
-  const tone = BACKGROUND_TONES[id.charCodeAt(0) % BACKGROUND_TONES.length];
-  const backgroundColor = useColors().tones[tone].background;
+  // The coat tells dogs without a photo apart, on the map above all.
+  const coatColors = COATS[parseInt(id[0], 16) % COATS.length];
+  const backgroundColor = useColors().tones.primary.background;
   return (
     <View aria-hidden style={[styles.circle, { backgroundColor, height: size, width: size }]}>
       <Svg height={size} viewBox="-56 -56 112 112" width={size}>
-        <DogHead expression="happy" />
+        <DogHead coatColors={coatColors} expression="happy" />
       </Svg>
       {source && (
         <Image

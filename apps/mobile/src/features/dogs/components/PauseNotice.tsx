@@ -25,7 +25,7 @@ export function PauseNotice({ dog }: Props): ReactElement | null {
   const otherAuthorText = name ? t('pause.pausedBy', { name }) : t('pause.pausedByFormerMember');
   const sentences = [
     pause.userId === user.id ? t('pause.pausedByYou') : otherAuthorText,
-    isConfirmed ? t('pause.confirmed') : t('pause.unconfirmed', { name: dog.name }),
+    t(isConfirmed ? 'pause.confirmed' : 'pause.unconfirmed'),
   ];
 
   function handleEnd(): void {

@@ -94,6 +94,7 @@ export function PairingForm({ dog }: Props): ReactElement {
         label={t('pair.serial')}
         name="serial"
         onSubmitEditing={submitForm}
+        placeholder={t('pair.serialPlaceholder')}
       />
     </Screen>
   );

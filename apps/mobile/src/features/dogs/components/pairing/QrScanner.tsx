@@ -1,3 +1,4 @@
+import { parseSerial } from '@roamwell/contracts/collarSerials';
 import { useCameraPermissions } from 'expo-camera';
 import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +12,8 @@ import { useIsShortWindow } from '@/src/hooks/useIsShortWindow';
 import { prepareQrDecoder } from './prepareQrDecoder';
 import { Viewfinder } from './Viewfinder';
 
-type ScannerState = 'idle' | 'starting' | 'scanning' | 'cameraDenied' | 'cameraUnavailable';
+type ScannerState =
+  'idle' | 'starting' | 'scanning' | 'cameraDenied' | 'cameraUnavailable' | 'foreignCode';
 
 type Props = PropsWithChildren<{ isBusy: boolean; onScan: (payload: string) => void }>;
 
@@ -35,8 +37,10 @@ export function QrScanner({ isBusy, onScan, children }: Props): ReactElement {
   }
 
   function handleScan(payload: string): void {
-    setState('idle');
-    onScan(payload);
+    // Another product's code can hold a secret, such as a Wi-Fi password, so it is not sent.
+    const isCollarCode = parseSerial(payload) !== null;
+    setState(isCollarCode ? 'idle' : 'foreignCode');
+    if (isCollarCode) onScan(payload);
   }
 
   if (state === 'scanning') {
@@ -62,14 +66,14 @@ export function QrScanner({ isBusy, onScan, children }: Props): ReactElement {
         onPress={handleStart}
         variant="secondary"
       />
-      {(state === 'cameraDenied' || state === 'cameraUnavailable') && (
+      {state !== 'idle' && state !== 'starting' && (
         <Banner
           action={
             canOpenSettings
               ? { label: t('pair.openSettings'), onPress: () => Linking.openSettings() }
               : undefined
           }
-          icon="videocam-off-outline"
+          icon="alert-circle-outline"
           message={t(`pair.${state}.message`)}
           title={t(`pair.${state}.title`)}
           tone="warning"
