@@ -19,7 +19,8 @@ test('fence feedback and a pause read as confirmed only after the collar acknowl
   const collar = await connectCollar(server, credentials);
   await openApp(page, owner, `/dogs/${dog.id}`);
   const confirmedChip = page.getByText('Confirmed by the collar', { exact: true });
-  await expect(page.getByText('Not on the collar yet')).toBeVisible();
+  await expect(page.getByText('Waiting for collar')).toHaveCount(2);
+  await expect(confirmedChip).toBeHidden();
   await collar.acknowledgeConfig();
   await expect(confirmedChip).toBeVisible();
 

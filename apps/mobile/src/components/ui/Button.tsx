@@ -40,7 +40,7 @@ export function Button({
   const variantColors: Record<Variant, ToneColors> = {
     primary: { foreground: colors.onPrimary, background: colors.primary },
     secondary: colors.tones.primary,
-    neutral: colors.tones.neutral,
+    neutral: { foreground: colors.text, background: colors.tones.neutral.background },
     plain: { foreground: colors.primary, background: 'transparent' },
     danger: colors.tones.danger,
     destructive: colors.tones.error,

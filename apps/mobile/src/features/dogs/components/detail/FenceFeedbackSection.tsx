@@ -19,8 +19,11 @@ function ConfirmationChip({ dog: { collarSync } }: Props): ReactElement {
   const { t } = useTranslation('dogs');
   if (!collarSync)
     return <Chip icon="link-outline" label={t('feedback.noCollar')} tone="neutral" />;
-  return collarSync.pendingChanges.includes('fenceFeedback') ? (
-    <Chip icon="time-outline" label={t('feedback.unconfirmed')} tone="warning" />
+  if (collarSync.pendingChanges.includes('fenceFeedback'))
+    return <Chip icon="time-outline" label={t('feedback.unconfirmed')} tone="warning" />;
+  // A new collar lists no change for the default feedback, although it has confirmed nothing.
+  return collarSync.state === 'pending' ? (
+    <Chip icon="time-outline" label={t('collar.syncStates.pending')} tone="neutral" />
   ) : (
     <Chip icon="checkmark-circle-outline" label={t('feedback.confirmed')} tone="safe" />
   );
