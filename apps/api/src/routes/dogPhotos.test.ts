@@ -78,6 +78,11 @@ test('serves a photo to the household only, and lets only the owner change it', 
 });
 
 const jpegContent = await createImage('brown', 800, 800).jpeg().toBuffer();
+// The height and width follow the start-of-frame marker, its length and its precision.
+const oversizedJpegContent = Buffer.from(jpegContent);
+const dimensionsOffset = jpegContent.indexOf('ffc0', 0, 'hex') + 5;
+oversizedJpegContent.writeUInt16BE(12_000, dimensionsOffset);
+oversizedJpegContent.writeUInt16BE(12_000, dimensionsOffset + 2);
 
 test.each([
   ['an empty file', '', 422, 'as a picture'],
@@ -90,6 +95,8 @@ test.each([
   ],
   ['a truncated JPEG', jpegContent.subarray(0, jpegContent.length / 2), 422, 'as a picture'],
   ['a file one byte over the limit', Buffer.alloc(MAX_PHOTO_BYTES + 1), 413, '10 MB'],
+  ['a file of twice the limit', Buffer.alloc(2 * MAX_PHOTO_BYTES), 413, '10 MB'],
+  ['a picture of 144 megapixels', oversizedJpegContent, 422, '120 megapixels'],
 ])('refuses %s and keeps the photo', async (_description, content, status, text) => {
   const dog = await createDogWithPhoto();
   expect(await uploadPhoto(owner, dog, content)).toMatchObject({
