@@ -55,3 +55,15 @@
   background: none;
   cursor: inherit;
 }
+
+/* Leaflet raises every SVG in its panes, as if it were a renderer. */
+.map-view .map-pin svg {
+  z-index: auto;
+}
+
+/* At a fractional zoom, tiles that only abut show seams. */
+.map-view .leaflet-container img.leaflet-tile {
+  min-width: 257px;
+  min-height: 257px;
+  mix-blend-mode: normal;
+}
