@@ -30,7 +30,8 @@ export async function insertFixes(db: Database, fixes: FixRow[]): Promise<string
 
 /**
  * Returns a JSON array of the newest `limit` fixes from `start` up to but excluding `end`, oldest
- * first. PostgreSQL writes the text, since a day holds 86,400 rows at one fix a second.
+ * first. PostgreSQL writes the text, since a day holds 86,400 rows at one fix a second. No column
+ * holds text, so nothing needs escaping.
  */
 export async function listFixesAsJson(
   db: Database,
@@ -38,17 +39,19 @@ export async function listFixesAsJson(
   { start, end, limit }: { start: Date; end?: Date; limit?: number },
 ): Promise<string> {
   const { rows } = await sql<{ items: string }>`
-    SELECT array_to_json(ARRAY(
-      SELECT row_to_json(fix) FROM (
-        SELECT round(date_part('epoch', ts) * 1000)::bigint AS id, collar_id AS "collarId",
-          to_char(ts AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS ts,
-          lat, lng, accuracy_m AS "accuracyM", speed_mps AS "speedMps"
-        FROM fixes
+    SELECT '[' || array_to_string(ARRAY(
+      SELECT concat(
+        '{"id":', round(date_part('epoch', ts) * 1000)::bigint, ',"collarId":"', collar_id,
+        '","ts":"', to_char(ts AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+        '","lat":', lat, ',"lng":', lng, ',"accuracyM":', accuracy_m, ',"speedMps":', speed_mps, '}'
+      )
+      FROM (
+        SELECT ts, collar_id, lat, lng, accuracy_m, speed_mps FROM fixes
         WHERE dog_id = ${dogId} AND ts >= ${start} AND ts < ${end ?? 'infinity'}
-        ORDER BY fixes.ts DESC
-        LIMIT ${limit ?? null}
-      ) AS fix ORDER BY id
-    ))::text AS items
+        ${limit === undefined ? sql`` : sql`ORDER BY ts DESC LIMIT ${limit}`}
+      ) AS selected
+      ORDER BY ts
+    ), ',') || ']' AS items
   `.execute(db);
   return rows[0].items;
 }
