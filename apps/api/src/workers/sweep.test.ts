@@ -4,7 +4,7 @@ import { connectCollar } from '@roamwell/test/support/mqttClients';
 import { startTestServer } from '@roamwell/test/support/testServer';
 import { createTrackedDog } from '@roamwell/test/support/trackedDog';
 import { sql } from 'kysely';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 
 import { applyDogDeadlines } from '../services/dogStates';
 
@@ -46,6 +46,29 @@ test('after server downtime, only a collar that stays silent raises an offline a
   await expect.poll(silent.listAlertKinds).toEqual(['offline']);
   expect(await reconnecting.listAlertKinds()).toEqual([]);
 });
+
+test.each([
+  { outageMs: 2 * MINUTE_MS, expectedKinds: [] },
+  { outageMs: 30_000, expectedKinds: ['offline'] },
+])(
+  'silence that ends in a database outage of $outageMs ms gives $expectedKinds',
+  async ({ outageMs, expectedKinds }) => {
+    const { getStatus, listAlertKinds } = await createInsideDog();
+    const { db, logger } = server.context;
+    const logError = vi.spyOn(logger, 'error').mockClear();
+    server.clock.advanceTime(10 * MINUTE_MS - outageMs);
+
+    await db.schema.alterTable('dogStates').renameTo('unavailable').execute();
+    await expect
+      .poll(() => logError.mock.calls.map(([{ taskName }]) => taskName))
+      .toContain('applyDogDeadlines');
+    server.clock.advanceTime(outageMs);
+    await db.schema.alterTable('unavailable').renameTo('dogStates').execute();
+
+    await expect.poll(getStatus).toMatchObject({ displayState: 'offline' });
+    expect(await listAlertKinds()).toEqual(expectedKinds);
+  },
+);
 
 test('a pause that ended during server downtime alerts at once', async () => {
   const { owner, dog, collar, listAlerts } = await createInsideDog();

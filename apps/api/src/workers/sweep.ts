@@ -1,7 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 
 import type { ServiceContext } from '../core/context';
-import { classifyFailure } from '../db/failures';
 import { expireCommands } from '../services/commands';
 import { resendDueConfigs } from '../services/configSync';
 import { applyDogDeadlines } from '../services/dogStates';
@@ -10,16 +9,22 @@ import { applyDogDeadlines } from '../services/dogStates';
 type SweepTask = (context: ServiceContext) => Promise<unknown>;
 
 const SWEEP_INTERVAL_MS = 1000;
+/** A shorter database failure does not explain a collar's silence, and postpones no alert. */
+const MIN_OUTAGE_DURATION_MS = 60_000;
 
-/** Silence counts against a collar only since this server and its database were last available. */
+/** Silence counts against a collar only since this server and its database became available. */
 function createDogDeadlineTask(): SweepTask {
   let listeningSinceMs = Infinity;
+  let failingSinceMs = Infinity;
   return async (context) => {
-    listeningSinceMs = Math.min(listeningSinceMs, context.clock.getNow().getTime());
+    const nowMs = context.clock.getNow().getTime();
+    const isAfterOutage = nowMs - failingSinceMs >= MIN_OUTAGE_DURATION_MS;
+    listeningSinceMs = isAfterOutage ? nowMs : Math.min(listeningSinceMs, nowMs);
     try {
       await applyDogDeadlines(context, listeningSinceMs);
+      failingSinceMs = Infinity;
     } catch (error) {
-      if (classifyFailure(error) === 'unavailable') listeningSinceMs = Infinity;
+      failingSinceMs = Math.min(failingSinceMs, nowMs);
       throw error;
     }
   };
