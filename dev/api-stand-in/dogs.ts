@@ -27,6 +27,7 @@ export function addDogHandlers({ setHandler }: Router, tables: Tables): void {
       collarSync: null,
       fenceFeedback: DEFAULT_FENCE_FEEDBACK,
       dangerModeEnabled: true,
+      vetPhone: null,
       createdAt: new Date().toISOString(),
       status: buildDogStatus(createDogState()),
     };

@@ -11,7 +11,7 @@ import {
 import type { Endpoint } from './endpoint';
 
 const zonePayloadSchema = z.object({
-  cause: z.enum(['movement', 'fenceChanged', 'pauseEnded']),
+  cause: z.enum(['movement', 'fenceChanged', 'pauseEnded', 'dangerEnded']),
   /** The Safe fence that was left, or the Restricted fence that was entered. */
   fenceName: z.string().nullable(),
   /** True when the fix was already old on arrival. */
@@ -29,11 +29,26 @@ const alertBaseSchema = z.object({
   title: z.string(),
   message: z.string(),
   readBy: z.array(idSchema),
+  /** Set only on the push that repeats an unopened Danger alert. It is no duplicate delivery. */
+  isRepeat: z.literal(true).optional(),
 });
 
 export const alertSchema = z.discriminatedUnion('kind', [
   alertBaseSchema.extend({ kind: z.literal('fenceExit'), payload: zonePayloadSchema }),
   alertBaseSchema.extend({ kind: z.literal('restrictedEntry'), payload: zonePayloadSchema }),
+  alertBaseSchema.extend({
+    kind: z.literal('danger'),
+    payload: z.object({
+      incidentId: idSchema,
+      eventId: idSchema,
+      /** When tone-only ends by the collar's timer. */
+      endsAt: timestampSchema,
+      /** True when Danger was already over on arrival. */
+      isPast: z.boolean(),
+      /** False for a further event within the same incident. */
+      isFirstEvent: z.boolean(),
+    }),
+  }),
   alertBaseSchema.extend({
     kind: z.literal('lowBattery'),
     payload: z.object({ batteryPct: z.int(), thresholdPct: z.int() }),

@@ -7,7 +7,7 @@ import { feedbackKindSchema, intensityCheck, intensitySchema } from './feedback'
 export const commandKindSchema = z.enum(['recall', 'stay', ...feedbackKindSchema.options]);
 export type CommandKind = z.infer<typeof commandKindSchema>;
 
-const commandSchema = z.object({
+export const commandSchema = z.object({
   id: idSchema,
   dogId: idSchema,
   senderId: idSchema,

@@ -12,6 +12,7 @@ import {
 } from './common';
 import type { Endpoint } from './endpoint';
 import { fenceFeedbackSchema } from './feedback';
+import { phoneNumberSchema } from './phoneNumbers';
 import { dogStatusSchema } from './tracking';
 
 export const MAX_DOG_NAME_LENGTH = 40;
@@ -52,6 +53,8 @@ export const dogSchema = z.object({
   collarSync: collarSyncSchema.nullable(),
   fenceFeedback: fenceFeedbackSchema,
   dangerModeEnabled: z.boolean(),
+  /** As typed. `buildDialUrl` turns it into a link. */
+  vetPhone: z.string().nullable(),
   createdAt: timestampSchema,
   status: dogStatusSchema,
 });
@@ -64,7 +67,11 @@ const dogCreationSchema = dogProfileSchema.extend({
 export type DogCreation = z.infer<typeof dogCreationSchema>;
 
 const dogUpdateSchema = dogProfileSchema
-  .extend({ fenceFeedback: fenceFeedbackSchema, dangerModeEnabled: z.boolean() })
+  .extend({
+    fenceFeedback: fenceFeedbackSchema,
+    dangerModeEnabled: z.boolean(),
+    vetPhone: phoneNumberSchema,
+  })
   .partial();
 export type DogUpdate = z.infer<typeof dogUpdateSchema>;
 

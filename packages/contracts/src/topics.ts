@@ -11,7 +11,8 @@ export type Topic<Payload> = string & { readonly [payloadType]?: Payload };
 export type FixMessage = PositionFix & { dogId: string; status: DogStatus };
 
 /** A kind of record that clients refetch after `recordsChanged`. */
-export type Resource = 'account' | 'alerts' | 'dogs' | 'feedback' | 'fences' | 'fixes';
+export type Resource =
+  'account' | 'alerts' | 'dogs' | 'feedback' | 'fences' | 'fixes' | 'incidents';
 
 export type HouseholdEvent =
   | { type: 'dogStatus'; dogId: string; status: DogStatus }

@@ -13,6 +13,7 @@ type NewDog = DogProfile & {
 };
 export type DogRow = NewDog & {
   dangerModeEnabled: boolean;
+  vetPhone: string | null;
   photoHash: string | null;
   collar: { id: string; serial: string; firmware: string | null; configState: ConfigState } | null;
 };

@@ -20,6 +20,7 @@ type AlertKindDefinition<Kind extends AlertKind> = {
 
 /** At or below this threshold, the text asks to charge at once. */
 const CRITICAL_BATTERY_PCT = 5;
+const TONE_ONLY_NOTICE = 'Fences stay tone-only until your dog is back inside.';
 
 function toPastText({ title, message }: AlertText): AlertText {
   return {
@@ -33,6 +34,12 @@ const ALERT_KINDS: { [Kind in AlertKind]: AlertKindDefinition<Kind> } = {
     isUrgent: true,
     buildText({ ts, payload }, { dogName, formatTime }) {
       const fenceName = payload.fenceName ?? 'the safe area';
+      if (payload.cause === 'dangerEnded') {
+        return {
+          title: `Still outside: ${dogName}`,
+          message: `Danger mode has ended, and ${dogName} was last seen outside ${fenceName}. ${TONE_ONLY_NOTICE}`,
+        };
+      }
       if (payload.cause !== 'movement') {
         return {
           title: `${dogName} is outside the safe area`,
@@ -53,6 +60,12 @@ const ALERT_KINDS: { [Kind in AlertKind]: AlertKindDefinition<Kind> } = {
     isUrgent: true,
     buildText({ ts, payload }, { dogName, formatTime }) {
       const fenceName = payload.fenceName ?? 'a restricted zone';
+      if (payload.cause === 'dangerEnded') {
+        return {
+          title: `Still in a restricted zone: ${dogName}`,
+          message: `Danger mode has ended, and ${dogName} was last seen in ${fenceName}. ${TONE_ONLY_NOTICE}`,
+        };
+      }
       if (payload.cause !== 'movement') {
         return {
           title: `${dogName} is in a restricted zone`,
@@ -68,6 +81,19 @@ const ALERT_KINDS: { [Kind in AlertKind]: AlertKindDefinition<Kind> } = {
       };
       return payload.isPast ? toPastText(text) : text;
     },
+  },
+  danger: {
+    isUrgent: true,
+    buildText: ({ ts, payload }, { dogName, formatTime }) =>
+      payload.isPast
+        ? toPastText({
+            title: `Possible danger: ${dogName} bolted`,
+            message: `A sudden sprint with signs of stress at ${formatTime(ts)}.`,
+          })
+        : {
+            title: `Possible danger: ${dogName} bolted${payload.isFirstEvent ? '' : ' again'}`,
+            message: `A sudden sprint with signs of stress at ${formatTime(ts)}. Fences are tone-only until ${formatTime(payload.endsAt)}, so ${dogName} can get away.`,
+          },
   },
   lowBattery: {
     isUrgent: false,

@@ -9,6 +9,7 @@ export const dogsMigration = `
     weight_kg double precision NOT NULL,
     fence_feedback jsonb NOT NULL,
     danger_mode_enabled boolean NOT NULL DEFAULT true,
+    vet_phone text,
     created_at timestamptz NOT NULL
   );
   CREATE INDEX ON dogs (household_id);

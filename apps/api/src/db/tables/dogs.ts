@@ -15,6 +15,7 @@ export type DogTables = {
     weightKg: number;
     fenceFeedback: JSONColumnType<FenceFeedback>;
     dangerModeEnabled: Generated<boolean>;
+    vetPhone: string | null;
     createdAt: Date;
   };
   dogPhotos: { dogId: string; contentHash: string; content: Buffer };

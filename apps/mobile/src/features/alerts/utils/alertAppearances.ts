@@ -7,6 +7,7 @@ import type { Tone } from '@/src/theme';
 type AlertAppearance = { icon: IconName; tone: Tone; priority: number };
 
 export const ALERT_APPEARANCES: Record<AlertKind, AlertAppearance> = {
+  danger: { icon: 'warning', tone: 'danger', priority: 2 },
   fenceExit: { icon: 'exit-outline', tone: 'warning', priority: 1 },
   restrictedEntry: { icon: 'ban-outline', tone: 'restricted', priority: 1 },
   lowBattery: { icon: 'battery-dead-outline', tone: 'accent', priority: 0 },
