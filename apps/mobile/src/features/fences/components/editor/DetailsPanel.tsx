@@ -55,7 +55,7 @@ export function DetailsPanel({ form, onSave }: Props): ReactElement {
         <View style={styles.fill}>
           <FormTextField
             control={form.control}
-            icon="pencil-outline"
+            icon="create-outline"
             isLabelHidden
             label={t('editor.name')}
             name="name"

@@ -52,7 +52,8 @@ export function FenceEditor({ originalFence, fences }: Props): ReactElement {
   );
 
   const form = useFenceForm({ originalFence, otherFences, polygon });
-  const releaseDiscardGuard = useDiscardGuard(form.isDirty || polygon !== initialPolygon);
+  const hasChanges = form.isDirty || polygon !== initialPolygon;
+  const releaseDiscardGuard = useDiscardGuard(hasChanges);
 
   /** The list shows the sync state of what was just saved or deleted. */
   function closeEditor(): void {
@@ -63,7 +64,8 @@ export function FenceEditor({ originalFence, fences }: Props): ReactElement {
   function requestSave(): Promise<void> {
     return form.submitForm({
       async onValid(content, areaAcres) {
-        await saveFence({ fenceId, householdId, draft: { content, areaAcres } }, originalFence);
+        const change = { fenceId, householdId, draft: { content, areaAcres } };
+        if (hasChanges || originalFence?.edit?.failure) await saveFence(change, originalFence);
         closeEditor();
       },
       onViolation({ vertexIndexes }) {

@@ -77,9 +77,11 @@ export function HandleOverlay({
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={styles.overlay}>
+        <DragPreview color={color} draft={draft} viewport={viewport} />
         {handles.map(({ label, isInvalid, ...handle }) => {
           const key = getHandleKey(handle);
           const { x, y } = projectVertex(handle.vertex, viewport);
+          const isStale = draggedKey !== null && (handle.isInsertion || key === draggedKey);
           return (
             <View
               key={key}
@@ -87,13 +89,12 @@ export function HandleOverlay({
               style={[styles.target, { transform: [{ translateX: x }, { translateY: y }] }]}
               testID={handle.isInsertion ? 'edge-handle' : 'vertex-handle'}
             >
-              {key !== draggedKey && (
+              {!isStale && (
                 <HandleDot appearance={getAppearance(handle, isInvalid)} color={color} />
               )}
             </View>
           );
         })}
-        <DragPreview color={color} draft={draft} viewport={viewport} />
       </View>
     </GestureDetector>
   );
