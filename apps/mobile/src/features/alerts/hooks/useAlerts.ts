@@ -1,6 +1,7 @@
 import { alertEndpoints, type AlertPage } from '@roamwell/contracts/alerts';
 import {
   type InfiniteData,
+  type QueryPersister,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useMutation,
@@ -23,7 +24,8 @@ export function useAlerts(): UseInfiniteQueryResult<InfiniteData<AlertPage>> {
       }),
     initialPageParam: null as string | null,
     getNextPageParam: ({ nextCursor }: AlertPage) => nextCursor,
-    persister: offlinePersister,
+    // The persister wraps the fetch of all pages, but its type has no page parameter.
+    persister: offlinePersister as QueryPersister<AlertPage, string[], string | null>,
     meta: { isPolled: true },
   });
 }
