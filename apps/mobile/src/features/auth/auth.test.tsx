@@ -24,7 +24,10 @@ test("signs up with the phone's time zone and units, and keeps the token in secu
   fireEvent.press(screen.getByText('Create account'));
 
   await screen.findByLabelText('Your profile');
-  expect(api.tables.users.at(-1)).toMatchObject({ email: 'new@roamwell.test', units: 'imperial' });
+  expect(api.tables.users.at(-1).user).toMatchObject({
+    email: 'new@roamwell.test',
+    units: 'imperial',
+  });
   expect(api.tables.households.at(-1).timeZone).toBe('America/Denver');
   expect(await SecureStore.getItemAsync('roamwell.session')).toContain(
     [...api.tables.userIdsByToken.keys()].at(-1),

@@ -6,7 +6,7 @@ import { callApi } from '@/src/services/apiClient';
 import { invalidateResource } from '@/src/services/queryClient';
 
 export function useRetryCollarSync(householdId: string): UseMutationResult<void, Error, void> {
-  return useMutation({
+  return useMutation<void, Error>({
     mutationFn: () => callApi(fenceEndpoints.retrySync, { body: { householdId } }),
     onSuccess: () => Promise.all([invalidateResource('dogs'), invalidateResource('fences')]),
     onError: showErrorToast,
