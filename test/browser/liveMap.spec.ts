@@ -107,6 +107,13 @@ test('lists dogs without a fix or a collar beside a located one', async ({
   await expect(page.getByTestId('dog-row').first()).toContainText('Moss');
   await expect(getDogRow(page, 'Moss')).toBeInViewport({ ratio: 1 });
   await expectAccessibleScreen(page);
+
+  // A drag that starts on a button moves the sheet and does not press the button.
+  await page.getByRole('button', { name: 'Draw fence' }).hover();
+  await page.mouse.down();
+  await page.mouse.move(260, 430, { steps: 10 });
+  await page.mouse.up();
+  await expect(getDogRow(page, 'Moss').getByText('Moss')).not.toBeInViewport();
   await page.getByRole('button', { name: 'Pair collar' }).click();
   await expect(page).toHaveURL(`/dogs/${unpairedDog.id}/pair`);
 });
@@ -177,6 +184,13 @@ test('follows a linked dog from another household until the map is panned', asyn
   await collar.sendFix(getPosition(20, 0));
   await expect.poll(() => getPinX('Juniper')).toBeLessThan(pannedX - 50);
   expect(await getPinX('Biscuit')).toBeLessThan(pannedReferenceX + 30);
+
+  const pinPoint = await getPinPoint(page, 'Juniper');
+  await page.getByRole('button', { name: 'Details for Juniper' }).click();
+  await expect(page).toHaveURL(`/dogs/${linkedDog.dog.id}`);
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await expect(getDogRow(page, 'Juniper')).toBeInViewport({ ratio: 1 });
+  expect(await getPinPoint(page, 'Juniper')).toEqual(pinPoint);
 });
 
 test('breaks the trail at a gap and closes it after a backfill', async ({

@@ -1,8 +1,8 @@
+import { alignLongitude } from '@roamwell/domain/geometry';
 import { divIcon, marker as createMarker } from 'leaflet';
 import { type ReactElement, useEffectEvent, useLayoutEffect, useMemo, useState } from 'react';
 import { createPortal } from 'react-dom';
 
-import { alignLongitude } from './camera';
 import { useLeaflet } from './leafletContext';
 import type { MapPinProps } from './MapView.types';
 

@@ -1,8 +1,8 @@
 import type { Vertex } from '@roamwell/contracts/fences';
+import { alignLongitude } from '@roamwell/domain/geometry';
 import * as Leaflet from 'leaflet';
 import { useLayoutEffect, useRef } from 'react';
 
-import { alignLongitude } from './camera';
 import { useLeaflet } from './leafletContext';
 import type { MapCircle, MapPolyline, MapShape, MapShapesProps } from './MapView.types';
 

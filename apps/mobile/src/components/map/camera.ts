@@ -1,4 +1,4 @@
-import type { Position } from '@roamwell/domain/geometry';
+import { alignLongitude, type Bounds, type Position } from '@roamwell/domain/geometry';
 
 /** The position at the center of the whole view, padding included, and a Web Mercator zoom. */
 export type MapCamera = Position & { zoom: number };
@@ -6,11 +6,10 @@ export type MapCamera = Position & { zoom: number };
 export type MapPoint = { x: number; y: number };
 export type MapSize = { width: number; height: number };
 export type MapPadding = { top: number; right: number; bottom: number; left: number };
-/** `east` exceeds 180 when the bounds cross the antimeridian. */
-type MapBounds = { south: number; west: number; north: number; east: number };
 
 export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 20;
+export const WORLD_CAMERA: MapCamera = { lat: 0, lng: -40, zoom: MIN_ZOOM };
 export const NO_PADDING: MapPadding = { top: 0, right: 0, bottom: 0, left: 0 };
 
 const DEFAULT_FIT_ZOOM = 18;
@@ -18,11 +17,6 @@ const MIN_FIT_SIZE_PX = 48;
 const TILE_SIZE_PX = 256;
 const MAX_MERCATOR_LATITUDE = 85.0511287798;
 const RADIANS_PER_DEGREE = Math.PI / 180;
-
-/** Returns the equivalent of `lng` that lies within 180° of `referenceLng`. */
-export function alignLongitude(lng: number, referenceLng: number): number {
-  return lng + 360 * Math.round((referenceLng - lng) / 360);
-}
 
 /** The Mercator ordinate, scaled so that one unit is as long as one degree of longitude. */
 function projectLatitude(lat: number): number {
@@ -68,7 +62,7 @@ export function centerCamera(position: Position, zoom: number, padding: MapPaddi
   return { ...getPaddedCenter({ ...position, zoom }, mirroredPadding), zoom };
 }
 
-export function getBoundsCenter({ south, west, north, east }: MapBounds): Position {
+export function getBoundsCenter({ south, west, north, east }: Bounds): Position {
   return {
     lat: unprojectLatitude((projectLatitude(south) + projectLatitude(north)) / 2),
     lng: (west + east) / 2,
@@ -82,7 +76,7 @@ export function computeZoom(spanDeg: number, sizePx: number): number {
 
 /** The closest camera, up to `maxZoom`, that shows `bounds` inside `padding`. */
 export function fitCamera(
-  bounds: MapBounds,
+  bounds: Bounds,
   size: MapSize,
   padding: MapPadding,
   maxZoom = DEFAULT_FIT_ZOOM,

@@ -1,8 +1,9 @@
+import { alignLongitude } from '@roamwell/domain/geometry';
 import * as Leaflet from 'leaflet';
 
 import type { MapTileSource } from '@/src/services/appServices';
 
-import { alignLongitude, type MapCamera, MAX_ZOOM, MIN_ZOOM } from './camera';
+import { type MapCamera, MAX_ZOOM, MIN_ZOOM } from './camera';
 import type { MapViewHandle, MapViewProps } from './MapView.types';
 
 const ANIMATION_DURATION_S = 0.4;

@@ -40,6 +40,7 @@ export const liveMap = {
     west: 'west',
     northwest: 'northwest',
   },
+  offlineMessage: 'Showing last known locations.',
   pins: { dog: '{{name}} on the map: {{state}}', phone: 'Your location' },
   controls: {
     follow: 'Follow {{name}}',

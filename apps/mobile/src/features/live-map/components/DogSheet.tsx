@@ -1,11 +1,13 @@
 import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { DragArea } from '@/src/components/layout/DragArea';
 import type { DogRecord } from '@/src/features/dogs/hooks/useDogs';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import { createThemedStyles, radius, shadow, spacing } from '@/src/theme';
@@ -19,6 +21,8 @@ const RESTING_INDEX = 1;
 /** Fractions of `availableHeight`. */
 const MAX_RESTING_FRACTION = 0.46;
 const MAX_EXPANDED_FRACTION = 0.9;
+/** Keeps the snap points in ascending order in a very short window. */
+const MIN_VISIBLE_LIST_HEIGHT = 48;
 /** Used for the first layout pass only. */
 const ESTIMATED_HEADER_HEIGHT = 46;
 const ESTIMATED_LIST_HEIGHT = 80;
@@ -51,14 +55,20 @@ export function DogSheet({
   const { t } = useTranslation('liveMap');
   const styles = useStyles();
   const sheetRef = useRef<BottomSheet>(null);
+  const listRef = useRef<BottomSheetScrollViewMethods>(null);
   const [index, setIndex] = useState(RESTING_INDEX);
   const [headerSize, handleHeaderLayout] = useLayoutSize();
   const [listSize, handleListLayout] = useLayoutSize();
 
   const headerHeight = headerSize?.height ?? ESTIMATED_HEADER_HEIGHT;
   const contentHeight = headerHeight + (listSize?.height ?? ESTIMATED_LIST_HEIGHT);
-  const restingHeight = Math.min(contentHeight, availableHeight * MAX_RESTING_FRACTION);
-  const expandedHeight = Math.min(contentHeight, availableHeight * MAX_EXPANDED_FRACTION);
+  const [restingHeight, expandedHeight] = [MAX_RESTING_FRACTION, MAX_EXPANDED_FRACTION].map(
+    (fraction) =>
+      Math.min(
+        contentHeight,
+        Math.max(availableHeight * fraction, headerHeight + MIN_VISIBLE_LIST_HEIGHT),
+      ),
+  );
   const snapPoints = useMemo(
     () => [...new Set([headerHeight, restingHeight, expandedHeight])],
     [headerHeight, restingHeight, expandedHeight],
@@ -72,8 +82,16 @@ export function DogSheet({
   }, [isMeasured, coveredHeight, onHeightChange]);
 
   useEffect(() => {
-    if (focus.cameraMode === 'follow') sheetRef.current?.snapToIndex(RESTING_INDEX);
+    if (focus.cameraMode !== 'follow') return;
+    listRef.current?.scrollTo({ y: 0, animated: false });
+    sheetRef.current?.snapToIndex(RESTING_INDEX);
   }, [focus]);
+
+  // The expanded snap point disappears when the list becomes short enough to fit without it.
+  const isIndexOutOfRange = index >= snapPoints.length;
+  useEffect(() => {
+    if (isIndexOutOfRange) sheetRef.current?.snapToIndex(RESTING_INDEX);
+  }, [isIndexOutOfRange]);
 
   // The commands act on the selected dog, so its row must be among those in view.
   const orderedDogs =
@@ -81,42 +99,44 @@ export function DogSheet({
       ? [selectedDog, ...dogs.filter((dog) => dog !== selectedDog)]
       : dogs;
   return (
-    <BottomSheet
-      accessibilityLabel={null}
-      accessibilityRole={null}
-      accessible={false}
-      animateOnMount={false}
-      backgroundComponent={SheetBackground}
-      bottomInset={bottomInset}
-      enableDynamicSizing={false}
-      handleComponent={null}
-      index={RESTING_INDEX}
-      onChange={setIndex}
-      ref={sheetRef}
-      snapPoints={snapPoints}
-    >
-      <View onLayout={handleHeaderLayout}>
-        <SheetHeader
-          onToggle={() =>
-            sheetRef.current?.snapToIndex(isFullyOpen ? snapPoints.length - 2 : index + 1)
-          }
-          toggleLabel={t(isFullyOpen ? 'sheet.collapse' : 'sheet.expand')}
-        />
-      </View>
-      <BottomSheetScrollView>
-        <View onLayout={handleListLayout} style={styles.list}>
-          {orderedDogs.map(({ id }) => (
-            <DogRow
-              dogId={id}
-              isFollowed={id === selectedDog.id && focus.cameraMode === 'follow'}
-              isSelected={id === selectedDog.id && dogs.length > 1}
-              key={id}
-              onSelect={onSelect}
-            />
-          ))}
+    <DragArea>
+      <BottomSheet
+        accessibilityLabel={null}
+        accessibilityRole={null}
+        accessible={false}
+        animateOnMount={false}
+        backgroundComponent={SheetBackground}
+        bottomInset={bottomInset}
+        enableDynamicSizing={false}
+        handleComponent={null}
+        index={RESTING_INDEX}
+        onChange={setIndex}
+        ref={sheetRef}
+        snapPoints={snapPoints}
+      >
+        <View onLayout={handleHeaderLayout}>
+          <SheetHeader
+            onToggle={() =>
+              sheetRef.current?.snapToIndex(isFullyOpen ? snapPoints.length - 2 : index + 1)
+            }
+            toggleLabel={t(isFullyOpen ? 'sheet.collapse' : 'sheet.expand')}
+          />
         </View>
-      </BottomSheetScrollView>
-    </BottomSheet>
+        <BottomSheetScrollView ref={listRef}>
+          <View onLayout={handleListLayout} style={styles.list}>
+            {orderedDogs.map(({ id }) => (
+              <DogRow
+                dogId={id}
+                isFollowed={id === selectedDog.id && focus.cameraMode === 'follow'}
+                isSelected={id === selectedDog.id && dogs.length > 1}
+                key={id}
+                onSelect={onSelect}
+              />
+            ))}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </DragArea>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { Dog } from '@roamwell/contracts/dogs';
 import type { ActivityState } from '@roamwell/contracts/tracking';
-import { getSignalProblem } from '@roamwell/domain/tracking';
+import { getSignalProblem, LOW_BATTERY_PCT } from '@roamwell/domain/tracking';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,7 +15,6 @@ import { formatDateTime, formatDuration, formatTime } from '@/src/utils/formatTi
 
 import { IconText } from './IconText';
 
-const LOW_BATTERY_PCT = 20;
 const FULL_BATTERY_ICON_PCT = 70;
 /** An older time is ambiguous without its date. */
 const MAX_TIME_ONLY_AGE_MS = 12 * 3_600_000;

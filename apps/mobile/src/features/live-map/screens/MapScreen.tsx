@@ -1,9 +1,10 @@
 import { type ReactElement, useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { OfflineBanner } from '@/src/components/feedback/OfflineBanner';
 import { Screen } from '@/src/components/layout/Screen';
-import { type MapCamera, MIN_ZOOM, NO_PADDING } from '@/src/components/map/camera';
+import { NO_PADDING, WORLD_CAMERA } from '@/src/components/map/camera';
 import { MapView } from '@/src/components/map/MapView';
 import type { MapViewHandle } from '@/src/components/map/MapView.types';
 import { useDogs } from '@/src/features/dogs/hooks/useDogs';
@@ -25,9 +26,11 @@ import { useDogLink } from '../hooks/useDogLink';
 import { type CameraMode, setMapFocus, useMapFocus } from '../stores/useMapFocusStore';
 import { rememberCamera, useMapViewStore } from '../stores/useMapViewStore';
 
-const WORLD_CAMERA: MapCamera = { lat: 0, lng: -40, zoom: MIN_ZOOM };
+/** With less of the map in view, the camera buttons form a row. */
+const BUTTON_COLUMN_HEIGHT = 180;
 
 export function MapScreen(): ReactElement {
+  const { t } = useTranslation('liveMap');
   const { units } = useAccount().user;
   const householdId = useHousehold().id;
   const { data: dogs = [] } = useDogs();
@@ -60,9 +63,11 @@ export function MapScreen(): ReactElement {
     top: topOverlaySize?.height ?? 0,
     bottom: footerHeight + (selectedDog ? sheetHeight : 0),
   };
+  const visibleHeight = (size?.height ?? 0) - padding.top - padding.bottom;
+  const flexDirection = visibleHeight < BUTTON_COLUMN_HEIGHT ? 'row' : 'column';
   return (
     <Screen header={<AppHeader />} isScrollable={false} isTab>
-      <View onLayout={handleLayout} style={styles.area}>
+      <View onLayout={handleLayout} style={styles.area} testID="map-area">
         <MapView
           initialCamera={WORLD_CAMERA}
           layer={layer}
@@ -88,7 +93,7 @@ export function MapScreen(): ReactElement {
         )}
 
         <View onLayout={handleTopOverlayLayout} style={styles.topOverlay}>
-          <OfflineBanner style={styles.banner} />
+          <OfflineBanner message={t('offlineMessage')} style={styles.banner} />
         </View>
         <View style={styles.layerButton}>
           <LayerButton />
@@ -96,7 +101,7 @@ export function MapScreen(): ReactElement {
 
         {size && selectedDog && (
           <>
-            <View style={[styles.cameraButtons, { bottom: padding.bottom }]}>
+            <View style={[styles.cameraButtons, { bottom: padding.bottom, flexDirection }]}>
               <CameraButtons
                 cameraMode={focus.cameraMode}
                 dog={selectedDog}

@@ -10,9 +10,9 @@ import {
 } from '@/src/components/map/camera';
 
 /** The room that a pin takes around its position, and at the right that of the camera buttons. */
-const PIN_MARGIN: MapPadding = { top: 60, right: 64, bottom: 8, left: 24 };
+const PIN_MARGIN: MapPadding = { top: 60, right: 80, bottom: 8, left: 24 };
 /** Wider than `PIN_MARGIN`, so that a dog at the edge can move before the camera has to. */
-const FRAME_MARGIN: MapPadding = { top: 84, right: 76, bottom: 32, left: 52 };
+const FRAME_MARGIN: MapPadding = { top: 84, right: 90, bottom: 32, left: 48 };
 /** Framing a fence that reaches farther from the dog would hide the dog's movement. */
 const MAX_FRAMED_FENCE_DISTANCE_M = 500;
 
