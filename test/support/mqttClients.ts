@@ -85,6 +85,15 @@ export async function connectCollar(
     return fix;
   }
 
+  /** By default the event is new, stamped with the server's time, and lowered the feedback. */
+  async function sendDanger(overrides: Partial<UplinkOf<'danger'>> = {}) {
+    const readings = { speedMps: 9, heartRateBpm: 210, feedbackLowered: true };
+    const ts = clock.getNow().toISOString();
+    const event = { eventId: randomUUID(), ts, ...readings, ...overrides };
+    await sendMessage({ type: 'danger', ...event });
+    return event;
+  }
+
   /** Waits for a config that has no acknowledgement yet, then acknowledges the newest one. */
   async function acknowledgeConfig(overrides: Partial<UplinkOf<'configAck'>> = {}) {
     const findConfig = () => downlinkMessages.findLast((message) => message.type === 'config');
@@ -104,5 +113,5 @@ export async function connectCollar(
 
   await client.subscribeAsync(getDownlinkTopic(id), { qos: 1 });
   await sendMessage({ type: 'sessionStart', firmware: '1.0.0', configVersion });
-  return { ...connection, downlinkMessages, sendMessage, sendFix, acknowledgeConfig };
+  return { ...connection, downlinkMessages, sendMessage, sendFix, sendDanger, acknowledgeConfig };
 }

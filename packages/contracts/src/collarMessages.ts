@@ -50,6 +50,18 @@ export const uplinkMessageSchema = z.discriminatedUnion('type', [
     charging: z.boolean(),
     feedbackMode: feedbackModeSchema.nullish(),
   }),
+  z.object({
+    type: z.literal('danger'),
+    eventId: idSchema,
+    ts: timestampSchema,
+    speedMps: z.number().min(0),
+    heartRateBpm: z.number().min(0).nullish(),
+    motionStress: z.boolean().nullish(),
+    /** False when Danger mode was off on the collar. */
+    feedbackLowered: z.boolean(),
+    lat: latitudeSchema.nullish(),
+    lng: longitudeSchema.nullish(),
+  }),
   feedbackEventSchema.extend({ type: z.literal('feedback') }),
   z.object({
     type: z.literal('configAck'),

@@ -46,7 +46,7 @@ export const dogStatusSchema = z.object({
   feedbackMode: feedbackModeSchema.nullable(),
   /** As requested. The dog's `collarSync` tells whether the collar has confirmed it. */
   pause: z.object({ until: timestampSchema, userId: idSchema }).nullable(),
-  danger: z.object({ eventId: idSchema, endsAt: timestampSchema }).nullable(),
+  danger: z.object({ incidentId: idSchema, eventId: idSchema, endsAt: timestampSchema }).nullable(),
 });
 export type DogStatus = z.infer<typeof dogStatusSchema>;
 

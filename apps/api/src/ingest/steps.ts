@@ -2,18 +2,21 @@ import type { ServiceContext } from '../core/context';
 import { runTransaction } from '../core/transaction';
 import { lockDogs, saveLockedDogs } from '../services/lockedDogs';
 import type { Batch, Uplink } from './batch';
+import { cancelStaticDuringDanger, ingestDangerReports } from './dangerSteps';
 import { ingestCommandAcks, ingestConfigReports, resendOpenCommands } from './sessionSteps';
 import { ingestCollarStatuses, ingestFeedback, ingestFixes, recordContact } from './telemetrySteps';
 
 /** A step that reduces dog state goes before `saveDogs`. A step with no input runs no statement. */
 const STEPS: ((batch: Batch) => void | Promise<void>)[] = [
   recordContact,
+  ingestDangerReports,
   ingestFixes,
   ingestCollarStatuses,
   ingestFeedback,
   saveDogs,
   ingestConfigReports,
   ingestCommandAcks,
+  cancelStaticDuringDanger,
   resendOpenCommands,
 ];
 

@@ -1,9 +1,9 @@
 import type { ReportedFix } from '@roamwell/contracts/collarMessages';
 import type { PositionFix } from '@roamwell/contracts/tracking';
-import { isPlausibleTimestamp, isStorableFix } from '@roamwell/domain/tracking';
+import { getFixZone, isPlausibleTimestamp, isStorableFix } from '@roamwell/domain/tracking';
 
 import { storeFeedbackEvents } from '../services/feedbackEvents';
-import { storeFixes } from '../services/fixes';
+import { type ReducedFix, storeFixes } from '../services/fixes';
 import { type LockedDog, reduceLockedDog } from '../services/lockedDogs';
 import { type Batch, selectUplinks } from './batch';
 
@@ -13,7 +13,7 @@ function isOwnedRecord(dog: LockedDog | undefined, tsMs: number): dog is LockedD
 }
 
 /** Keeps the timestamped records that can be stored, and counts the others. */
-function filterRecords<Message extends { ts: string }>(
+export function filterRecords<Message extends { ts: string }>(
   batch: Batch,
   uplinks: { dog: LockedDog | undefined; message: Message }[],
 ): { dog: LockedDog; message: Message }[] {
@@ -37,7 +37,7 @@ export function recordContact({ transaction, dogs }: Batch): void {
 
 export async function ingestFixes(batch: Batch): Promise<void> {
   const { transaction } = batch;
-  const fixes: { dog: LockedDog; fix: PositionFix }[] = [];
+  const fixes: ReducedFix[] = [];
   for (const { collarId, dog, message } of selectUplinks(batch, 'fix', 'fixBatch')) {
     for (const reportedFix of message.type === 'fix' ? [message] : message.fixes) {
       const tsMs = Date.parse(reportedFix.ts);
@@ -47,8 +47,9 @@ export async function ingestFixes(batch: Batch): Promise<void> {
       }
       const fix = buildPositionFix(collarId, reportedFix, tsMs);
       const { activityState } = reportedFix;
+      const previousState = dog.state;
       reduceLockedDog(transaction, dog, { type: 'fix', fix: { activityState, ...fix } });
-      fixes.push({ dog, fix });
+      fixes.push({ dog, fix, zone: getFixZone(previousState, dog.state, tsMs) });
     }
   }
   await storeFixes(transaction, fixes);

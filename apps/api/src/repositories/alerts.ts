@@ -5,7 +5,12 @@ import type { Database } from '../db/database';
 import type { Tables } from '../db/tables';
 
 /** Selects among the alerts of the households that `userId` belongs to. */
-export type AlertFilter = { userId: string; householdId?: string; alertId?: string };
+export type AlertFilter = {
+  userId: string;
+  householdId?: string;
+  alertId?: string;
+  incidentId?: string;
+};
 export type AlertSortKey = { tsMs: number; sequenceNumber: number };
 export type AlertSubject = { dogName: string; timeZone: string };
 export type DogReturn = { dogId: string; returnedAt: string };
@@ -21,7 +26,10 @@ function toAlert({ sequenceNumber, ts, ...columns }: AlertRow): Alert {
   return { ...columns, ts: ts.toISOString() } as Alert;
 }
 
-function selectAlerts(db: Database, { userId, householdId, alertId }: AlertFilter): AlertQuery {
+function selectAlerts(
+  db: Database,
+  { userId, householdId, alertId, incidentId }: AlertFilter,
+): AlertQuery {
   const householdIds = db
     .selectFrom('memberships')
     .select('memberships.householdId')
@@ -29,6 +37,7 @@ function selectAlerts(db: Database, { userId, householdId, alertId }: AlertFilte
   let query = db.selectFrom('alerts').where('alerts.householdId', 'in', householdIds);
   if (householdId !== undefined) query = query.where('alerts.householdId', '=', householdId);
   if (alertId !== undefined) query = query.where('alerts.id', '=', alertId);
+  if (incidentId !== undefined) query = query.where(sql`payload ->> 'incidentId'`, '=', incidentId);
   return query;
 }
 

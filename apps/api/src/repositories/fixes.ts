@@ -1,10 +1,11 @@
 import type { PositionFix } from '@roamwell/contracts/tracking';
+import type { FixZone } from '@roamwell/domain/danger';
 import { sql } from 'kysely';
 
 import type { Database } from '../db/database';
 
 /** `isLatest` marks the fix that is published on the dog's fix topic. */
-type FixRow = PositionFix & { dogId: string; isLatest: boolean };
+type FixRow = PositionFix & Partial<FixZone> & { dogId: string; isLatest: boolean };
 
 /** Skips duplicates. Returns the ids of the dogs that gained a fix other than their latest. */
 export async function insertFixes(db: Database, fixes: FixRow[]): Promise<string[]> {
@@ -13,11 +14,15 @@ export async function insertFixes(db: Database, fixes: FixRow[]): Promise<string
     WITH reported AS (
       SELECT * FROM json_to_recordset(${JSON.stringify(fixes)}) AS fix (
         "dogId" uuid, ts timestamptz, "collarId" uuid, lat float8, lng float8,
-        "accuracyM" float8, "speedMps" float8, "isLatest" boolean
+        "accuracyM" float8, "speedMps" float8, "isLatest" boolean,
+        "zoneState" text, "crossedFenceName" text
       )
     ), inserted AS (
-      INSERT INTO fixes (dog_id, ts, collar_id, lat, lng, accuracy_m, speed_mps)
-      SELECT "dogId", ts, "collarId", lat, lng, "accuracyM", "speedMps" FROM reported
+      INSERT INTO fixes
+        (dog_id, ts, collar_id, lat, lng, accuracy_m, speed_mps, zone_state, crossed_fence_name)
+      SELECT "dogId", ts, "collarId", lat, lng, "accuracyM", "speedMps",
+        "zoneState", "crossedFenceName"
+      FROM reported
       ON CONFLICT DO NOTHING
       RETURNING dog_id, ts
     )

@@ -11,6 +11,7 @@ export type PlannedNotification = {
   dueAt: Date;
   /** Replaces `dueAt` when a device confirms the push; null cancels the notification instead. */
   confirmedDueAt: Date | null;
+  isRepeat: boolean;
 };
 
 export type LeasedNotification = {
@@ -19,6 +20,7 @@ export type LeasedNotification = {
   userId: string;
   email: string;
   timeZone: string;
+  isRepeat: boolean;
   /** Includes the attempt that holds the lease. */
   attemptCount: number;
 };
@@ -36,11 +38,12 @@ export async function insertNotifications(
   notifications: PlannedNotification[],
 ): Promise<void> {
   await sql`
-    INSERT INTO notifications (alert_id, household_id, channel, due_at, confirmed_due_at, user_id)
+    INSERT INTO notifications
+      (alert_id, household_id, channel, due_at, confirmed_due_at, is_repeat, user_id)
     SELECT input.*, memberships.user_id
     FROM json_to_recordset(${JSON.stringify(notifications)}) AS input (
       "alertId" uuid, "householdId" uuid, channel text,
-      "dueAt" timestamptz, "confirmedDueAt" timestamptz
+      "dueAt" timestamptz, "confirmedDueAt" timestamptz, "isRepeat" boolean
     )
     JOIN memberships ON memberships.household_id = input."householdId"
     FOR KEY SHARE OF memberships
@@ -63,7 +66,7 @@ export async function leaseNotifications(
       WHERE id IN (SELECT id FROM due)
       RETURNING *
     )
-    SELECT leased.id, leased.alert_id, leased.user_id, leased.attempt_count,
+    SELECT leased.id, leased.alert_id, leased.user_id, leased.attempt_count, leased.is_repeat,
       users.email, households.time_zone
     FROM leased
     JOIN alerts ON alerts.id = leased.alert_id

@@ -7,6 +7,7 @@ import { registerCollarRoutes } from './collars';
 import { registerCommandRoutes } from './commands';
 import { registerDogRoutes } from './dogs';
 import { registerFenceRoutes } from './fences';
+import { registerIncidentRoutes } from './incidents';
 import { registerServiceRoutes } from './service';
 import { registerTrackingRoutes } from './tracking';
 
@@ -19,4 +20,5 @@ export function registerRoutes(app: FastifyInstance, context: ServiceContext): v
   registerTrackingRoutes(app, context);
   registerAlertRoutes(app, context);
   registerCommandRoutes(app, context);
+  registerIncidentRoutes(app, context);
 }

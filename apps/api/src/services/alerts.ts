@@ -112,7 +112,7 @@ async function requireAlert({ db }: ServiceContext, actor: Actor, alertId: strin
   return alert;
 }
 
-function recordReads(context: ServiceContext, filter: AlertFilter): Promise<void> {
+export function recordAlertReads(context: ServiceContext, filter: AlertFilter): Promise<void> {
   return runTransaction(context, async (transaction) => {
     const householdIds = await insertAlertReads(transaction.db, filter);
     await deleteReadNotifications(transaction.db, filter.userId);
@@ -127,12 +127,12 @@ export async function markAlertRead(
 ): Promise<Alert> {
   const alert = await requireAlert(context, actor, alertId);
   if (alert.readBy.includes(actor.userId)) return alert;
-  await recordReads(context, { userId: actor.userId, alertId });
+  await recordAlertReads(context, { userId: actor.userId, alertId });
   return requireAlert(context, actor, alertId);
 }
 
 export function markAllAlertsRead(context: ServiceContext, actor: Actor): Promise<void> {
-  return recordReads(context, { userId: actor.userId });
+  return recordAlertReads(context, { userId: actor.userId });
 }
 
 export async function confirmAlertDelivery(

@@ -7,11 +7,13 @@ import { getCommandTopic, getDownlinkTopic } from '@roamwell/contracts/topics';
 import {
   applyCommandAck,
   applyCommandTimeout,
+  cancelCommand,
   createCommandProgress,
   getCommandExpiryMs,
   getRequiredRole,
   getStaticCooldownMs,
 } from '@roamwell/domain/commands';
+import { isDangerActive, STATIC_DURING_DANGER_REASON } from '@roamwell/domain/danger';
 import { getStaticRefusal } from '@roamwell/domain/feedback';
 
 import type { Actor, ServiceContext } from '../core/context';
@@ -31,6 +33,7 @@ import {
 } from '../repositories/commands';
 import { findUserHousehold } from '../repositories/households';
 import { requireDogAccess } from './access';
+import { getDogStatuses } from './dogStates';
 
 const RECENT_COMMAND_COUNT = 20;
 const TIMEOUT_BATCH_SIZE = 1000;
@@ -72,10 +75,15 @@ function publishStatus(transaction: Transaction, command: StoredCommand): void {
 }
 
 async function requireStaticAllowed(
-  { db, now }: Transaction,
+  transaction: Transaction,
   dogId: string,
   dog: CommandTarget,
 ): Promise<void> {
+  const { db, now } = transaction;
+  const status = (await getDogStatuses(transaction, [dogId])).get(dogId);
+  if (status && isDangerActive(status, now.getTime())) {
+    throw new RequestError(409, 'dangerActive', STATIC_DURING_DANGER_REASON);
+  }
   const refusal = getStaticRefusal(dog, now.getTime());
   if (refusal) throw new InvalidInputError(refusal, { field: 'kind' });
 
@@ -189,6 +197,23 @@ export async function sendOpenCommands(
   if (collarIds.length === 0) return;
   const commands = await listQueuedCommands(transaction.db, collarIds, transaction.now);
   for (const command of commands.filter(isCollarStillPaired)) publishDownlink(transaction, command);
+}
+
+/** The caller holds the dogs' state locks, so no Static is being created meanwhile. */
+export async function cancelQueuedStatic(
+  transaction: Transaction,
+  collarIds: string[],
+): Promise<void> {
+  const { db, now } = transaction;
+  const queuedCommands = await listQueuedCommands(db, collarIds, now);
+  const ids = queuedCommands.filter(({ kind }) => kind === 'static').map(({ id }) => id);
+  if (ids.length === 0) return;
+  const commands = await lockCommands(db, ids);
+  for (const command of commands) {
+    command.progress = cancelCommand(command.progress, STATIC_DURING_DANGER_REASON);
+    publishStatus(transaction, command);
+  }
+  await updateCommandProgress(db, commands);
 }
 
 /** Fails the commands whose timeout is due. */

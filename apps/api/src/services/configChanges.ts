@@ -71,11 +71,15 @@ export async function syncFences(
 }
 
 /** Announces a changed `dog`, and sends its collar a config if a collar setting changed. */
-export async function syncDogSettings(transaction: Transaction, dog: Dog): Promise<void> {
+export async function syncDogSettings(
+  transaction: Transaction,
+  dog: Dog,
+  extraSettings: Partial<CollarSettings> = {},
+): Promise<void> {
   const version = await advanceConfigVersion(transaction, dog.householdId);
   const collarIds = dog.collarId ? [dog.collarId] : [];
   await changeConfigs(transaction, dog.householdId, collarIds, (state, nowMs) =>
-    changeSettings(state, getCollarSettings(dog), version, nowMs),
+    changeSettings(state, { ...getCollarSettings(dog), ...extraSettings }, version, nowMs),
   );
 }
 

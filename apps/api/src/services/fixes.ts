@@ -1,4 +1,5 @@
 import type { PositionFix } from '@roamwell/contracts/tracking';
+import type { FixZone } from '@roamwell/domain/danger';
 
 import type { Actor, ServiceContext } from '../core/context';
 import { InvalidInputError } from '../core/errors';
@@ -12,17 +13,18 @@ import type { LockedDog } from './lockedDogs';
 /** Bounds a `since` query, which keeps the newest fixes. It exceeds a day at one fix a second. */
 const MAX_RECENT_FIX_COUNT = 100_000;
 
+export type ReducedFix = { dog: LockedDog; fix: PositionFix; zone: Partial<FixZone> };
+
 /** Call after the fixes have been reduced, so that each dog's latest fix is known. */
-export async function storeFixes(
-  transaction: Transaction,
-  fixes: { dog: LockedDog; fix: PositionFix }[],
-): Promise<void> {
+export async function storeFixes(transaction: Transaction, fixes: ReducedFix[]): Promise<void> {
   const backfilledDogIds = new Set(
     await insertFixes(
       transaction.db,
-      fixes.map(({ dog, fix }) => ({
+      fixes.map(({ dog, fix, zone }) => ({
         dogId: dog.dogId,
         isLatest: fix.id === dog.state.lastFix?.id,
+        zoneState: zone.zoneState,
+        crossedFenceName: zone.crossedFenceName,
         ...fix,
       })),
     ),

@@ -5,11 +5,12 @@ import {
   type DogEvent,
   type DogState,
   getNextDeadlineMs,
+  hasIncidentProgress,
   reduceDogState,
 } from '@roamwell/domain/tracking';
 import type { ZoneFence } from '@roamwell/domain/zones';
 
-import { publishAfterCommit, type Transaction } from '../core/transaction';
+import { announceChange, publishAfterCommit, type Transaction } from '../core/transaction';
 import {
   type DogSelector,
   listDogAssignments,
@@ -17,6 +18,7 @@ import {
   updateDogStates,
 } from '../repositories/dogStates';
 import { createAlerts, markDogsReturned } from './alerts';
+import { saveDangerEvents, saveIncidents } from './incidentEffects';
 import { loadZoneFences } from './zoneFences';
 
 /** A dog whose state row the transaction has locked, with the changes that are not saved yet. */
@@ -71,6 +73,8 @@ function publishStatus(transaction: Transaction, dog: LockedDog): void {
     const event = { type: 'dogStatus', dogId, status } as const;
     publishAfterCommit(transaction, getHouseholdTopic(householdId), event);
   }
+  if (hasIncidentProgress(storedState, state))
+    announceChange(transaction, householdId, 'incidents');
 }
 
 async function applyEffects(transaction: Transaction, dogs: LockedDog[]): Promise<void> {
@@ -79,11 +83,15 @@ async function applyEffects(transaction: Transaction, dogs: LockedDog[]): Promis
   );
   const alerts = effects.filter((effect) => effect.type === 'alert');
   const returns = effects.filter((effect) => effect.type === 'returned');
+  const incidents = effects.filter((effect) => effect.type === 'incident');
+  const dangerEvents = effects.filter((effect) => effect.type === 'dangerEvent');
+  if (incidents.length > 0) await saveIncidents(transaction, incidents);
+  if (dangerEvents.length > 0) await saveDangerEvents(transaction, dangerEvents);
   if (alerts.length > 0) await createAlerts(transaction, alerts);
   if (returns.length > 0) await markDogsReturned(transaction, returns);
 }
 
-/** Writes the states and their alerts, and publishes each changed status after the commit. */
+/** Writes the states and their effects, and publishes each changed status after the commit. */
 export async function saveLockedDogs(transaction: Transaction, dogs: LockedDog[]): Promise<void> {
   await updateDogStates(
     transaction.db,

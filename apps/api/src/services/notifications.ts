@@ -37,7 +37,8 @@ const CHANNELS: Record<NotificationChannel, ChannelDefinition> = {
   push: {
     batchSize: 500,
     leaseMs: 30_000,
-    sendAlert: ({ pushGateway }, alert, { userId }) => pushGateway.send(userId, alert),
+    sendAlert: ({ pushGateway }, alert, { userId, isRepeat }) =>
+      pushGateway.send(userId, isRepeat ? { ...alert, isRepeat } : alert),
   },
   email: {
     batchSize: 10,
@@ -49,16 +50,22 @@ const CHANNELS: Record<NotificationChannel, ChannelDefinition> = {
 
 /** Returns one user's whole schedule, counted from the first push at `startMs`. */
 function planNotifications(alert: Alert, startMs: number): PlannedNotification[] {
-  const target = { alertId: alert.id, householdId: alert.householdId };
-  return [
+  const target = { alertId: alert.id, householdId: alert.householdId, isRepeat: false };
+  const unopenedDueAt = new Date(startMs + UNOPENED_TIMEOUT_MS);
+  const notifications: PlannedNotification[] = [
     { ...target, channel: 'push', dueAt: new Date(startMs), confirmedDueAt: null },
     {
       ...target,
       channel: 'email',
       dueAt: new Date(startMs + CONFIRMATION_TIMEOUT_MS),
-      confirmedDueAt: isUrgentAlert(alert.kind) ? new Date(startMs + UNOPENED_TIMEOUT_MS) : null,
+      confirmedDueAt: isUrgentAlert(alert.kind) ? unopenedDueAt : null,
     },
   ];
+  if (alert.kind === 'danger') {
+    const schedule = { dueAt: unopenedDueAt, confirmedDueAt: unopenedDueAt };
+    notifications.push({ ...target, ...schedule, channel: 'push', isRepeat: true });
+  }
+  return notifications;
 }
 
 /** Writes the outbox rows in the transaction that creates `alerts`, so neither exists alone. */
@@ -124,7 +131,9 @@ export async function deliverDueNotifications(
     notifications.map(async (notification) => {
       // The alert is missing when its dog was deleted after the lease.
       const alert = alerts.get(notification.alertId);
-      const isFinished = !alert || (await attemptDelivery(context, channel, notification, alert));
+      const isObsolete = !alert || (notification.isRepeat && alert.readBy.length > 0);
+      const isFinished =
+        isObsolete || (await attemptDelivery(context, channel, notification, alert));
       return isFinished ? [notification.id] : [];
     }),
   );

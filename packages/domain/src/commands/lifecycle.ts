@@ -10,7 +10,7 @@ const ACK_TIMEOUT_MS = 60_000;
 export type CommandProgress = Pick<Command, 'status' | 'failureReason' | 'revision'> & {
   /** When an open command fails. Null once it has a result. */
   timeoutAtMs: number | null;
-  /** True for a failure inferred from a timeout, false for one that the collar reported. */
+  /** True for a failure from a timeout or a cancellation, false for one that the collar reported. */
   isTimedOut: boolean;
   /** When the server accepted the collar's first acknowledgement. */
   acknowledgedAtMs: number | null;
@@ -37,17 +37,25 @@ export function createCommandProgress(nowMs: number): CommandProgress {
   };
 }
 
-/** Returns `progress` itself unless its timeout is due. */
-export function applyCommandTimeout(progress: CommandProgress, nowMs: number): CommandProgress {
-  if (progress.timeoutAtMs === null || nowMs < progress.timeoutAtMs) return progress;
+/** Fails a command with no report from the collar, so a late `executed` still replaces the failure. */
+export function cancelCommand(progress: CommandProgress, failureReason: string): CommandProgress {
   return {
     ...progress,
     status: 'failed',
-    failureReason: progress.status === 'queued' ? 'Collar unreachable' : 'Not confirmed',
+    failureReason,
     revision: progress.revision + 1,
     timeoutAtMs: null,
     isTimedOut: true,
   };
+}
+
+/** Returns `progress` itself unless its timeout is due. */
+export function applyCommandTimeout(progress: CommandProgress, nowMs: number): CommandProgress {
+  if (progress.timeoutAtMs === null || nowMs < progress.timeoutAtMs) return progress;
+  return cancelCommand(
+    progress,
+    progress.status === 'queued' ? 'Collar unreachable' : 'Not confirmed',
+  );
 }
 
 function isAckApplicable(progress: CommandProgress, ack: CommandAck): boolean {

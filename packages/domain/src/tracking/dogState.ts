@@ -1,5 +1,6 @@
 import type { AlertContent } from '@roamwell/contracts/alerts';
 import type { ReportedFix, UplinkOf } from '@roamwell/contracts/collarMessages';
+import type { IncidentEndReason } from '@roamwell/contracts/incidents';
 import type {
   ActivityState,
   FeedbackMode,
@@ -19,6 +20,16 @@ export type UsableFix = Position & {
   activityState?: ActivityState;
   /** Set when the position is past a boundary and the zone state ignored it. */
   isDrift?: true;
+};
+
+export type IncidentState = {
+  id: string;
+  startedAtMs: number;
+  /** The latest event, and the end of its timer. */
+  eventId: string;
+  endsAtMs: number;
+  /** Absent during Danger. */
+  end?: { timeMs: number; reason: IncidentEndReason };
 };
 
 /**
@@ -50,6 +61,10 @@ export type DogState = {
   /** Ended pauses that a buffered fix can still fall into, oldest first. */
   endedPauses?: [startMs: number, endMs: number][];
 
+  /** The latest incident. It stays after its end, since a late event can belong to it. */
+  incident?: IncidentState;
+  recentDangerEventIds?: string[];
+
   collarStatus?: {
     timeMs: number;
     batteryPct: number;
@@ -70,12 +85,15 @@ export type DogState = {
 
 export type TrackedFix = PositionFix & Pick<ReportedFix, 'activityState'>;
 export type CollarStatusReport = Omit<UplinkOf<'collarStatus'>, 'type'>;
+export type DangerReport = Omit<UplinkOf<'danger'>, 'type'>;
 
 export type DogEvent =
-  /** Any uplink message. `fix` and `collarStatus` imply it. */
+  /** Any uplink message. `fix`, `collarStatus` and `danger` imply it. */
   | { type: 'contact' }
   | { type: 'fix'; fix: TrackedFix }
   | { type: 'collarStatus'; status: CollarStatusReport }
+  | { type: 'danger'; report: DangerReport; newIncidentId: string }
+  | { type: 'dangerResumed'; eventId: string }
   | { type: 'fencesChanged' }
   | { type: 'pauseStarted'; until: string; userId: string }
   | { type: 'pauseEnded' }
@@ -86,7 +104,10 @@ export type DogEvent =
 
 /** Effects apply in order: `returned` closes only the zone alerts before it. */
 export type DogEffect =
-  { type: 'alert'; content: AlertContent } | { type: 'returned'; returnedAt: string };
+  | { type: 'alert'; content: AlertContent }
+  | { type: 'returned'; returnedAt: string }
+  | { type: 'incident'; incident: IncidentState }
+  | { type: 'dangerEvent'; report: DangerReport; incidentId: string | null };
 
 export type ReducerContext = { nowMs: number; fences: readonly ZoneFence[] };
 

@@ -1,7 +1,8 @@
 import type { ReportedFix } from '@roamwell/contracts/collarMessages';
 
+import type { FixZone } from '../danger';
 import { isUsableFix } from '../zones';
-import type { Reduction, TrackedFix } from './dogState';
+import type { DogState, Reduction, TrackedFix } from './dogState';
 import { expirePause, pruneEndedPauses } from './pauses';
 import { formatTimestamp, isPlausibleTimestamp } from './timestamps';
 import { applyUsableFix } from './zoneTransitions';
@@ -31,4 +32,12 @@ export function applyFix(reduction: Reduction, fix: TrackedFix): void {
   expirePause(reduction, Math.min(timeMs, nowMs));
   pruneEndedPauses(state, timeMs);
   if (isUsableFix(fix)) applyUsableFix(reduction, { timeMs, lat, lng, accuracyM, activityState });
+}
+
+/** Returns what the fix at `timeMs` did to the zone, given the states before and after it. */
+export function getFixZone(previous: DogState, state: DogState, timeMs: number): Partial<FixZone> {
+  const { zoneState, hasSafeFence, usableFix } = state;
+  if (usableFix?.timeMs !== timeMs || !hasSafeFence || zoneState === 'unknown') return {};
+  const isCrossing = previous.zoneState !== zoneState && previous.zoneState !== 'unknown';
+  return { zoneState, crossedFenceName: isCrossing ? state.fenceName : undefined };
 }

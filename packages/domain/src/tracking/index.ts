@@ -1,6 +1,7 @@
 export { LOW_BATTERY_PCT } from './battery';
+export { hasIncidentProgress } from './danger';
 export { createDogState, type DogEffect, type DogEvent, type DogState } from './dogState';
-export { isStorableFix } from './fixes';
+export { getFixZone, isStorableFix } from './fixes';
 export { getNextDeadlineMs, reduceDogState } from './reducer';
 export { buildDogStatus, getDisplayState, getSignalProblem } from './status';
-export { isPlausibleTimestamp } from './timestamps';
+export { clampFutureTimestamp, isPlausibleTimestamp } from './timestamps';

@@ -1,5 +1,12 @@
 import { applyCollarStatus } from './battery';
 import {
+  applyDangerReport,
+  endDanger,
+  expireDanger,
+  getDangerDeadlineMs,
+  resumeDanger,
+} from './danger';
+import {
   createDogState,
   type DogEffect,
   type DogEvent,
@@ -21,8 +28,12 @@ type DeadlineRule = {
   applyTick: (reduction: Reduction) => void;
 };
 
-/** In order of precedence: a pause end replaces a pending alert, and Offline a lost position. */
+/**
+ * In order of precedence: the end of Danger or of a pause replaces a pending alert, and Offline a
+ * lost position.
+ */
 const DEADLINE_RULES: DeadlineRule[] = [
+  { getDeadlineMs: getDangerDeadlineMs, applyTick: expireDanger },
   { getDeadlineMs: getPauseDeadlineMs, applyTick: expirePause },
   { getDeadlineMs: getPendingAlertDeadlineMs, applyTick: releasePendingAlert },
   { getDeadlineMs: getOfflineDeadlineMs, applyTick: checkOffline },
@@ -31,6 +42,7 @@ const DEADLINE_RULES: DeadlineRule[] = [
 
 /** Keeps what belongs to the dog, and forgets what the previous collar reported. */
 function resetCollarState(reduction: Reduction): void {
+  endDanger(reduction, 'collarRemoved');
   const { revision, pause, zoneAlerts, openAlertAtMs } = reduction.state;
   reduction.state = { ...createDogState(), revision, pause, zoneAlerts, openAlertAtMs };
   applyFenceChange(reduction);
@@ -46,6 +58,11 @@ function applyEvent(reduction: Reduction, event: DogEvent): void {
     case 'collarStatus':
       recordContact(reduction);
       return applyCollarStatus(reduction, event.status);
+    case 'danger':
+      recordContact(reduction);
+      return applyDangerReport(reduction, event.report, event.newIncidentId);
+    case 'dangerResumed':
+      return resumeDanger(reduction, event.eventId);
     case 'fencesChanged':
       return applyFenceChange(reduction);
     case 'pauseStarted':

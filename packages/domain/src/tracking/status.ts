@@ -1,14 +1,18 @@
 import type { DisplayState, DogStatus } from '@roamwell/contracts/tracking';
 
+import { isDangerActive } from '../danger';
+import { getActiveIncident } from './danger';
 import type { DogState } from './dogState';
 import { OFFLINE_TIMEOUT_MS, WEAK_SIGNAL_TIMEOUT_MS } from './silence';
 import { formatTimestamp } from './timestamps';
 
 export function buildDogStatus(state: DogState): DogStatus {
   const { zoneState, usableFix, lastSeenAtMs, outage, collarStatus, pause } = state;
+  const incident = getActiveIncident(state);
+  const coveredState = outage ? 'offline' : zoneState;
   return {
     revision: state.revision,
-    displayState: outage ? 'offline' : zoneState,
+    displayState: incident ? 'danger' : coveredState,
     zoneState,
     hasSafeFence: state.hasSafeFence,
     lastFix: state.lastFix ?? null,
@@ -20,7 +24,13 @@ export function buildDogStatus(state: DogState): DogStatus {
     activityState: state.activityState ?? null,
     feedbackMode: collarStatus?.feedbackMode ?? null,
     pause: pause ? { until: formatTimestamp(pause.untilMs), userId: pause.userId } : null,
-    danger: null,
+    danger: incident
+      ? {
+          incidentId: incident.id,
+          eventId: incident.eventId,
+          endsAt: formatTimestamp(incident.endsAtMs),
+        }
+      : null,
   };
 }
 
@@ -30,7 +40,7 @@ function hasTimedOut(timestamp: string | null, timeoutMs: number, nowMs: number)
 
 /** The chip at `nowMs`. A cached status ages into Offline without word from the server. */
 export function getDisplayState(status: DogStatus, nowMs: number): DisplayState {
-  if (status.danger && Date.parse(status.danger.endsAt) > nowMs) return 'danger';
+  if (isDangerActive(status, nowMs)) return 'danger';
   const isOffline =
     status.displayState === 'offline' || hasTimedOut(status.lastSeenAt, OFFLINE_TIMEOUT_MS, nowMs);
   return isOffline ? 'offline' : status.zoneState;

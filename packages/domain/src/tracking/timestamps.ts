@@ -10,6 +10,10 @@ export function isPlausibleTimestamp(timeMs: number, nowMs: number): boolean {
   return timeMs <= nowMs + MAX_CLOCK_LEAD_MS && timeMs >= nowMs - MAX_REPORT_AGE_MS;
 }
 
+export function clampFutureTimestamp(timestamp: string, nowMs: number): string {
+  return Date.parse(timestamp) > nowMs + MAX_CLOCK_LEAD_MS ? formatTimestamp(nowMs) : timestamp;
+}
+
 export function isDue(deadlineMs: number | undefined, nowMs: number): boolean {
   return deadlineMs !== undefined && deadlineMs <= nowMs;
 }

@@ -2,7 +2,7 @@ import type { ReportedFix } from '@roamwell/contracts/collarMessages';
 
 import type { ZoneClassification } from './classifyPosition';
 
-const MAX_USABLE_ACCURACY_M = 25;
+export const MAX_USABLE_ACCURACY_M = 25;
 
 /** A fix that is not usable is shown, and changes no zone state. */
 export function isUsableFix(fix: Pick<ReportedFix, 'accuracyM'>): boolean {

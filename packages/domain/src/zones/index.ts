@@ -1,2 +1,7 @@
-export { classifyPosition, getActiveFences, type ZoneFence } from './classifyPosition';
-export { isDrift, isMarginalFix, isUsableFix } from './fixQuality';
+export {
+  classifyPosition,
+  getActiveFences,
+  type ZoneClassification,
+  type ZoneFence,
+} from './classifyPosition';
+export { isDrift, isMarginalFix, isUsableFix, MAX_USABLE_ACCURACY_M } from './fixQuality';

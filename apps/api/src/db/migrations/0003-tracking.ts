@@ -20,6 +20,9 @@ export const trackingMigration = `
     lng double precision NOT NULL,
     accuracy_m double precision NOT NULL,
     speed_mps double precision NOT NULL,
+    -- The zone that this fix set, and the fence that it crossed, by the fences of that time.
+    zone_state text,
+    crossed_fence_name text,
     PRIMARY KEY (dog_id, ts)
   );
 

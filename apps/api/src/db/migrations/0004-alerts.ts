@@ -33,6 +33,8 @@ export const alertsMigration = `
     due_at timestamptz NOT NULL,
     -- Replaces due_at when a device confirms the push. NULL means that a confirmation cancels the row.
     confirmed_due_at timestamptz,
+    -- A repeat is sent only if nobody in the household has opened the alert.
+    is_repeat boolean NOT NULL,
     attempt_count integer NOT NULL DEFAULT 0,
     FOREIGN KEY (user_id, household_id) REFERENCES memberships (user_id, household_id) ON DELETE CASCADE
   );

@@ -3,6 +3,7 @@ import { dogsMigration } from './0002-dogs';
 import { trackingMigration } from './0003-tracking';
 import { alertsMigration } from './0004-alerts';
 import { commandsMigration } from './0005-commands';
+import { incidentsMigration } from './0006-incidents';
 
 /** Applied in name order. A released migration never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -11,4 +12,5 @@ export const migrationScripts: Record<string, string> = {
   '0003-tracking': trackingMigration,
   '0004-alerts': alertsMigration,
   '0005-commands': commandsMigration,
+  '0006-incidents': incidentsMigration,
 };

@@ -24,6 +24,7 @@ export type AlertTables = {
     channel: NotificationChannel;
     dueAt: Date;
     confirmedDueAt: Date | null;
+    isRepeat: boolean;
     attemptCount: Generated<number>;
   };
 };

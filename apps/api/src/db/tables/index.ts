@@ -2,6 +2,12 @@ import type { AccountTables } from './accounts';
 import type { AlertTables } from './alerts';
 import type { CommandTables } from './commands';
 import type { DogTables } from './dogs';
+import type { IncidentTables } from './incidents';
 import type { TrackingTables } from './tracking';
 
-export type Tables = AccountTables & DogTables & TrackingTables & AlertTables & CommandTables;
+export type Tables = AccountTables &
+  DogTables &
+  TrackingTables &
+  AlertTables &
+  IncidentTables &
+  CommandTables;

@@ -1,4 +1,5 @@
 import type { FeedbackEvent } from '@roamwell/contracts/feedback';
+import type { FixZone } from '@roamwell/domain/danger';
 import type { DogState } from '@roamwell/domain/tracking';
 import type { JSONColumnType } from 'kysely';
 
@@ -9,7 +10,7 @@ export type TrackingTables = {
     state: JSONColumnType<DogState>;
     nextDeadlineAt: Date | null;
   };
-  fixes: {
+  fixes: FixZone & {
     dogId: string;
     ts: Date;
     collarId: string;

@@ -1,0 +1,36 @@
+import type { IncidentCause, IncidentEndReason, InjurySign } from '@roamwell/contracts/incidents';
+import type { Position } from '@roamwell/domain/geometry';
+import type { Generated } from 'kysely';
+
+export type IncidentTables = {
+  incidents: {
+    id: string;
+    dogId: string;
+    startedAt: Date;
+    reportedAt: Date;
+    eventId: string;
+    endsAt: Date;
+    endedAt: Date | null;
+    endReason: IncidentEndReason | null;
+    cause: IncidentCause | null;
+    note: Generated<string>;
+    injurySigns: InjurySign[] | null;
+  };
+  dangerEvents: {
+    dogId: string;
+    eventId: string;
+    incidentId: string | null;
+    ts: Date;
+    speedMps: number;
+    heartRateBpm: number | null;
+    motionStress: boolean;
+    position: Position | null;
+  };
+  incidentActions: {
+    id: Generated<number>;
+    incidentId: string;
+    userId: string;
+    type: 'responded' | 'withdrew' | 'resumed';
+    ts: Date;
+  };
+};
