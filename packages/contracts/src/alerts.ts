@@ -9,6 +9,7 @@ import {
   timestampSchema,
 } from './common';
 import type { Endpoint } from './endpoint';
+import { healthAlertPayloadSchema } from './healthReminders';
 
 const zonePayloadSchema = z.object({
   cause: z.enum(['movement', 'fenceChanged', 'pauseEnded', 'dangerEnded']),
@@ -57,6 +58,7 @@ export const alertSchema = z.discriminatedUnion('kind', [
     kind: z.literal('offline'),
     payload: z.object({ cause: z.enum(['noContact', 'noPosition']), since: timestampSchema }),
   }),
+  alertBaseSchema.extend({ kind: z.literal('health'), payload: healthAlertPayloadSchema }),
 ]);
 export type Alert = z.infer<typeof alertSchema>;
 export type AlertKind = Alert['kind'];
@@ -78,8 +80,9 @@ export function getReturnTime({ payload }: Alert): string | null {
 }
 
 /** The app route that an alert opens, from the list, a notification or an e-mail. */
-export function getAlertPath({ dogId }: Pick<Alert, 'dogId'>): `/?dogId=${string}` {
-  return `/?dogId=${dogId}`;
+export function getAlertPath(alert: Alert): `/?dogId=${string}` | `/health/reminders/${string}` {
+  if (alert.kind === 'health') return `/health/reminders/${alert.payload.reminderId}`;
+  return `/?dogId=${alert.dogId}`;
 }
 
 export const alertEndpoints = {

@@ -67,7 +67,11 @@ export type HealthReminder = z.infer<typeof healthReminderSchema>;
 
 export const healthAlertPayloadSchema = healthReminderSchema
   .pick({ metric: true, severity: true, evidence: true })
-  .extend({ reminderId: idSchema });
+  .extend({
+    reminderId: idSchema,
+    /** The push and the e-mail are held until this time. */
+    notifyAt: timestampSchema,
+  });
 
 export const reminderEndpoints = {
   listReminders: {

@@ -12,7 +12,15 @@ export type FixMessage = PositionFix & { dogId: string; status: DogStatus };
 
 /** A kind of record that clients refetch after `recordsChanged`. */
 export type Resource =
-  'account' | 'alerts' | 'dogs' | 'feedback' | 'fences' | 'fixes' | 'incidents';
+  | 'account'
+  | 'activity'
+  | 'alerts'
+  | 'dogs'
+  | 'feedback'
+  | 'fences'
+  | 'fixes'
+  | 'health'
+  | 'incidents';
 
 export type HouseholdEvent =
   | { type: 'dogStatus'; dogId: string; status: DogStatus }

@@ -1,4 +1,5 @@
 import type { Alert, AlertContent, AlertKind } from '@roamwell/contracts/alerts';
+import { buildReminderText } from '@roamwell/domain/health';
 import { DateTime } from 'luxon';
 
 import type { AlertSubject } from '../repositories/alerts';
@@ -94,6 +95,13 @@ const ALERT_KINDS: { [Kind in AlertKind]: AlertKindDefinition<Kind> } = {
             title: `Possible danger: ${dogName} bolted${payload.isFirstEvent ? '' : ' again'}`,
             message: `A sudden sprint with signs of stress at ${formatTime(ts)}. Fences are tone-only until ${formatTime(payload.endsAt)}, so ${dogName} can get away.`,
           },
+  },
+  health: {
+    isUrgent: false,
+    buildText({ payload }, { dogName }) {
+      const { title, message } = buildReminderText(payload, dogName);
+      return { title, message };
+    },
   },
   lowBattery: {
     isUrgent: false,

@@ -11,5 +11,6 @@ export const ALERT_APPEARANCES: Record<AlertKind, AlertAppearance> = {
   fenceExit: { icon: 'exit-outline', tone: 'warning', priority: 1 },
   restrictedEntry: { icon: 'ban-outline', tone: 'restricted', priority: 1 },
   lowBattery: { icon: 'battery-dead-outline', tone: 'accent', priority: 0 },
+  health: { icon: 'pulse-outline', tone: 'rest', priority: 0 },
   offline: { icon: 'cloud-offline-outline', tone: 'neutral', priority: 0 },
 };
