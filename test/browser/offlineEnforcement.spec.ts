@@ -81,6 +81,7 @@ test('a collar with no link enforces its fence, then delivers its track, feedbac
     await page.goto('/alerts');
     await expect(page.getByText(alerts[0].title, { exact: true })).toHaveCount(1);
     await page.goto(`/dogs/${dog.id}`);
+    await page.getByRole('button', { name: 'Show earlier' }).click();
     await expect(page.getByText('At a fence')).toHaveCount(givenFeedback.length);
   } finally {
     simulator.close();
