@@ -9,8 +9,8 @@ import {
   type MapCamera,
   type MapSize,
   MAX_ZOOM,
-  MIN_ZOOM,
   NO_PADDING,
+  WORLD_CAMERA,
 } from '@/src/components/map/camera';
 import type { MapViewHandle } from '@/src/components/map/MapView.types';
 import { getDogsQueryOptions } from '@/src/features/dogs/api/dogCache';
@@ -23,7 +23,6 @@ import { queryClient } from '@/src/services/queryClient';
 import { isPointVisible, projectVertex, type Viewport } from '../utils/handles';
 import { useFences } from './useFences';
 
-const WORLD_CAMERA: MapCamera = { lat: 0, lng: -40, zoom: MIN_ZOOM };
 const MAX_OVERVIEW_ZOOM = 18.5;
 const PHONE_ZOOM = 17.5;
 /** Keeps handles clear of the hint above and the buttons below. */

@@ -1,7 +1,7 @@
 import type { Polygon, Vertex } from '@roamwell/contracts/fences';
+import { alignLongitude } from '@roamwell/domain/geometry';
 
 import {
-  alignLongitude,
   type MapCamera,
   type MapPadding,
   type MapPoint,

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import { DragArea } from '@/src/components/layout/DragArea';
 import { Card } from '@/src/components/ui/Card';
 import { Icon } from '@/src/components/ui/Icon';
 import { Text } from '@/src/components/ui/Text';
@@ -26,16 +27,9 @@ export function FenceRow({ fence, parent, isOwner, onDelete }: Props): ReactElem
   const styles = useStyles();
   const status = useFenceStatus(fence);
   const swipeableRef = useRef<SwipeableMethods>(null);
-  // A swipe with a mouse ends in a click on the row.
-  const isSwipingRef = useRef(false);
-
-  function openFence(): void {
-    if (!isSwipingRef.current) router.navigate(`/fences/${fence.id}`);
-  }
 
   async function requestDeletion(): Promise<void> {
     await onDelete(fence);
-    isSwipingRef.current = false;
     swipeableRef.current?.close();
   }
 
@@ -51,7 +45,7 @@ export function FenceRow({ fence, parent, isOwner, onDelete }: Props): ReactElem
           isOwner ? [{ name: 'delete', label: t('deletion.action') }] : undefined
         }
         onAccessibilityAction={requestDeletion}
-        onPress={openFence}
+        onPress={() => router.navigate(`/fences/${fence.id}`)}
       >
         {summary}
       </Touchable>
@@ -65,8 +59,6 @@ export function FenceRow({ fence, parent, isOwner, onDelete }: Props): ReactElem
       <Card style={styles.card}>
         {isOwner && !fence.isDeleting ? (
           <Swipeable
-            onSwipeableClose={() => (isSwipingRef.current = false)}
-            onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
             onSwipeableWillOpen={requestDeletion}
             overshootRight={false}
             ref={swipeableRef}
@@ -79,7 +71,7 @@ export function FenceRow({ fence, parent, isOwner, onDelete }: Props): ReactElem
               </View>
             )}
           >
-            {content}
+            <DragArea>{content}</DragArea>
           </Swipeable>
         ) : (
           content
