@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Text } from '@/src/components/ui/Text';
+import { Touchable } from '@/src/components/ui/Touchable';
+import { createThemedStyles, radius, spacing } from '@/src/theme';
+
+import { DogAvatar } from '../components/DogAvatar';
+import { useDogs } from '../hooks/useDogs';
+import { useLinkedDog } from './useLinkedDog';
+import { selectDog, useSelectedDog } from './useSelectedDog';
+
+/** Sets `useSelectedDog` from a press or from `?dogId=`. Renders nothing for under two dogs. */
+export function DogSwitcher(): ReactElement | null {
+  const { t } = useTranslation('dogSelection');
+  const styles = useStyles();
+  const { data: dogs = [] } = useDogs();
+  const selectedDog = useSelectedDog();
+  useLinkedDog(selectDog);
+  if (dogs.length < 2) return null;
+  return (
+    <View aria-label={t('label')} role="radiogroup" style={styles.group}>
+      {dogs.map((dog) => {
+        const isSelected = dog.id === selectedDog?.id;
+        return (
+          <Touchable
+            aria-checked={isSelected}
+            key={dog.id}
+            onPress={() => selectDog(dog.id)}
+            role="radio"
+            style={[styles.choice, isSelected && styles.selected]}
+          >
+            <DogAvatar dog={dog} size={34} />
+            <Text
+              isSecondary
+              numberOfLines={1}
+              style={styles.name}
+              tone={isSelected ? 'primary' : undefined}
+              variant="strong"
+            >
+              {dog.name}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  choice: {
+    alignItems: 'center',
+    borderColor: colors.border,
+    borderRadius: radius.full,
+    borderWidth: 1.5,
+    flexDirection: 'row',
+    gap: spacing.sm,
+    maxWidth: '48%',
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.lg,
+  },
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  name: { flexShrink: 1 },
+  selected: { backgroundColor: colors.tones.primary.background, borderColor: colors.primary },
+}));

@@ -1,0 +1,1 @@
+export const dogSelection = { label: 'Choose a dog' } as const;
