@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 
 import { type Tone, typography, useColors } from '@/src/theme';
 
@@ -24,7 +24,16 @@ export function Text({
   return (
     <NativeText
       {...props}
-      style={[typography[variant], { color }, isCentered && { textAlign: 'center' }, style]}
+      style={[
+        styles.text,
+        typography[variant],
+        { color },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
     />
   );
 }
+
+// Without `minWidth`, a browser lets one long word widen a row instead of breaking it.
+const styles = StyleSheet.create({ text: { minWidth: 0 } });
