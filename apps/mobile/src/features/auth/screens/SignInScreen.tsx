@@ -2,23 +2,21 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { signInSchema } from '@roamwell/contracts/accounts';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DogIllustration } from '@/src/components/brand/DogIllustration';
 import { Wordmark } from '@/src/components/brand/Wordmark';
-import { FormErrorBanner } from '@/src/components/feedback/FormErrorBanner';
 import { Screen } from '@/src/components/layout/Screen';
 import { Button } from '@/src/components/ui/Button';
-import { FormTextField } from '@/src/components/ui/FormTextField';
 import { useFormSubmit } from '@/src/hooks/useFormSubmit';
 import { useIsShortWindow } from '@/src/hooks/useIsShortWindow';
 import { usePageTitle } from '@/src/hooks/usePageTitle';
 import { spacing } from '@/src/theme';
 
 import { AuthHeading } from '../components/AuthHeading';
-import { emailInputProps } from '../components/emailInputProps';
+import { CredentialFields } from '../components/CredentialFields';
 import { useSignIn } from '../hooks/useAuthentication';
 
 export function SignInScreen(): ReactElement {
@@ -41,24 +39,9 @@ export function SignInScreen(): ReactElement {
           message={t('signIn.message')}
           title={t('signIn.title')}
         />
-        <FormTextField
-          {...emailInputProps}
-          control={form.control}
-          label={t('email')}
-          name="email"
-          onSubmitEditing={() => form.setFocus('password')}
-        />
-        <FormTextField
-          autoComplete="current-password"
-          control={form.control}
-          enterKeyHint="done"
-          icon="lock-closed-outline"
-          isPassword
-          label={t('password')}
-          name="password"
-          onSubmitEditing={submitForm}
-        />
-        <FormErrorBanner control={form.control} />
+        <FormProvider {...form}>
+          <CredentialFields onSubmit={submitForm} />
+        </FormProvider>
         <View style={styles.actions}>
           <Button
             isBusy={form.formState.isSubmitting}

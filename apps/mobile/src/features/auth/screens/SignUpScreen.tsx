@@ -1,13 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { MIN_PASSWORD_LENGTH, signUpSchema } from '@roamwell/contracts/accounts';
+import { signUpSchema } from '@roamwell/contracts/accounts';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DogIllustration } from '@/src/components/brand/DogIllustration';
-import { FormErrorBanner } from '@/src/components/feedback/FormErrorBanner';
 import { Screen } from '@/src/components/layout/Screen';
 import { TitleBar } from '@/src/components/layout/TitleBar';
 import { Button } from '@/src/components/ui/Button';
@@ -17,7 +16,7 @@ import { useIsShortWindow } from '@/src/hooks/useIsShortWindow';
 import { spacing } from '@/src/theme';
 
 import { AuthHeading } from '../components/AuthHeading';
-import { emailInputProps } from '../components/emailInputProps';
+import { CredentialFields } from '../components/CredentialFields';
 import { useSignUp } from '../hooks/useAuthentication';
 import { getRegionalSettings } from '../utils/getRegionalSettings';
 
@@ -53,25 +52,9 @@ export function SignUpScreen(): ReactElement {
           onSubmitEditing={() => form.setFocus('email')}
           submitBehavior="submit"
         />
-        <FormTextField
-          {...emailInputProps}
-          control={form.control}
-          label={t('email')}
-          name="email"
-          onSubmitEditing={() => form.setFocus('password')}
-        />
-        <FormTextField
-          autoComplete="new-password"
-          control={form.control}
-          enterKeyHint="done"
-          hint={t('signUp.passwordHint', { minLength: MIN_PASSWORD_LENGTH })}
-          icon="lock-closed-outline"
-          isPassword
-          label={t('password')}
-          name="password"
-          onSubmitEditing={submitForm}
-        />
-        <FormErrorBanner control={form.control} />
+        <FormProvider {...form}>
+          <CredentialFields isNewAccount onSubmit={submitForm} />
+        </FormProvider>
         <View style={styles.actions}>
           <Button
             isBusy={form.formState.isSubmitting}
