@@ -6,6 +6,8 @@ import { collarEndpoints } from '@roamwell/contracts/collars';
 import { commandEndpoints } from '@roamwell/contracts/commands';
 import { dogEndpoints } from '@roamwell/contracts/dogs';
 import { fenceEndpoints } from '@roamwell/contracts/fences';
+import { incidentEndpoints } from '@roamwell/contracts/incidents';
+import { isLateIncident } from '@roamwell/domain/danger';
 import { computeDistanceM } from '@roamwell/domain/geometry';
 import { createOwner } from '@roamwell/test/support/accounts';
 import { startTestDevStack } from '@roamwell/test/support/devStack';
@@ -61,6 +63,20 @@ it('seeds a household whose dogs move inside synced fences', async () => {
     { name: 'Maple', photoUrl: expect.any(String) },
     { name: 'Scout', photoUrl: expect.any(String) },
   ]);
+});
+
+it('seeds past incidents with tracks, two of them in one cluster', async () => {
+  const params = { id: (await listDogs())[0].id };
+  const { items } = await owner.call(incidentEndpoints.listDogIncidents, { params });
+  expect(items.map(({ endReason }) => endReason)).toEqual(['resume', 'resume', 'timer']);
+  for (const incident of items) {
+    expect(incident).toMatchObject({ outcome: 'backInside', hasLeftSafeArea: true });
+    expect(incident.distanceM).toBeGreaterThan(100);
+    expect(isLateIncident(incident)).toBe(false);
+  }
+  expect(await owner.call(incidentEndpoints.listIncidentClusters, { params })).toMatchObject({
+    items: [{ incidentIds: [items[0].id, items[2].id], cause: 'animal' }],
+  });
 });
 
 it('reports from a collar that a new account claims, and provisions another', async () => {
@@ -140,6 +156,24 @@ it('resumes every collar on a second run, and does not seed again', async () => 
     .poll(async () => (await listDogs()).map(({ status }) => status.lastFix.ts > restartedAt))
     .toEqual([true, true]);
   await expect.poll(listSyncStates).toEqual(['synced', 'synced']);
+});
+
+it('reports a flight with no signal on reconnection, and confirms Resume', async () => {
+  const getDog = async () => (await listDogs())[1];
+  const getCollar = async () => (await getSnapshot()).collars[1];
+  const { id, collarId } = await getDog();
+  await runAction(collarId, 'fleeWithNoSignal');
+  await expect.poll(getCollar).toMatchObject({ isInDanger: true, feedbackMode: 'toneOnly' });
+  expect((await getDog()).status.danger).toBeNull();
+
+  await runAction(collarId, 'setSilent', false);
+  await expect
+    .poll(getDog)
+    .toMatchObject({ status: { displayState: 'danger', feedbackMode: 'toneOnly' } });
+  const { eventId } = (await getDog()).status.danger;
+  await owner.call(incidentEndpoints.resumeFeedback, { params: { id }, body: { eventId } });
+  await expect.poll(getDog).toMatchObject({ collarSync: { pendingChanges: [] } });
+  expect((await getCollar()).isInDanger).toBe(false);
 });
 
 it('names CONSOLE_PORT when that port is in use', async () => {

@@ -6,8 +6,7 @@ import { getLocalHost, getPublicHost } from './addresses';
 import { type CollarFleet, startCollarFleet } from './collar/fleet';
 import { startConsole } from './console/server';
 import { createMissingDatabase } from './database/localDatabase';
-import { createSimulatedCollarTable } from './database/simulatedCollars';
-import { seedDemoHousehold } from './seed/seedDemoHousehold';
+import { seedDatabase } from './seed/seedDatabase';
 import type { DevSettings } from './settings';
 import { createFakePushGateway } from './stand-ins/fakePushGateway';
 import { startSmtpSink } from './stand-ins/smtpSink';
@@ -44,6 +43,7 @@ export async function startDevStack(settings: DevSettings): Promise<DevStack> {
       smtpUrl = smtpSink.url,
       publicUrl = `http://${getPublicHost(host)}:${settings.appPort}`,
     } = settings;
+    await seedDatabase({ ...settings, smtpUrl, publicUrl });
     const { context, httpPort, mqttPort } = trackResource(
       await createServer(
         { ...settings, smtpUrl, publicUrl },
@@ -56,8 +56,6 @@ export async function startDevStack(settings: DevSettings): Promise<DevStack> {
     );
 
     const localHost = getLocalHost(host);
-    await createSimulatedCollarTable(context.db);
-    await seedDemoHousehold(context, `http://${localHost}:${httpPort}`);
     const fleet = trackResource(await startCollarFleet(context, `mqtt://${localHost}:${mqttPort}`));
     const { port: consolePort } = trackResource(
       await startConsole({ db: context.db, fleet, pushGateway, smtpSink }, settings),

@@ -158,3 +158,34 @@ it('reports only unusable fixes with weak GPS', () => {
   device.updateHardware({ hasWeakGps: true });
   expect(Math.min(...device.runSteps(600).map(({ accuracyM }) => accuracyM))).toBeGreaterThan(25);
 });
+
+const countDangerEvents = (device) =>
+  device.getState().log.filter(({ type }) => type === 'dangerDetected').length;
+
+it.each([1, 2, 3, 4, 5])('seed %i: a fleeing dog gets only tones, and returns', (seed) => {
+  const device = createDevice(seed);
+  device.runSteps(seed * 20);
+  device.dog.fleeThreat();
+  const fixes = device.runSteps(150);
+  expect(countDangerEvents(device)).toBe(1);
+  expect(new Set(device.listFeedbackKinds())).toEqual(new Set(['tone']));
+  expect(getMinClearanceM(fixes)).toBeLessThan(-50);
+  expect(fixes.at(-1).clearanceM).toBeGreaterThan(0);
+});
+
+it('a dog that stays out keeps tone-only past the timer, until Recall brings it back', () => {
+  const device = createDevice(1);
+  device.dog.fleeThreat(Infinity);
+  device.runSteps(700);
+  expect(device.getState()).toMatchObject({ isInDanger: false, feedbackMode: 'toneOnly' });
+  device.sendCommand('recall');
+  device.runSteps(60);
+  expect(device.getState().feedbackMode).toBe('normal');
+});
+
+it.each([1, 2, 3, 4, 5])('seed %i: a sprint in play is no danger', (seed) => {
+  const device = createDevice(seed);
+  device.dog.startPlay();
+  expect(device.runSteps(60).filter(({ speedMps }) => speedMps > 7.5).length).toBeGreaterThan(1);
+  expect(countDangerEvents(device)).toBe(0);
+});

@@ -13,6 +13,7 @@ import {
 } from './firmware/firmware';
 import { createGpsReceiver } from './gpsReceiver';
 import { createRandom } from './random';
+import { createStressSensor } from './stressSensor';
 
 export const STEP_DURATION_MS = 1000;
 const MAX_LOG_LENGTH = 100;
@@ -54,6 +55,7 @@ export function createCollarDevice({
   const random = createRandom(seed);
   const dog = createSimulatedDog({ home, start, random });
   const gpsReceiver = createGpsReceiver(random);
+  const stressSensor = createStressSensor();
   const hardware: Hardware = { batteryPct, isCharging: false, hasWeakGps: false };
   let log: LogEntry[] = [];
   const firmware = createFirmware({
@@ -92,7 +94,9 @@ export function createCollarDevice({
       if (!hardware.isCharging) dog.advanceStep();
       const changePct = hardware.isCharging ? CHARGE_PCT_PER_STEP : -DISCHARGE_PCT_PER_STEP;
       hardware.batteryPct = Math.max(1, Math.min(100, hardware.batteryPct + changePct));
-      firmware.handleFix(gpsReceiver.measureFix(getMotion(), clock.getNow(), hardware.hasWeakGps));
+      const motion = getMotion();
+      const fix = gpsReceiver.measureFix(motion, clock.getNow(), hardware.hasWeakGps);
+      firmware.handleFix(fix, stressSensor.measureStress(motion));
       readPower();
     },
     handleDownlink(message) {

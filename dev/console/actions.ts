@@ -43,6 +43,33 @@ export const CONSOLE_ACTIONS: Record<string, ConsoleAction> = {
     control: 'button',
     run: ({ dog }) => dog.returnHome(),
   },
+  fleeAndReturn: {
+    group: 'Danger',
+    label: 'Flee and return',
+    control: 'button',
+    run: ({ dog }) => dog.fleeThreat(),
+  },
+  fleeAndStayOut: {
+    group: 'Danger',
+    label: 'Flee and stay out',
+    control: 'button',
+    run: ({ dog }) => dog.fleeThreat(Infinity),
+  },
+  fleeWithNoSignal: {
+    group: 'Danger',
+    label: 'Flee with no signal',
+    control: 'button',
+    run(simulator) {
+      simulator.setSilent(true);
+      simulator.dog.fleeThreat();
+    },
+  },
+  sprintInPlay: {
+    group: 'Danger',
+    label: 'Sprint in play',
+    control: 'button',
+    run: ({ dog }) => dog.startPlay(),
+  },
   setSilent: {
     group: 'Signal',
     label: 'Go silent',

@@ -9,7 +9,7 @@ import { fenceEndpoints, type Polygon } from '@roamwell/contracts/fences';
 import { offsetPosition } from '@roamwell/domain/geometry';
 
 import { type ApiClient, createApiClient } from '../apiClient';
-import { insertSimulatedCollars, listSimulatedCollars } from '../database/simulatedCollars';
+import { insertSimulatedCollars } from '../database/simulatedCollars';
 import { FARM_ORIGIN, type FarmPoint, HOME_BOUNDARY, POND_BOUNDARY } from '../demo-farm/layout';
 import { DEMO_DOGS, DEMO_MEMBER, DEMO_OWNER } from './demoData';
 import { renderPortrait } from './portraits';
@@ -44,11 +44,9 @@ async function uploadPhoto(url: string, token: string, png: Buffer): Promise<voi
   if (!response.ok) throw new Error(`PUT ${DOG_PHOTO_PATH} returned ${response.status}: ${text}`);
 }
 
-/** Creates the demo household through the API, once per database. */
+/** Creates the demo household through the API, replacing the one of an interrupted seed. */
 export async function seedDemoHousehold(context: ServiceContext, apiUrl: string): Promise<void> {
   const { db } = context;
-  // The collars are recorded last, so they mark a complete seed. An interrupted one starts over.
-  if ((await listSimulatedCollars(db)).length > 0) return;
   await db
     .deleteFrom('users')
     .where('email', 'in', [DEMO_OWNER.email, DEMO_MEMBER.email])

@@ -11,6 +11,8 @@ import { createRectangle, getPosition } from './coordinates';
 
 export const START_TIME_MS = Date.parse('2027-01-01T12:00:00Z');
 
+export const NO_STRESS = { heartRateBpm: 100, motionStress: false };
+
 type ConfigFence = ConfigMessage['fences'][number];
 
 /** A rectangular Safe fence, or a Restricted one when `parentId` is given. */
@@ -68,17 +70,25 @@ export function createFirmwareHarness() {
       expiresAt: getTimestamp(ttlMs),
     }),
     /** Advances 1 s, takes a fix, and returns the kind of feedback that it caused, or null. */
-    takeFix(eastM: number, northM: number, overrides: Partial<ReportedFix> = {}) {
+    takeFix(
+      eastM: number,
+      northM: number,
+      overrides: Partial<ReportedFix> = {},
+      stress = NO_STRESS,
+    ) {
       nowMs += 1000;
       const eventCount = events.length;
-      firmware.handleFix({
-        ts: getTimestamp(),
-        ...getPosition(eastM, northM),
-        accuracyM: 5,
-        speedMps: 1,
-        activityState: 'walk',
-        ...overrides,
-      });
+      firmware.handleFix(
+        {
+          ts: getTimestamp(),
+          ...getPosition(eastM, northM),
+          accuracyM: 5,
+          speedMps: 1,
+          activityState: 'walk',
+          ...overrides,
+        },
+        stress,
+      );
       const event = events[eventCount];
       return event?.type === 'fenceFeedback' ? event.kind : null;
     },

@@ -20,7 +20,7 @@ const LAYOUTS = [
   { fences: [], intervals: [[-Infinity, Infinity]] },
 ];
 
-function createInputArbitrary<Type extends string, Fields>(
+export function createInputArbitrary<Type extends string, Fields>(
   type: Type,
   weight: number,
   fields: { [Key in keyof Fields]: fc.Arbitrary<Fields[Key]> },

@@ -5,14 +5,18 @@ import { computeBearingDeg, computeDistanceM, type Position } from '@roamwell/do
 import { computeClearanceM } from '../clearance';
 import type { StoredFence } from '../firmware/config';
 import type { Random } from '../random';
-import { type Behavior, BEHAVIORS, planIdleTasks, type Task } from './behaviors';
+import { type Behavior, BEHAVIORS, planIdleTasks, planPlayTasks, type Task } from './behaviors';
 import { findEscapePosition, findInteriorPosition, findRoute, movePosition } from './navigation';
 
 const ACCELERATION_MPS2 = 2;
+const SPRINT_ACCELERATION_MPS2 = 7;
 const SWAY_AMPLITUDE_M = 0.25;
 const SWAY_PERIOD_S = 11;
 const STAY_DURATION_S = 60;
 const DESTINATION_REST_S = 180;
+const HIDING_DURATION_S = 30;
+/** How much further than a chasing dog a fleeing one runs. */
+const FLEEING_EXTRA_DISTANCE_M = 40;
 /** The dog does not walk to a Safe fence that is further away. */
 const MAX_RETURN_DISTANCE_M = 1000;
 
@@ -35,6 +39,9 @@ export type SimulatedDog = {
   runToPosition: (target: Position) => void;
   leaveFence: () => void;
   approachBoundary: () => void;
+  /** Sprints out of the fence in fear, hides, then returns. Infinity hides until it is called. */
+  fleeThreat: (hidingDurationS?: number) => void;
+  startPlay: () => void;
   /** Runs home. A dog that is out of range of every Safe fence is relocated into one. */
   returnHome: () => void;
 };
@@ -88,7 +95,9 @@ export function createSimulatedDog({ home, start, random }: DogOptions): Simulat
   function moveToward(target: Position): boolean {
     const distanceM = computeDistanceM(position, target);
     const gaitSpeedMps = BEHAVIORS[behavior].speedMps * random.sampleUniform(0.85, 1.15);
-    speedMps = Math.min(gaitSpeedMps, speedMps + ACCELERATION_MPS2, distanceM);
+    const isSprinting = behavior === 'fleeing' || behavior === 'playing';
+    const accelerationMps2 = isSprinting ? SPRINT_ACCELERATION_MPS2 : ACCELERATION_MPS2;
+    speedMps = Math.min(gaitSpeedMps, speedMps + accelerationMps2, distanceM);
     if (speedMps === distanceM) {
       position = target;
       return true;
@@ -136,7 +145,7 @@ export function createSimulatedDog({ home, start, random }: DogOptions): Simulat
       fences = nextFences;
     },
     handleFenceFeedback() {
-      if (behavior !== 'chasing' && behavior !== 'returning') tasks = [];
+      if (!['chasing', 'fleeing', 'returning'].includes(behavior)) tasks = [];
     },
     handleCommand(kind) {
       if (kind === 'stay') setDirectedTasks([{ behavior: 'staying', remainingS: STAY_DURATION_S }]);
@@ -146,6 +155,19 @@ export function createSimulatedDog({ home, start, random }: DogOptions): Simulat
     approachBoundary() {
       setDirectedTasks([{ behavior: 'exploring', target: findEscapePosition(fences, position) }]);
     },
+    fleeThreat(hidingDurationS = HIDING_DURATION_S) {
+      const exit = findEscapePosition(fences, position);
+      const target = movePosition(
+        exit,
+        computeBearingDeg(position, exit),
+        FLEEING_EXTRA_DISTANCE_M,
+      );
+      setDirectedTasks([
+        { behavior: 'fleeing', target },
+        { behavior: 'hiding', remainingS: hidingDurationS },
+      ]);
+    },
+    startPlay: () => setDirectedTasks(planPlayTasks({ fences, position, rangeCenter }, random)),
     returnHome() {
       const safeFence = fences.find(({ type, enabled }) => type === 'safe' && enabled);
       if (safeFence && !isInFenceRange(position)) {

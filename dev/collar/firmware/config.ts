@@ -15,6 +15,7 @@ export type StoredConfig = {
   fences: StoredFence[];
   fenceFeedback: FenceFeedback;
   pausedUntilMs: number;
+  dangerModeEnabled: boolean;
 };
 
 export const EMPTY_CONFIG: StoredConfig = {
@@ -22,6 +23,7 @@ export const EMPTY_CONFIG: StoredConfig = {
   fences: [],
   fenceFeedback: DEFAULT_FENCE_FEEDBACK,
   pausedUntilMs: 0,
+  dangerModeEnabled: true,
 };
 
 const MISSING_POLYGON_REASON = 'The collar is missing a fence shape';
@@ -54,6 +56,7 @@ export function applyConfig(
   const settings = {
     fenceFeedback: message.fenceFeedback,
     pausedUntilMs: message.pausedUntil ? Date.parse(message.pausedUntil) : 0,
+    dangerModeEnabled: message.dangerModeEnabled,
   };
   const fences = storageFailure ? null : resolveFences(config.fences, message);
   if (!fences) {

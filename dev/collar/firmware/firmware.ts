@@ -8,9 +8,12 @@ import type {
 import type { CommandKind } from '@roamwell/contracts/commands';
 import type { FenceFeedback } from '@roamwell/contracts/feedback';
 import type { FeedbackMode } from '@roamwell/contracts/tracking';
+import { STATIC_DURING_DANGER_REASON } from '@roamwell/domain/danger';
 
 import { createCommandFilter } from './commandFilter';
 import { applyConfig, EMPTY_CONFIG, type StoredConfig } from './config';
+import type { StressReading } from './dangerDetector';
+import { createDangerMode } from './dangerMode';
 import { createFenceEnforcer } from './fenceEnforcer';
 import { createUplinkBuffer, type PendingUplink } from './uplinkBuffer';
 
@@ -25,7 +28,12 @@ export type PowerReading = { batteryPct: number; charging: boolean };
 
 export type FirmwareEvent =
   | ({ type: 'fenceFeedback' } & FenceFeedback)
-  | { type: 'commandExecuted' | 'commandExpired'; kind: CommandKind; intensity?: number }
+  | {
+      type: 'commandExecuted' | 'commandExpired' | 'commandRefused';
+      kind: CommandKind;
+      intensity?: number;
+    }
+  | { type: 'dangerDetected'; eventId: string; feedbackLowered: boolean }
   | { type: 'configAccepted'; configVersion: number; fenceCount: number }
   | { type: 'configRejected'; configVersion: number; reason: string }
   | { type: 'configErased' };
@@ -36,6 +44,7 @@ export type FirmwareState = {
   isClaimed: boolean;
   config: StoredConfig;
   feedbackMode: FeedbackMode;
+  isInDanger: boolean;
   bufferedMessageCount: number;
   rejectsNextConfig: boolean;
 };
@@ -44,7 +53,7 @@ export type Firmware = {
   /** Returns the first message of a new connection. */
   startSession: () => UplinkOf<'sessionStart'>;
   handleDownlink: (message: DownlinkMessage, nowMs: number) => void;
-  handleFix: (fix: ReportedFix) => void;
+  handleFix: (fix: ReportedFix, stress: StressReading) => void;
   handlePowerReading: (reading: PowerReading, nowMs: number) => void;
   getNextUplink: () => PendingUplink | null;
   getState: (nowMs: number) => FirmwareState;
@@ -59,6 +68,7 @@ export function createFirmware({ createEventId, onEvent }: FirmwareOptions): Fir
   const buffer = createUplinkBuffer();
   const enforcer = createFenceEnforcer();
   const commandFilter = createCommandFilter();
+  let dangerMode = createDangerMode(createEventId);
   let config = EMPTY_CONFIG;
   let isClaimed = false;
   let isCharging = false;
@@ -80,7 +90,8 @@ export function createFirmware({ createEventId, onEvent }: FirmwareOptions): Fir
 
   function getFeedbackMode(nowMs: number): FeedbackMode {
     if (isFeedbackSuppressed(nowMs)) return 'off';
-    return enforcer.isToneOnly(nowMs) ? 'toneOnly' : 'normal';
+    const isLowered = dangerMode.isActive(nowMs) || dangerMode.isAwaitingReturn(config);
+    return isLowered || enforcer.isToneOnly(nowMs) ? 'toneOnly' : 'normal';
   }
 
   function storeConfig(nextConfig: StoredConfig): void {
@@ -97,8 +108,10 @@ export function createFirmware({ createEventId, onEvent }: FirmwareOptions): Fir
     if (isClaimed && !message.claimed) {
       buffer.clearMessages();
       lastStatus = null;
+      dangerMode = createDangerMode(createEventId);
     }
     isClaimed = message.claimed;
+    dangerMode.resumeFeedback(message.resumedDangerEventId);
 
     const isStored = configVersion === config.version;
     // A release deletes fences and stores none, so it cannot fail.
@@ -123,10 +136,11 @@ export function createFirmware({ createEventId, onEvent }: FirmwareOptions): Fir
     const verdict = commandFilter.admitCommand(command, nowMs);
     // The first delivery's result is buffered until its PUBACK, so a duplicate needs no reply.
     if (verdict === 'duplicate') return;
-    if (verdict === 'expired') {
-      const reason = EXPIRED_COMMAND_REASON;
+    const isExpired = verdict === 'expired';
+    if (isExpired || (kind === 'static' && dangerMode.isActive(nowMs))) {
+      const reason = isExpired ? EXPIRED_COMMAND_REASON : STATIC_DURING_DANGER_REASON;
       buffer.addMessage({ type: 'commandAck', commandId, status: 'failed', reason });
-      onEvent({ type: 'commandExpired', kind, intensity });
+      onEvent({ type: isExpired ? 'commandExpired' : 'commandRefused', kind, intensity });
       return;
     }
     buffer.addMessage({ type: 'commandAck', commandId, status: 'delivered' });
@@ -136,6 +150,7 @@ export function createFirmware({ createEventId, onEvent }: FirmwareOptions): Fir
   }
 
   function isFixReportDue(fix: ReportedFix): boolean {
+    if (dangerMode.isActive(Date.parse(fix.ts))) return true;
     if (!lastReportedFix || fix.activityState !== lastReportedFix.activityState) return true;
     const intervalMs =
       fix.activityState === 'rest' ? RESTING_FIX_INTERVAL_MS : MOVING_FIX_INTERVAL_MS;
@@ -153,10 +168,17 @@ export function createFirmware({ createEventId, onEvent }: FirmwareOptions): Fir
       else handleCommand(message, nowMs);
       applySuppression(nowMs);
     },
-    handleFix(fix) {
+    handleFix(fix, stress) {
       if (!isClaimed) return;
+      const { event, isToneOnly } = dangerMode.evaluateFix(fix, stress, config);
+      if (event) {
+        buffer.addMessage(event);
+        const { eventId, feedbackLowered } = event;
+        onEvent({ type: 'dangerDetected', eventId, feedbackLowered });
+      }
+      const setting: FenceFeedback = isToneOnly ? { kind: 'tone' } : config.fenceFeedback;
       const isSuppressed = isFeedbackSuppressed(Date.parse(fix.ts));
-      const feedback = enforcer.evaluateFix(fix, isSuppressed ? null : config.fenceFeedback);
+      const feedback = enforcer.evaluateFix(fix, isSuppressed ? null : setting);
       if (feedback || isFixReportDue(fix)) {
         buffer.addMessage({ type: 'fix', ...fix });
         lastReportedFix = fix;
@@ -184,6 +206,7 @@ export function createFirmware({ createEventId, onEvent }: FirmwareOptions): Fir
       isClaimed,
       config,
       feedbackMode: getFeedbackMode(nowMs),
+      isInDanger: dangerMode.isActive(nowMs),
       bufferedMessageCount: buffer.getMessageCount(),
       rejectsNextConfig: storageFailure !== null,
     }),

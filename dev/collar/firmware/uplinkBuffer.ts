@@ -4,11 +4,18 @@ import {
   type UplinkOf,
 } from '@roamwell/contracts/collarMessages';
 
-/** More than two days at the fastest reporting rate. Past it, the oldest fixes are dropped. */
+/** More than a day at the fastest reporting rate. Past it, the oldest fixes are dropped. */
 const MAX_BUFFERED_FIX_COUNT = 100_000;
 
 /** Message types in transmission order. Each type is first in, first out. */
-const TYPES_BY_PRIORITY = ['configAck', 'commandAck', 'fix', 'feedback', 'collarStatus'] as const;
+const TYPES_BY_PRIORITY = [
+  'danger',
+  'configAck',
+  'commandAck',
+  'fix',
+  'feedback',
+  'collarStatus',
+] as const;
 
 type BufferedType = (typeof TYPES_BY_PRIORITY)[number];
 export type BufferedMessage = UplinkOf<BufferedType>;

@@ -16,6 +16,10 @@ function describeLogEntry(entry: LogEntry): string {
       return `Ran a command: ${describeStimulus(entry)}`;
     case 'commandExpired':
       return `Refused an expired command: ${describeStimulus(entry)}`;
+    case 'commandRefused':
+      return `Refused a command during Danger: ${describeStimulus(entry)}`;
+    case 'dangerDetected':
+      return `Detected danger: ${entry.feedbackLowered ? 'tone only for 10 min' : 'Danger mode is off'}`;
     case 'configAccepted':
       return `Accepted config ${entry.configVersion} with ${entry.fenceCount} ${entry.fenceCount === 1 ? 'fence' : 'fences'}`;
     case 'configRejected':
@@ -33,6 +37,7 @@ function createSummary(collar: CollarView): HTMLElement[] {
     [FEEDBACK_MODE_LABELS[feedbackMode], feedbackMode !== 'normal'],
     [collar.motion.behavior, false],
   ];
+  if (collar.isInDanger) chips.unshift(['Danger', true]);
   return chips.map(([label, isWarning]) =>
     createElement('span', { className: isWarning ? 'chip warning' : 'chip' }, label),
   );

@@ -1,0 +1,24 @@
+import type { Settings } from '@roamwell/api/core/settings';
+
+import { createSimulatedCollarTable, listSimulatedCollars } from '../database/simulatedCollars';
+import { DEMO_INCIDENTS, seedDemoIncident } from './demoIncidents';
+import { seedDemoHousehold } from './seedDemoHousehold';
+import { runSeedServer } from './seedServer';
+
+/** Seeds a database once. No other server may run meanwhile: its sweep would end past incidents. */
+export async function seedDatabase(settings: Settings): Promise<void> {
+  const nowMs = Date.now();
+  const isNewHousehold = await runSeedServer(settings, nowMs, async ({ context, apiUrl }) => {
+    await createSimulatedCollarTable(context.db);
+    // The collars are recorded last, so they mark a complete household.
+    if ((await listSimulatedCollars(context.db)).length > 0) return false;
+    await seedDemoHousehold(context, apiUrl);
+    return true;
+  });
+  if (!isNewHousehold) return;
+  // One server per incident, so that the days between them do not count as a collar outage.
+  for (const incident of DEMO_INCIDENTS) {
+    const startMs = nowMs - incident.ageHours * 3_600_000;
+    await runSeedServer(settings, startMs, (server) => seedDemoIncident(server, incident));
+  }
+}
