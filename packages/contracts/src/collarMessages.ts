@@ -10,6 +10,7 @@ import {
 } from './common';
 import { feedbackEventSchema, fenceFeedbackSchema, intensitySchema } from './feedback';
 import { fenceTypeSchema, polygonSchema } from './fences';
+import { activitySampleSchema, MAX_SAMPLE_BATCH_SIZE } from './healthActivity';
 import { activityStateSchema, feedbackModeSchema } from './tracking';
 
 export const MAX_UPLINK_BYTES = 256 * 1024;
@@ -61,6 +62,10 @@ export const uplinkMessageSchema = z.discriminatedUnion('type', [
     feedbackLowered: z.boolean(),
     lat: latitudeSchema.nullish(),
     lng: longitudeSchema.nullish(),
+  }),
+  z.object({
+    type: z.literal('activitySamples'),
+    samples: z.array(activitySampleSchema).max(MAX_SAMPLE_BATCH_SIZE),
   }),
   feedbackEventSchema.extend({ type: z.literal('feedback') }),
   z.object({

@@ -16,6 +16,7 @@ import { phoneNumberSchema } from './phoneNumbers';
 import { dogStatusSchema } from './tracking';
 
 export const MAX_DOG_NAME_LENGTH = 40;
+export const KILOGRAMS_PER_POUND = 0.45359237;
 export const MIN_WEIGHT_KG = 0.5;
 export const MAX_WEIGHT_KG = 150;
 const WEIGHT_MESSAGE = `Enter a weight between ${MIN_WEIGHT_KG} and ${MAX_WEIGHT_KG} kg`;

@@ -32,3 +32,6 @@ export type ServiceContext = {
   /** Wakes this process's workers before their next scheduled run. */
   signals: EventEmitter<{ notificationsDue: [] }>;
 };
+
+/** The part that an operator command can build from a database address alone. */
+export type JobContext = Omit<ServiceContext, 'settings' | 'mailer' | 'pushGateway'>;

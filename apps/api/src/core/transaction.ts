@@ -1,8 +1,8 @@
 import { getHouseholdTopic, type Resource, type Topic } from '@roamwell/contracts/topics';
 
-import type { ServiceContext } from './context';
+import type { JobContext, ServiceContext } from './context';
 
-export type Transaction = ServiceContext & {
+export type Transaction<Context extends JobContext = ServiceContext> = Context & {
   /** One reading of the clock for the whole transaction. */
   now: Date;
   /** Defers a side effect until the commit. Effects run in the order of registration. */
@@ -13,9 +13,9 @@ export type Transaction = ServiceContext & {
  * Lock order, which keeps transactions from deadlocking: `households` (FOR NO KEY UPDATE, so that
  * foreign key checks are not blocked), then `dog_states` by id, then every other table.
  */
-export async function runTransaction<Result>(
-  context: ServiceContext,
-  work: (transaction: Transaction) => Promise<Result>,
+export async function runTransaction<Result, Context extends JobContext = ServiceContext>(
+  context: Context,
+  work: (transaction: Transaction<Context>) => Promise<Result>,
 ): Promise<Result> {
   const effects: (() => void)[] = [];
   const result = await context.db.transaction().execute((db) =>
@@ -38,7 +38,7 @@ export async function runTransaction<Result>(
 }
 
 export function publishAfterCommit<Payload>(
-  transaction: Transaction,
+  transaction: Transaction<JobContext>,
   topic: Topic<Payload>,
   payload: NoInfer<Payload>,
 ): void {
@@ -47,7 +47,7 @@ export function publishAfterCommit<Payload>(
 
 /** Tells the household's apps to refetch `resources`. */
 export function announceChange(
-  transaction: Transaction,
+  transaction: Transaction<JobContext>,
   householdId: string,
   ...resources: Resource[]
 ): void {

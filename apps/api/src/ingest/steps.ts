@@ -4,7 +4,13 @@ import { lockDogs, saveLockedDogs } from '../services/lockedDogs';
 import type { Batch, Uplink } from './batch';
 import { cancelStaticDuringDanger, ingestDangerReports } from './dangerSteps';
 import { ingestCommandAcks, ingestConfigReports, resendOpenCommands } from './sessionSteps';
-import { ingestCollarStatuses, ingestFeedback, ingestFixes, recordContact } from './telemetrySteps';
+import {
+  ingestActivitySamples,
+  ingestCollarStatuses,
+  ingestFeedback,
+  ingestFixes,
+  recordContact,
+} from './telemetrySteps';
 
 /** A step that reduces dog state goes before `saveDogs`. A step with no input runs no statement. */
 const STEPS: ((batch: Batch) => void | Promise<void>)[] = [
@@ -14,6 +20,7 @@ const STEPS: ((batch: Batch) => void | Promise<void>)[] = [
   ingestCollarStatuses,
   ingestFeedback,
   saveDogs,
+  ingestActivitySamples,
   ingestConfigReports,
   ingestCommandAcks,
   cancelStaticDuringDanger,

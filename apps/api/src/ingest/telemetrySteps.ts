@@ -1,7 +1,9 @@
 import type { ReportedFix } from '@roamwell/contracts/collarMessages';
 import type { PositionFix } from '@roamwell/contracts/tracking';
+import { getEpochMinute } from '@roamwell/domain/health';
 import { getFixZone, isPlausibleTimestamp, isStorableFix } from '@roamwell/domain/tracking';
 
+import { storeActivitySamples } from '../services/activitySamples';
 import { storeFeedbackEvents } from '../services/feedbackEvents';
 import { type ReducedFix, storeFixes } from '../services/fixes';
 import { type LockedDog, reduceLockedDog } from '../services/lockedDogs';
@@ -64,4 +66,20 @@ export function ingestCollarStatuses(batch: Batch): void {
 export function ingestFeedback(batch: Batch): Promise<void> {
   const events = filterRecords(batch, selectUplinks(batch, 'feedback'));
   return storeFeedbackEvents(batch.transaction, events);
+}
+
+export function ingestActivitySamples(batch: Batch): Promise<void> {
+  const uplinks = selectUplinks(batch, 'activitySamples').flatMap(({ dog, message }) =>
+    message.samples.map(({ minuteTs, state, steps }) => ({
+      dog,
+      message: { ts: minuteTs, state, steps },
+    })),
+  );
+  const samples = filterRecords(batch, uplinks).map(({ dog, message: { ts, state, steps } }) => ({
+    dog,
+    minute: getEpochMinute(Date.parse(ts)),
+    state,
+    steps,
+  }));
+  return storeActivitySamples(batch.transaction, samples);
 }

@@ -7,6 +7,7 @@ import { registerCollarRoutes } from './collars';
 import { registerCommandRoutes } from './commands';
 import { registerDogRoutes } from './dogs';
 import { registerFenceRoutes } from './fences';
+import { registerHealthRoutes } from './health';
 import { registerIncidentRoutes } from './incidents';
 import { registerServiceRoutes } from './service';
 import { registerTrackingRoutes } from './tracking';
@@ -20,5 +21,6 @@ export function registerRoutes(app: FastifyInstance, context: ServiceContext): v
   registerTrackingRoutes(app, context);
   registerAlertRoutes(app, context);
   registerCommandRoutes(app, context);
+  registerHealthRoutes(app, context);
   registerIncidentRoutes(app, context);
 }

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Alert, AlertContent, AlertPage, AlertPageQuery } from '@roamwell/contracts/alerts';
 import { getHouseholdTopic } from '@roamwell/contracts/topics';
 
-import type { Actor, ServiceContext } from '../core/context';
+import type { Actor, JobContext, ServiceContext } from '../core/context';
 import { InvalidInputError, NotFoundError } from '../core/errors';
 import {
   announceChange,
@@ -30,15 +30,15 @@ import { enqueueNotifications } from './notifications';
 
 type AlertCreation = { dogId: string; householdId: string; content: AlertContent };
 
-function publishAlerts(transaction: Transaction, alerts: Alert[]): void {
+function publishAlerts(transaction: Transaction<JobContext>, alerts: Alert[]): void {
   for (const alert of alerts) {
     publishAfterCommit(transaction, getHouseholdTopic(alert.householdId), { type: 'alert', alert });
   }
 }
 
-/** Stores the alerts with their notifications. The caller holds the dogs' state locks. */
+/** Stores the alerts with their notifications. The caller has locked the dogs against deletion. */
 export async function createAlerts(
-  transaction: Transaction,
+  transaction: Transaction<JobContext>,
   creations: AlertCreation[],
 ): Promise<Alert[]> {
   if (creations.length === 0) return [];

@@ -7,13 +7,14 @@ import { DateTime } from 'luxon';
 
 import type { Actor, ServiceContext } from '../core/context';
 import { InvalidInputError } from '../core/errors';
-import { announceChange, runTransaction } from '../core/transaction';
+import { announceChange, runTransaction, type Transaction } from '../core/transaction';
 import { lockHousehold } from '../repositories/configVersions';
 import { deleteDogRow, insertDog, updateDogRow } from '../repositories/dogs';
 import { requireDogAccess, requireHouseholdAccess } from './access';
 import { unpairCollar } from './collars';
 import { syncDogSettings } from './configChanges';
 import { announceFenceSync } from './configDelivery';
+import { initializeDogHealth, recordProfileWeight } from './dogHealth';
 import { loadDog, loadDogs, lockDog } from './dogRecords';
 import { initializeDogState } from './dogStates';
 
@@ -73,10 +74,26 @@ export function createDog(
     const fenceFeedback = DEFAULT_FENCE_FEEDBACK;
     if (await insertDog(db, { ...profile, id, householdId, fenceFeedback, createdAt: now })) {
       await initializeDogState(transaction, { dogId: id, householdId });
+      const { weightKg } = profile;
+      await initializeDogHealth(transaction, { dogId: id, householdId, timeZone, weightKg });
       announceChange(transaction, householdId, 'dogs');
     }
     return getDog(transaction, actor, id);
   });
+}
+
+/** `dog` comes from `lockDog`. */
+export async function applyDogUpdate(
+  transaction: Transaction,
+  dog: Dog,
+  changes: DogUpdate,
+): Promise<void> {
+  checkStaticSafety(dog, changes, transaction.now.getTime());
+
+  const { kind, intensity } = changes.fenceFeedback ?? dog.fenceFeedback;
+  const fenceFeedback = requiresIntensity(kind) ? { kind, intensity } : { kind };
+  await updateDogRow(transaction.db, dog.id, { ...changes, fenceFeedback });
+  await syncDogSettings(transaction, { ...dog, ...changes, fenceFeedback });
 }
 
 export function updateDog(
@@ -88,12 +105,11 @@ export function updateDog(
   return runTransaction(context, async (transaction) => {
     const { dog, access } = await lockDog(transaction, actor, dogId, 'owner');
     if (changes.birthDate) checkBirthDate(changes.birthDate, access.timeZone, transaction.now);
-    checkStaticSafety(dog, changes, transaction.now.getTime());
-
-    const { kind, intensity } = changes.fenceFeedback ?? dog.fenceFeedback;
-    const fenceFeedback = requiresIntensity(kind) ? { kind, intensity } : { kind };
-    await updateDogRow(transaction.db, dogId, { ...changes, fenceFeedback });
-    await syncDogSettings(transaction, { ...dog, ...changes, fenceFeedback });
+    await applyDogUpdate(transaction, dog, changes);
+    const { weightKg = dog.weightKg } = changes;
+    if (weightKg !== dog.weightKg) {
+      await recordProfileWeight(transaction, { ...access, dogId, weightKg });
+    }
     return loadDog(transaction, dogId);
   });
 }

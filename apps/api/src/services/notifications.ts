@@ -1,6 +1,6 @@
 import type { Alert } from '@roamwell/contracts/alerts';
 
-import type { ServiceContext } from '../core/context';
+import type { JobContext, ServiceContext } from '../core/context';
 import type { Transaction } from '../core/transaction';
 import type { NotificationChannel } from '../db/tables/alerts';
 import { findAlertsById } from '../repositories/alerts';
@@ -48,8 +48,9 @@ const CHANNELS: Record<NotificationChannel, ChannelDefinition> = {
   },
 };
 
-/** Returns one user's whole schedule, counted from the first push at `startMs`. */
-function planNotifications(alert: Alert, startMs: number): PlannedNotification[] {
+/** Returns one user's whole schedule, counted from the first push. */
+function planNotifications(alert: Alert, nowMs: number): PlannedNotification[] {
+  const startMs = alert.kind === 'health' ? Date.parse(alert.payload.notifyAt) : nowMs;
   const target = { alertId: alert.id, householdId: alert.householdId, isRepeat: false };
   const unopenedDueAt = new Date(startMs + UNOPENED_TIMEOUT_MS);
   const notifications: PlannedNotification[] = [
@@ -70,7 +71,7 @@ function planNotifications(alert: Alert, startMs: number): PlannedNotification[]
 
 /** Writes the outbox rows in the transaction that creates `alerts`, so neither exists alone. */
 export async function enqueueNotifications(
-  transaction: Transaction,
+  transaction: Transaction<JobContext>,
   alerts: Alert[],
 ): Promise<void> {
   await insertNotifications(

@@ -4,9 +4,10 @@ import type { ServiceContext } from '../core/context';
 import { expireCommands } from '../services/commands';
 import { resendDueConfigs } from '../services/configSync';
 import { applyDogDeadlines } from '../services/dogStates';
+import { runDueHealthJobs } from '../services/healthJob';
 
 /** Applies whatever is due. It must be safe to run on several replicas at once. */
-type SweepTask = (context: ServiceContext) => Promise<unknown>;
+type SweepTask = (context: ServiceContext, signal: AbortSignal) => Promise<unknown>;
 
 const SWEEP_INTERVAL_MS = 1000;
 /** A shorter database failure does not explain a collar's silence, and postpones no alert. */
@@ -36,13 +37,14 @@ export function startSweep(context: ServiceContext): { stop: () => Promise<void>
     applyDogDeadlines: createDogDeadlineTask(),
     expireCommands,
     resendDueConfigs,
+    runDueHealthJobs,
   };
   const controller = new AbortController();
   const { signal } = controller;
 
   async function repeatTask([taskName, runTask]: [string, SweepTask]): Promise<void> {
     while (!signal.aborted) {
-      await runTask(context).catch((error: unknown) =>
+      await runTask(context, signal).catch((error: unknown) =>
         context.logger.error({ err: error, taskName }, 'Sweep task failed'),
       );
       await setTimeout(SWEEP_INTERVAL_MS, undefined, { signal }).catch(() => undefined);

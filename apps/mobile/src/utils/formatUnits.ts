@@ -1,10 +1,10 @@
 import type { Units } from '@roamwell/contracts/accounts';
+import { KILOGRAMS_PER_POUND } from '@roamwell/contracts/dogs';
 
 import { i18n } from '@/src/i18n';
 
 export const METERS_PER_FOOT = 0.3048;
 export const METERS_PER_MILE = 1609.344;
-export const KILOGRAMS_PER_POUND = 0.45359237;
 
 const numberFormats = [0, 1, 2].map(
   (maximumFractionDigits) => new Intl.NumberFormat(undefined, { maximumFractionDigits }),

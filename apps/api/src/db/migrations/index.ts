@@ -4,6 +4,7 @@ import { trackingMigration } from './0003-tracking';
 import { alertsMigration } from './0004-alerts';
 import { commandsMigration } from './0005-commands';
 import { incidentsMigration } from './0006-incidents';
+import { healthMigration } from './0007-health';
 
 /** Applied in name order. A released migration never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -13,4 +14,5 @@ export const migrationScripts: Record<string, string> = {
   '0004-alerts': alertsMigration,
   '0005-commands': commandsMigration,
   '0006-incidents': incidentsMigration,
+  '0007-health': healthMigration,
 };

@@ -2,6 +2,7 @@ import type { AccountTables } from './accounts';
 import type { AlertTables } from './alerts';
 import type { CommandTables } from './commands';
 import type { DogTables } from './dogs';
+import type { HealthTables } from './health';
 import type { IncidentTables } from './incidents';
 import type { TrackingTables } from './tracking';
 
@@ -10,4 +11,5 @@ export type Tables = AccountTables &
   TrackingTables &
   AlertTables &
   IncidentTables &
+  HealthTables &
   CommandTables;

@@ -1,6 +1,5 @@
 import type { Units } from '@roamwell/contracts/accounts';
-
-import { KILOGRAMS_PER_POUND } from '@/src/utils/formatUnits';
+import { KILOGRAMS_PER_POUND } from '@roamwell/contracts/dogs';
 
 const WEIGHT_PATTERN = /^(\d+[.,]?\d*|[.,]\d+)\s*(?:(kgs?|kilos?|kilograms?)|(lbs?|pounds?))?\.?$/;
 const KILOGRAMS_PER_UNIT: Record<Units, number> = { metric: 1, imperial: KILOGRAMS_PER_POUND };
