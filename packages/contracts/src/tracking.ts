@@ -44,6 +44,8 @@ export const dogStatusSchema = z.object({
   activityState: activityStateSchema.nullable(),
   /** As last reported by the collar. */
   feedbackMode: feedbackModeSchema.nullable(),
+  /** The `ts` of that report, which tells whether it predates a danger event. */
+  feedbackModeAt: timestampSchema.nullable(),
   /** As requested. The dog's `collarSync` tells whether the collar has confirmed it. */
   pause: z.object({ until: timestampSchema, userId: idSchema }).nullable(),
   danger: z.object({ incidentId: idSchema, eventId: idSchema, endsAt: timestampSchema }).nullable(),

@@ -47,7 +47,8 @@ export function applyCollarStatus(reduction: Reduction, report: CollarStatusRepo
     previous.feedbackMode === feedbackMode;
   if (isRedelivered) return;
 
-  state.collarStatus = { timeMs, batteryPct, charging, feedbackMode };
+  const feedbackModeAtMs = report.feedbackMode ? timeMs : previous?.feedbackModeAtMs;
+  state.collarStatus = { timeMs, batteryPct, charging, feedbackMode, feedbackModeAtMs };
   if (previous?.charging && !charging) restartFixTimeout(reduction);
   checkThresholds(reduction, report, timeMs);
 }

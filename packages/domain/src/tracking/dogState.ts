@@ -70,6 +70,7 @@ export type DogState = {
     batteryPct: number;
     charging: boolean;
     feedbackMode?: FeedbackMode;
+    feedbackModeAtMs?: number;
   };
   /** The lowest battery threshold that has fired and not rearmed. Higher ones are disarmed too. */
   firedThresholdPct?: number;

@@ -23,6 +23,9 @@ export function buildDogStatus(state: DogState): DogStatus {
     charging: collarStatus?.charging ?? false,
     activityState: state.activityState ?? null,
     feedbackMode: collarStatus?.feedbackMode ?? null,
+    feedbackModeAt: collarStatus?.feedbackModeAtMs
+      ? formatTimestamp(collarStatus.feedbackModeAtMs)
+      : null,
     pause: pause ? { until: formatTimestamp(pause.untilMs), userId: pause.userId } : null,
     danger: incident
       ? {
