@@ -21,6 +21,10 @@ export function formatTime(timestamp: string, timeZone: string): string {
   return DateTime.fromISO(timestamp, { zone: timeZone }).toLocaleString(DateTime.TIME_SIMPLE);
 }
 
+export function formatTimeWithSeconds(timeMs: number, timeZone: string): string {
+  return DateTime.fromMillis(timeMs, { zone: timeZone }).toLocaleString(DateTime.TIME_WITH_SECONDS);
+}
+
 /** Formats a `YYYY-MM-DD` date. */
 export function formatDate(date: string): string {
   return DateTime.fromISO(date, { zone: 'utc' }).toLocaleString(DateTime.DATE_MED);

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { create } from 'zustand';
 
 import { getErrorMessage } from '@/src/services/apiError';
 import { shadow, spacing } from '@/src/theme';
@@ -37,9 +38,20 @@ export function showErrorToast(error: unknown): void {
   showToast({ tone: 'error', icon: 'alert-circle-outline', title: getErrorMessage(error) }, 6000);
 }
 
+const useToastOffsetStore = create(() => ({ offset: 0 }));
+
+/** Moves toasts down by `offset`, the height of whatever pushes the screens' headers down. */
+export function setToastOffset(offset: number): void {
+  useToastOffsetStore.setState({ offset });
+}
+
+function ToastBanner(props: BannerProps): ReactElement {
+  const { offset } = useToastOffsetStore();
+  return <Banner {...props} style={[styles.toast, { marginTop: offset }]} />;
+}
+
 const toastConfig: ToastConfig = {
-  banner: ({ props, isVisible }) =>
-    isVisible && <Banner {...(props as BannerProps)} style={styles.toast} />,
+  banner: ({ props, isVisible }) => isVisible && <ToastBanner {...(props as BannerProps)} />,
 };
 
 /** Mounted once, at the root. */

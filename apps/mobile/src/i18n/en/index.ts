@@ -3,14 +3,17 @@ import { auth } from './auth';
 import { charts } from './charts';
 import { commands } from './commands';
 import { common } from './common';
+import { danger } from './danger';
 import { dogs } from './dogs';
 import { dogSelection } from './dogSelection';
 import { fences } from './fences';
 import { health } from './health';
+import { history } from './history';
 import { liveMap } from './liveMap';
 import { map } from './map';
 import { settings } from './settings';
 import { shell } from './shell';
+import { vet } from './vet';
 
 /** One namespace per feature. */
 export const en = {
@@ -19,12 +22,15 @@ export const en = {
   charts,
   commands,
   common,
+  danger,
   dogs,
   dogSelection,
   fences,
   health,
+  history,
   liveMap,
   map,
   settings,
   shell,
+  vet,
 };

@@ -26,9 +26,14 @@ export function useAccount(): Account {
   return account;
 }
 
-/** Returns the household with `householdId`, or the selected one. */
+/** Overrides the selected household for one screen, without affecting the screens behind it. */
+export const HouseholdScopeContext = createContext<string | null>(null);
+
+/** Returns the household with `householdId`, or else the one in scope, or else the selected one. */
 export function useHousehold(householdId?: string): Household {
   const { households } = useAccount();
   const selectedHouseholdId = useHouseholdStore((state) => state.selectedHouseholdId);
-  return households.find(({ id }) => id === (householdId ?? selectedHouseholdId)) ?? households[0];
+  const scopedHouseholdId = useContext(HouseholdScopeContext);
+  const targetId = householdId ?? scopedHouseholdId ?? selectedHouseholdId;
+  return households.find(({ id }) => id === targetId) ?? households[0];
 }

@@ -1,0 +1,65 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { phoneNumberSchema } from '@roamwell/contracts/phoneNumbers';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { FormErrorBanner } from '@/src/components/feedback/FormErrorBanner';
+import { ModalSheet } from '@/src/components/layout/ModalSheet';
+import { Button } from '@/src/components/ui/Button';
+import { FormTextField } from '@/src/components/ui/FormTextField';
+import { ListRow } from '@/src/components/ui/ListRow';
+import { useUpdateDog } from '@/src/features/dogs/hooks/useDogChanges';
+import type { DogRecord } from '@/src/features/dogs/hooks/useDogs';
+import { useHousehold } from '@/src/features/household/hooks/useAccount';
+import { useFormSubmit } from '@/src/hooks/useFormSubmit';
+
+const formSchema = z.object({ vetPhone: phoneNumberSchema });
+
+type Props = { dog: DogRecord };
+
+function VetPhoneSheet({ dog, onClose }: Props & { onClose: () => void }): ReactElement {
+  const { t } = useTranslation(['vet', 'common']);
+  const updateDog = useUpdateDog(dog.id);
+  const form = useForm({
+    defaultValues: { vetPhone: dog.vetPhone ?? '' },
+    resolver: zodResolver(formSchema),
+  });
+  const submitForm = useFormSubmit(form, (values) => updateDog.mutateAsync(values).then(onClose));
+  return (
+    <ModalSheet onClose={onClose} title={t('phone.title')}>
+      <FormTextField
+        autoComplete="off"
+        autoFocus
+        control={form.control}
+        hint={t('phone.hint')}
+        icon="call-outline"
+        inputMode="tel"
+        label={t('phone.label')}
+        name="vetPhone"
+        onSubmitEditing={submitForm}
+      />
+      <FormErrorBanner control={form.control} />
+      <Button isBusy={form.formState.isSubmitting} label={t('common:save')} onPress={submitForm} />
+    </ModalSheet>
+  );
+}
+
+/** A `ListCard` row with the vet's number, which the owner can edit. */
+export function VetPhoneRow({ dog }: Props): ReactElement {
+  const { t } = useTranslation('vet');
+  const isOwner = useHousehold(dog.householdId).role === 'owner';
+  const [isEditing, setIsEditing] = useState(false);
+  return (
+    <>
+      <ListRow
+        icon="call-outline"
+        onPress={isOwner ? () => setIsEditing(true) : undefined}
+        subtitle={dog.vetPhone ?? t(isOwner ? 'phone.missingForOwner' : 'phone.missing')}
+        title={t('phone.title')}
+      />
+      {isEditing && <VetPhoneSheet dog={dog} onClose={() => setIsEditing(false)} />}
+    </>
+  );
+}
