@@ -89,7 +89,9 @@ export function MapView({
   useEffect(() => {
     if (!map) return;
     const metric = units === 'metric';
-    const scaleBar = control.scale({ metric, imperial: !metric, maxWidth: 88 }).addTo(map);
+    const scaleBar = control
+      .scale({ metric, imperial: !metric, maxWidth: 88, updateWhenIdle: true })
+      .addTo(map);
     return () => void scaleBar.remove();
   }, [map, units]);
 

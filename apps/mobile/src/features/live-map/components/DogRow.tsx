@@ -1,3 +1,4 @@
+import type { Dog } from '@roamwell/contracts/dogs';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +16,11 @@ import { createThemedStyles, radius, spacing } from '@/src/theme';
 import { DogDistance } from './DogDistance';
 import { DogStateChip } from './DogStateChip';
 import { DogVitals } from './DogVitals';
+
+/** The drawing is most of a row's elements, and no fix changes it. */
+const RowAvatar = memo(function RowAvatar(dog: Pick<Dog, 'id' | 'photoUrl'>) {
+  return <DogAvatar dog={dog} size={44} />;
+});
 
 type Props = {
   dogId: string;
@@ -41,7 +47,7 @@ export const DogRow = memo(function DogRow({
     <View style={styles.row} testID="dog-row">
       <View style={[styles.card, isSelected && styles.selectedCard]}>
         <Touchable onPress={isFollowed ? openDetail : () => onSelect(dogId)} style={styles.summary}>
-          <DogAvatar dog={dog} size={44} />
+          <RowAvatar id={dogId} photoUrl={dog.photoUrl} />
           <View style={styles.lines}>
             <View style={styles.title}>
               <Text style={styles.name} variant="heading">
