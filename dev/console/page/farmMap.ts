@@ -37,8 +37,22 @@ export function createFarmMap(onClick: (position: Position) => void): FarmMap {
     return marker;
   }
 
+  function panToPosition(position: Position): void {
+    map.panInside(position, { padding: [80, 80] });
+  }
+
+  /** Follows a dog that runs out of view, but not one that the user has panned away from. */
+  function followDog({ id, motion }: CollarView): void {
+    const bounds = map.getBounds();
+    const marker = markers.get(id);
+    if (marker && bounds.contains(marker.getLatLng()) && !bounds.contains(motion.position))
+      panToPosition(motion.position);
+  }
+
   return {
+    panToPosition,
     showDogs(collars, selectedCollar) {
+      if (selectedCollar) followDog(selectedCollar);
       for (const [id, marker] of markers) {
         if (collars.some((collar) => collar.id === id)) continue;
         marker.remove();
@@ -59,6 +73,5 @@ export function createFarmMap(onClick: (position: Position) => void): FarmMap {
         leaflet.polygon(polygon, style).addTo(fenceLayer);
       }
     },
-    panToPosition: (position) => void map.panInside(position, { padding: [80, 80] }),
   };
 }
