@@ -1,9 +1,13 @@
+import { setTimeout } from 'node:timers/promises';
+
 import type { Locator, Page } from '@playwright/test';
 
 export type Point = { x: number; y: number };
 export type Pointer = Awaited<ReturnType<typeof createPointer>>;
 
 const DRAG_STEP_COUNT = 8;
+/** A touch released in motion is a fling, and Chromium drops the tap that follows one. */
+const DRAG_REST_DURATION_MS = 100;
 
 export function offsetPoint({ x, y }: Point, deltaX: number, deltaY: number): Point {
   return { x: x + deltaX, y: y + deltaY };
@@ -42,6 +46,7 @@ export async function createPointer(page: Page, pointerType: 'mouse' | 'touch') 
       const fraction = step / DRAG_STEP_COUNT;
       await moveTo(offsetPoint(start, deltaX * fraction, deltaY * fraction));
     }
+    await setTimeout(DRAG_REST_DURATION_MS);
   }
   async function dragBy(start: Point, deltaX: number, deltaY: number) {
     await pressAt(start);

@@ -34,7 +34,7 @@ export function computeChecksum({ name, type, parentId, polygon, enabled }: Fenc
   return hash;
 }
 
-export function findLatestEdit(edits: FenceEdit[], fenceId: string): FenceEdit | undefined {
+function findLatestEdit(edits: FenceEdit[], fenceId: string): FenceEdit | undefined {
   return edits.filter((edit) => edit.fenceId === fenceId).at(-1);
 }
 
