@@ -74,7 +74,7 @@ const chartGuideSchema = z.object({
   baseline: z.number(),
   usualLow: z.number(),
   usualHigh: z.number(),
-  /** Rest warns above it, and active minutes warn below it. */
+  /** Rest warns above it, and active minutes warn below it. For rest it can exceed 24 h. */
   warningThreshold: z.number(),
   isFrozen: z.boolean(),
 });

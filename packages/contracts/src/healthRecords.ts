@@ -28,9 +28,6 @@ const healthNoteSchema = z.object({
   dogId: idSchema,
   date: dateSchema,
   text: z.string(),
-  /** Both are null once the author's account is deleted. */
-  authorId: idSchema.nullable(),
-  authorName: z.string().nullable(),
   createdAt: timestampSchema,
 });
 export type HealthNote = z.infer<typeof healthNoteSchema>;
@@ -69,7 +66,7 @@ export const healthRecordEndpoints = {
   saveNote: {
     method: 'PUT',
     path: '/dogs/:id/notes/:noteId',
-    summary: 'Add a note under a new id, or change one (its author or the owner)',
+    summary: 'Add a note under a new id, or change one (owner only)',
     params: noteParamsSchema,
     body: noteContentSchema,
     response: healthNoteSchema,
@@ -77,7 +74,7 @@ export const healthRecordEndpoints = {
   deleteNote: {
     method: 'DELETE',
     path: '/dogs/:id/notes/:noteId',
-    summary: 'Delete a note (its author or the owner)',
+    summary: 'Delete a note (owner only)',
     params: noteParamsSchema,
   },
   listWeights: {

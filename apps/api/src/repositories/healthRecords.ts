@@ -10,19 +10,11 @@ export async function listNoteRows(
   dogId: string,
   { id, startDate, endDate }: Partial<DateRange & { id: string }> = {},
 ): Promise<HealthNote[]> {
-  let query = db
-    .selectFrom('healthNotes')
-    .leftJoin('users', 'users.id', 'authorId')
-    .selectAll('healthNotes')
-    .select('users.displayName as authorName')
-    .where('dogId', '=', dogId);
-  if (id) query = query.where('healthNotes.id', '=', id);
+  let query = db.selectFrom('healthNotes').selectAll().where('dogId', '=', dogId);
+  if (id) query = query.where('id', '=', id);
   if (startDate) query = query.where('date', '>=', startDate);
   if (endDate) query = query.where('date', '<=', endDate);
-  const rows = await query
-    .orderBy('date', 'desc')
-    .orderBy('healthNotes.createdAt', 'desc')
-    .execute();
+  const rows = await query.orderBy('date', 'desc').orderBy('createdAt', 'desc').execute();
   return rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
 }
 

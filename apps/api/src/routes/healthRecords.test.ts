@@ -41,9 +41,7 @@ describe('notes', () => {
     const noteId = randomUUID();
     await saveNote('Limping', { noteId });
     await saveNote('  Limping\r\nleft paw\0 ', { noteId, date: '2027-02-08' });
-    expect(await listNotes()).toMatchObject([
-      { id: noteId, text: 'Limping\nleft paw', authorName: 'Test Owner' },
-    ]);
+    expect(await listNotes()).toMatchObject([{ id: noteId, text: 'Limping\nleft paw' }]);
     expect((await getActivity('week')).markers).toMatchObject([
       { kind: 'note', date: '2027-02-08' },
     ]);
@@ -61,17 +59,17 @@ describe('notes', () => {
     expect(await listNotes()).toEqual([]);
   });
 
-  it("lets a member change their own note and not another's", async () => {
+  it('lets a member read notes and not write them', async () => {
     const account = await createMember(server, owner);
     const { id: noteId } = (await saveNote('By the owner')).body;
-    const { body: memberNote } = await saveNote('Draft', { account });
-    await saveNote('By the member', { account, noteId: memberNote.id });
 
+    expect((await account.call(endpoints.listNotes, { params })).items).toHaveLength(1);
+    expect((await saveNote('New', { account })).status).toBe(403);
     expect((await saveNote('Changed', { account, noteId })).status).toBe(403);
     expect(
       (await account.send(endpoints.deleteNote, { params: { ...params, noteId } })).status,
     ).toBe(403);
-    expect((await listNotes()).map(({ text }) => text)).toEqual(['By the member', 'By the owner']);
+    expect((await listNotes()).map(({ text }) => text)).toEqual(['By the owner']);
   });
 });
 

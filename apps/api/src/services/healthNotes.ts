@@ -1,25 +1,10 @@
 import type { HealthNote, NoteContent } from '@roamwell/contracts/healthRecords';
 
 import type { Actor, ServiceContext } from '../core/context';
-import { ForbiddenError } from '../core/errors';
-import { announceChange, runTransaction, type Transaction } from '../core/transaction';
+import { announceChange, runTransaction } from '../core/transaction';
 import { deleteNoteRow, listNoteRows, upsertNote } from '../repositories/healthRecords';
-import { type Access, requireDogAccess } from './access';
+import { requireDogAccess } from './access';
 import { checkRecordDate } from './dogHealth';
-
-async function requireNoteAccess(
-  transaction: Transaction,
-  actor: Actor,
-  dogId: string,
-  id: string,
-): Promise<Access> {
-  const access = await requireDogAccess(transaction, actor, dogId, 'member');
-  const [note] = await listNoteRows(transaction.db, dogId, { id });
-  if (note && note.authorId !== actor.userId && access.role !== 'owner') {
-    throw new ForbiddenError('Only its author or the household owner can change this note');
-  }
-  return access;
-}
 
 export async function listNotes(
   context: ServiceContext,
@@ -38,10 +23,10 @@ export function saveNote(
   content: NoteContent,
 ): Promise<HealthNote> {
   return runTransaction(context, async (transaction) => {
-    const { householdId, timeZone } = await requireNoteAccess(transaction, actor, dogId, id);
+    const { householdId, timeZone } = await requireDogAccess(transaction, actor, dogId, 'owner');
     const { db, now } = transaction;
     checkRecordDate(content.date, timeZone, now);
-    await upsertNote(db, { ...content, dogId, id, authorId: actor.userId, createdAt: now });
+    await upsertNote(db, { ...content, dogId, id, createdAt: now });
     announceChange(transaction, householdId, 'health');
     const [note] = await listNoteRows(db, dogId, { id });
     return note;
@@ -55,7 +40,7 @@ export function deleteNote(
   id: string,
 ): Promise<void> {
   return runTransaction(context, async (transaction) => {
-    const { householdId } = await requireNoteAccess(transaction, actor, dogId, id);
+    const { householdId } = await requireDogAccess(transaction, actor, dogId, 'owner');
     await deleteNoteRow(transaction.db, dogId, id);
     announceChange(transaction, householdId, 'health');
   });

@@ -43,12 +43,10 @@ export const healthMigration = `
     id uuid NOT NULL,
     date date NOT NULL,
     text text NOT NULL,
-    author_id uuid REFERENCES users ON DELETE SET NULL,
     created_at timestamptz NOT NULL,
     PRIMARY KEY (dog_id, id)
   );
   CREATE INDEX ON health_notes (dog_id, date);
-  CREATE INDEX ON health_notes (author_id);
 
   -- A dog's newest entry equals dogs.weight_kg.
   CREATE TABLE weight_entries (

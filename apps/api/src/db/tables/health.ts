@@ -16,7 +16,6 @@ export type HealthTables = {
     id: string;
     date: string;
     text: string;
-    authorId: string | null;
     createdAt: Date;
   };
   weightEntries: { dogId: string; date: string; weightKg: number };

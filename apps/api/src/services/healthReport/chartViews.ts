@@ -1,4 +1,5 @@
 import type { Activity, ChartGuide, DaySummary } from '@roamwell/contracts/healthActivity';
+import { MINUTES_PER_DAY } from '@roamwell/domain/health';
 import { scaleBand, type ScaleLinear, scaleLinear } from 'd3-scale';
 import { DateTime } from 'luxon';
 
@@ -38,9 +39,12 @@ export function buildBarChartView(
 ): object {
   const getTotal = (day: DaySummary, layerCount = layers.length): number =>
     layers.slice(0, layerCount).reduce((sum, { getValue }) => sum + (getValue(day) ?? 0), 0);
+  // A dog that rests most of the day has a rest threshold that no day can reach.
+  const threshold =
+    guide && guide.warningThreshold <= MINUTES_PER_DAY ? guide.warningThreshold : null;
   const maxValue = Math.max(
     ...days.map((day) => getTotal(day)),
-    guide?.warningThreshold ?? 0,
+    threshold ?? 0,
     guide?.usualHigh ?? 0,
   );
   const scaleY = createValueScale(0, Math.max(maxValue / divisor, TICK_COUNT));
@@ -77,7 +81,7 @@ export function buildBarChartView(
     ticks: listTicks(scaleY),
     guide: guide && {
       baselineY: getY(guide.baseline),
-      thresholdY: getY(guide.warningThreshold),
+      thresholdY: threshold && getY(threshold),
       lowY: getY(guide.usualLow),
       highY: getY(guide.usualHigh),
     },

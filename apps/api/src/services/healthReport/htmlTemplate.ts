@@ -21,13 +21,15 @@ const STYLES = `
   .warn { color: #8A5300; background: #FFF3D6; }
   .info { color: #2F62AD; background: #E6EEFA; }
   .scroll { overflow-x: auto; }
-  .scroll svg { display: block; width: 100%; min-width: 560px; fill: #5C6663; font-size: 11px; text-anchor: middle; }
-  figcaption { display: flex; flex-wrap: wrap; gap: 2px 14px; margin-top: 4px; color: #5C6663; font-size: 11px; }
+  /* On a narrow screen, a chart opens at its newest days. */
+  .chart { direction: rtl; }
+  .chart svg { direction: ltr; display: block; width: 100%; min-width: 560px; fill: #5C6663; font-size: 11px; text-anchor: middle; }
+  figcaption { display: flex; flex-wrap: wrap; gap: 2px 10px; margin-top: 4px; color: #5C6663; font-size: 11px; }
   figcaption i { display: inline-block; width: 12px; height: 10px; margin-right: 5px; border-radius: 2px; }
   figcaption .line { width: 18px; height: 5px; border-top: 2px solid #24302E; border-radius: 0; }
   figcaption .threshold { border-top: 2px dashed #8A5300; }
   table { width: 100%; border-collapse: collapse; font-size: 11.5px; font-variant-numeric: tabular-nums; }
-  th, td { padding: 3px 6px; border-bottom: 1px solid #E6E9E6; text-align: right; white-space: nowrap; }
+  th, td { padding: 2px 6px; border-bottom: 1px solid #E6E9E6; text-align: right; white-space: nowrap; }
   th:first-child { text-align: left; }
   thead th { color: #0F766E; vertical-align: bottom; }
   tbody th { font-weight: 400; }
@@ -47,7 +49,7 @@ const VALUE_AXIS = `
 const BAR_CHART = `
 <figure>
   <h2>{{title}}</h2>
-  <div class="scroll"><svg viewBox="0 0 700 190" role="img" aria-label="{{title}}, {{unit}}. The values are in the daily table.">
+  <div class="scroll chart"><svg viewBox="0 0 700 190" role="img" aria-label="{{title}}, {{unit}}. The values are in the daily table.">
     {{#guide}}<path d="M{{plot.left}} {{lowY}}H{{plot.right}}V{{highY}}H{{plot.left}}Z" fill="#E3F5F2"/>{{/guide}}
     {{> valueAxis}}
     {{#columns}}
@@ -59,7 +61,7 @@ const BAR_CHART = `
     {{/columns}}
     {{#guide}}
     <path d="M{{plot.left}} {{baselineY}}H{{plot.right}}" stroke="#24302E" stroke-width="1.25"/>
-    <path d="M{{plot.left}} {{thresholdY}}H{{plot.right}}" stroke="#8A5300" stroke-width="1.25" stroke-dasharray="5 4"/>
+    {{#thresholdY}}<path d="M{{plot.left}} {{thresholdY}}H{{plot.right}}" stroke="#8A5300" stroke-width="1.25" stroke-dasharray="5 4"/>{{/thresholdY}}
     {{/guide}}
   </svg></div>
   <figcaption>
@@ -67,7 +69,7 @@ const BAR_CHART = `
     {{#guide}}
     <span><i class="line"></i>Baseline</span>
     <span><i style="background: #E3F5F2"></i>Usual range</span>
-    <span><i class="line threshold"></i>Warning level</span>
+    {{#thresholdY}}<span><i class="line threshold"></i>Warning level</span>{{/thresholdY}}
     {{/guide}}
     <span>▨ Incomplete</span><span>× No data</span>
     <span>▲ Reminder</span><span>● Note</span><span>◆ Danger</span>
@@ -76,7 +78,7 @@ const BAR_CHART = `
 `;
 
 const WEIGHT_CHART = `
-<div class="scroll"><svg viewBox="0 0 700 200" role="img" aria-label="{{title}} in {{unit}}. The values follow.">
+<div class="scroll chart"><svg viewBox="0 0 700 200" role="img" aria-label="{{title}} in {{unit}}. The values follow.">
   {{> valueAxis}}
   <polyline points="{{#points}}{{centerX}},{{y}} {{/points}}" fill="none" stroke="#0F766E" stroke-width="2"/>
   {{#points}}
