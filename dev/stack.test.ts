@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 
+import { connectDatabase } from '@roamwell/api/db/database';
 import { accountEndpoints } from '@roamwell/contracts/accounts';
 import { collarEndpoints } from '@roamwell/contracts/collars';
 import { commandEndpoints } from '@roamwell/contracts/commands';
@@ -8,7 +9,10 @@ import { dogEndpoints } from '@roamwell/contracts/dogs';
 import { fenceEndpoints } from '@roamwell/contracts/fences';
 import { incidentEndpoints } from '@roamwell/contracts/incidents';
 import { isLateIncident } from '@roamwell/domain/danger';
+import { activityEndpoints } from '@roamwell/contracts/healthActivity';
+import { reminderEndpoints } from '@roamwell/contracts/healthReminders';
 import { computeDistanceM } from '@roamwell/domain/geometry';
+import { addDays } from '@roamwell/domain/health';
 import { createOwner } from '@roamwell/test/support/accounts';
 import { startTestDevStack } from '@roamwell/test/support/devStack';
 import { createDog } from '@roamwell/test/support/records';
@@ -77,6 +81,20 @@ it('seeds past incidents with tracks, two of them in one cluster', async () => {
   expect(await owner.call(incidentEndpoints.listIncidentClusters, { params })).toMatchObject({
     items: [{ incidentIds: [items[0].id, items[2].id], cause: 'animal' }],
   });
+});
+
+it('seeds 45 days of activity, with a warning for one dog', async () => {
+  const [steadyParams, injuredParams] = (await listDogs()).map(({ id }) => ({ id }));
+  const listReminders = async (params) =>
+    (await owner.call(reminderEndpoints.listReminders, { params })).items;
+  expect(await listReminders(steadyParams)).toEqual([]);
+  expect((await listReminders(injuredParams))[0]).toMatchObject({
+    severity: 'warn',
+    status: 'open',
+  });
+
+  const activity = await owner.call(activityEndpoints.getActivity, { params: steadyParams });
+  expect(activity).toMatchObject({ validDayCount: 16, firstDate: addDays(activity.endDate, -45) });
 });
 
 it('reports from a collar that a new account claims, and provisions another', async () => {
@@ -174,6 +192,20 @@ it('reports a flight with no signal on reconnection, and confirms Resume', async
   await owner.call(incidentEndpoints.resumeFeedback, { params: { id }, body: { eventId } });
   await expect.poll(getDog).toMatchObject({ collarSync: { pendingChanges: [] } });
   expect((await getCollar()).isInDanger).toBe(false);
+});
+
+it('fills in the activity of the time between two runs', async () => {
+  const db = await connectDatabase(stack.settings.databaseUrl);
+  onTestFinished(() => db.destroy());
+  const firstMissingDay = Math.floor(Date.now() / 86_400_000) - 4;
+  await stack.restart(() =>
+    db.deleteFrom('activityBlocks').where('epochDay', '>=', firstMissingDay).execute(),
+  );
+
+  const [{ id }] = await listDogs();
+  expect(await owner.call(activityEndpoints.getActivity, { params: { id } })).toMatchObject({
+    validDayCount: 16,
+  });
 });
 
 it('names CONSOLE_PORT when that port is in use', async () => {

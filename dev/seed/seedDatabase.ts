@@ -1,17 +1,25 @@
 import type { Settings } from '@roamwell/api/core/settings';
 
+import { backfillActivity } from '../activity/backfill';
 import { createSimulatedCollarTable, listSimulatedCollars } from '../database/simulatedCollars';
+import { seedDemoHealth } from './demoHealth';
 import { DEMO_INCIDENTS, seedDemoIncident } from './demoIncidents';
 import { seedDemoHousehold } from './seedDemoHousehold';
 import { runSeedServer } from './seedServer';
 
-/** Seeds a database once. No other server may run meanwhile: its sweep would end past incidents. */
+/**
+ * Seeds a new database, or brings the activity of a seeded one up to now. No other server may run
+ * meanwhile: its sweep would end past incidents.
+ */
 export async function seedDatabase(settings: Settings): Promise<void> {
   const nowMs = Date.now();
   const isNewHousehold = await runSeedServer(settings, nowMs, async ({ context, apiUrl }) => {
     await createSimulatedCollarTable(context.db);
     // The collars are recorded last, so they mark a complete household.
-    if ((await listSimulatedCollars(context.db)).length > 0) return false;
+    if ((await listSimulatedCollars(context.db)).length > 0) {
+      await backfillActivity(context);
+      return false;
+    }
     await seedDemoHousehold(context, apiUrl);
     return true;
   });
@@ -21,4 +29,5 @@ export async function seedDatabase(settings: Settings): Promise<void> {
     const startMs = nowMs - incident.ageHours * 3_600_000;
     await runSeedServer(settings, startMs, (server) => seedDemoIncident(server, incident));
   }
+  await runSeedServer(settings, Date.now(), seedDemoHealth);
 }

@@ -31,8 +31,9 @@ export async function startTestDevStack() {
       const session = await createApiClient(baseUrl).call(accountEndpoints.signIn, { body });
       return { ...createApiClient(baseUrl, session.token), ...session };
     },
-    async restart() {
+    async restart(whileStopped?: () => unknown) {
       await stack.close();
+      await whileStopped?.();
       stack = await startDevStack({ ...settings, port: apiPort, consolePort });
     },
     async close() {

@@ -133,6 +133,7 @@ describe('uplink buffer', () => {
       { type: 'fix' },
       { type: 'feedback', source: 'fence', kind: 'tone' },
       { type: 'collarStatus', charging: true, feedbackMode: 'off' },
+      { type: 'activitySamples', samples: { length: 66 } },
     ]);
     expect(JSON.stringify(messages[3]).length).toBeLessThan(MAX_UPLINK_BYTES);
   });

@@ -10,6 +10,7 @@ import type { FenceFeedback } from '@roamwell/contracts/feedback';
 import type { FeedbackMode } from '@roamwell/contracts/tracking';
 import { STATIC_DURING_DANGER_REASON } from '@roamwell/domain/danger';
 
+import { createActivityRecorder } from './activityRecorder';
 import { createCommandFilter } from './commandFilter';
 import { applyConfig, EMPTY_CONFIG, type StoredConfig } from './config';
 import type { StressReading } from './dangerDetector';
@@ -69,6 +70,7 @@ export function createFirmware({ createEventId, onEvent }: FirmwareOptions): Fir
   const enforcer = createFenceEnforcer();
   const commandFilter = createCommandFilter();
   let dangerMode = createDangerMode(createEventId);
+  let activityRecorder = createActivityRecorder();
   let config = EMPTY_CONFIG;
   let isClaimed = false;
   let isCharging = false;
@@ -108,6 +110,7 @@ export function createFirmware({ createEventId, onEvent }: FirmwareOptions): Fir
     if (isClaimed && !message.claimed) {
       buffer.clearMessages();
       lastStatus = null;
+      activityRecorder = createActivityRecorder();
       dangerMode = createDangerMode(createEventId);
     }
     isClaimed = message.claimed;
@@ -149,6 +152,14 @@ export function createFirmware({ createEventId, onEvent }: FirmwareOptions): Fir
     buffer.addMessage({ type: 'commandAck', commandId, status: 'executed' });
   }
 
+  function recordActivity({ ts, activityState = null }: ReportedFix): void {
+    const sample = activityRecorder.recordReading(
+      isCharging ? null : activityState,
+      Date.parse(ts),
+    );
+    if (sample) buffer.addMessage({ type: 'activitySamples', samples: [sample] });
+  }
+
   function isFixReportDue(fix: ReportedFix): boolean {
     if (dangerMode.isActive(Date.parse(fix.ts))) return true;
     if (!lastReportedFix || fix.activityState !== lastReportedFix.activityState) return true;
@@ -170,6 +181,7 @@ export function createFirmware({ createEventId, onEvent }: FirmwareOptions): Fir
     },
     handleFix(fix, stress) {
       if (!isClaimed) return;
+      recordActivity(fix);
       const { event, isToneOnly } = dangerMode.evaluateFix(fix, stress, config);
       if (event) {
         buffer.addMessage(event);

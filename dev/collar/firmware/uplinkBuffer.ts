@@ -3,9 +3,10 @@ import {
   type UplinkMessage,
   type UplinkOf,
 } from '@roamwell/contracts/collarMessages';
+import { MAX_SAMPLE_BATCH_SIZE } from '@roamwell/contracts/healthActivity';
 
-/** More than a day at the fastest reporting rate. Past it, the oldest fixes are dropped. */
-const MAX_BUFFERED_FIX_COUNT = 100_000;
+/** More than a day of fixes at the fastest rate. Past it, a type's oldest are dropped. */
+const MAX_QUEUE_LENGTH = 100_000;
 
 /** Message types in transmission order. Each type is first in, first out. */
 const TYPES_BY_PRIORITY = [
@@ -15,6 +16,7 @@ const TYPES_BY_PRIORITY = [
   'fix',
   'feedback',
   'collarStatus',
+  'activitySamples',
 ] as const;
 
 type BufferedType = (typeof TYPES_BY_PRIORITY)[number];
@@ -44,21 +46,32 @@ export function createUplinkBuffer(): UplinkBuffer {
     };
   }
 
+  /** Each buffered message holds one sample. */
+  function getSampleBatch(): PendingUplink {
+    const queue = queues.activitySamples as Set<UplinkOf<'activitySamples'>>;
+    const messages = [...queue].slice(0, MAX_SAMPLE_BATCH_SIZE);
+    return {
+      message: { type: 'activitySamples', samples: messages.flatMap(({ samples }) => samples) },
+      confirmDelivery: () => messages.forEach((message) => queue.delete(message)),
+    };
+  }
+
   return {
     addMessage(message) {
       const queue = queues[message.type];
       // A status describes the present, so a newer one replaces it.
       if (message.type === 'collarStatus') queue.clear();
       queue.add(message);
-      if (queues.fix.size > MAX_BUFFERED_FIX_COUNT) {
-        const [oldestFix] = queues.fix;
-        queues.fix.delete(oldestFix);
+      if (queue.size > MAX_QUEUE_LENGTH) {
+        const [oldestMessage] = queue;
+        queue.delete(oldestMessage);
       }
     },
     getNextUplink() {
       const queue = Object.values(queues).find(({ size }) => size > 0);
       if (!queue) return null;
       if (queue === queues.fix && queue.size > 1) return getFixBatch();
+      if (queue === queues.activitySamples) return getSampleBatch();
       const [message] = queue;
       return { message, confirmDelivery: () => void queue.delete(message) };
     },
