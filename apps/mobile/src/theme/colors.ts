@@ -14,6 +14,8 @@ export const lightColors = {
   /** Illustration and chart fill; too light for text. */
   accent: '#FF8A4C',
   scrim: 'rgba(17, 25, 23, 0.5)',
+  /** Fills of the health charts. */
+  series: { walk: '#35B0A2', run: '#0B5C56', jump: '#9B7BDB', rest: '#2F62AD', dayRest: '#8FB3EA' },
   tones: {
     primary: { foreground: '#0F766E', background: '#E3F5F2' },
     accent: { foreground: '#A8480F', background: '#FFF4EC' },
@@ -43,6 +45,7 @@ export const darkColors: Colors = {
   error: '#FF9DA3',
   accent: '#FF8A4C',
   scrim: 'rgba(0, 0, 0, 0.65)',
+  series: { walk: '#2A9488', run: '#9AEBDF', jump: '#B79AF2', rest: '#5B8FE0', dayRest: '#B4CFF9' },
   tones: {
     primary: { foreground: '#5FD4C5', background: '#143733' },
     accent: { foreground: '#FFB185', background: '#3B2517' },

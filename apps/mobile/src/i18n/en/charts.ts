@@ -1,10 +1,11 @@
 export const charts = {
   noData: 'No data',
-  noValue: '–',
   incomplete: 'Incomplete',
+  total: 'Total',
+  duration: 'Duration',
   showTable: 'Show {{title}} as a table',
   showChart: 'Show {{title}} as a chart',
+  showMoreRows: 'Show more',
   chartLabel: '{{title}} chart',
-  guide: '{{label}} {{value}}',
-  unselected: 'Nothing selected',
+  labeledValue: '{{label}} {{value}}',
 } as const;
