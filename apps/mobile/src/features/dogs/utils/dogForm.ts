@@ -23,31 +23,44 @@ export function getDefaultValues({ units, initialProfile }: FormContext): Partia
   return { name, breed, birthDate, sex, weightKg: formatWeightInput(weightKg, units) };
 }
 
-export function createDogFormSchema({
-  units,
-  today,
-  initialProfile,
-}: FormContext): z.ZodType<DogProfile, DogFormValues> {
-  const { birthDate, weightKg } = dogProfileSchema.shape;
+/** Parses a typed weight into kilograms. */
+export function createWeightSchema(
+  units: Units,
+  initialWeightKg?: number,
+): z.ZodType<number, string> {
   const rangeMessage = i18n.t('dogs:form.weightOutOfRange', {
     min: formatWeight(MIN_WEIGHT_KG, units),
     max: formatWeight(MAX_WEIGHT_KG, units),
   });
-  return dogProfileSchema.extend({
-    birthDate: birthDate.refine((date) => date <= today, i18n.t('dogs:form.birthDateInFuture')),
-    weightKg: z
+  return (
+    z
       .string()
       // Converting untouched text back could round a dog across the weight limit for Static.
       .transform((text) =>
-        initialProfile && text === formatWeightInput(initialProfile.weightKg, units)
-          ? initialProfile.weightKg
+        initialWeightKg && text === formatWeightInput(initialWeightKg, units)
+          ? initialWeightKg
           : parseWeightKg(text, units),
       )
       .pipe(
         z
           .number(i18n.t(`dogs:form.weightInvalid.${units}`))
-          .refine((value) => weightKg.safeParse(value).success, rangeMessage),
-      ),
+          .refine(
+            (value) => dogProfileSchema.shape.weightKg.safeParse(value).success,
+            rangeMessage,
+          ),
+      )
+  );
+}
+
+export function createDogFormSchema({
+  units,
+  today,
+  initialProfile,
+}: FormContext): z.ZodType<DogProfile, DogFormValues> {
+  const { birthDate } = dogProfileSchema.shape;
+  return dogProfileSchema.extend({
+    birthDate: birthDate.refine((date) => date <= today, i18n.t('dogs:form.birthDateInFuture')),
+    weightKg: createWeightSchema(units, initialProfile?.weightKg),
   });
 }
 

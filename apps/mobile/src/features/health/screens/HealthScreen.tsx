@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OfflineBanner } from '@/src/components/feedback/OfflineBanner';
+import { Screen } from '@/src/components/layout/Screen';
+import { DogSwitcher } from '@/src/features/dogs/selection/DogSwitcher';
+import { NoDogFallback } from '@/src/features/dogs/selection/NoDogFallback';
+import { useSelectedDog } from '@/src/features/dogs/selection/useSelectedDog';
+import { AppHeader } from '@/src/features/shell/components/AppHeader';
+
+import { Overview } from '../components/overview/Overview';
+import { VetSection } from '../components/records/VetSection';
+import { PastReminders } from '../components/reminders/ReminderLists';
+import { TrendsScrollView } from '../components/trends/TrendsScrollView';
+import { useHealthUpdates } from '../hooks/useHealthChanges';
+
+export function HealthScreen(): ReactElement {
+  const { t } = useTranslation('health');
+  const dog = useSelectedDog();
+  useHealthUpdates();
+  return (
+    <Screen header={<AppHeader />} isScrollable={!dog} isTab>
+      {dog ? (
+        <TrendsScrollView
+          dog={dog}
+          footer={
+            <>
+              <PastReminders dogId={dog.id} />
+              <VetSection dog={dog} />
+            </>
+          }
+          header={
+            <>
+              <OfflineBanner />
+              <DogSwitcher />
+              <Overview dog={dog} />
+            </>
+          }
+          // One dog's charts must never stand in for another's while those load.
+          key={dog.id}
+        />
+      ) : (
+        <>
+          <DogSwitcher />
+          <NoDogFallback message={t('noDog')} />
+        </>
+      )}
+    </Screen>
+  );
+}
