@@ -47,6 +47,7 @@ async function renderMap() {
   const dog = await addDog();
   recordFix(api, dog, getPosition(20, 50));
   recordFix(api, await addDog({ name: 'Juniper' }), getPosition(80, 50));
+  for (const { collarSync } of api.tables.dogs) collarSync.state = 'synced';
   renderApp(api, owner);
 
   await screen.findByText('Recall Biscuit');
@@ -55,6 +56,9 @@ async function renderMap() {
   fireLayout(screen.getByText('Draw fence'), 46);
   fireLayout(screen.getAllByTestId('dog-row')[0], 160);
   fireEvent(screen.getByTestId('google-map'), 'mapReady');
+  await waitFor(() =>
+    expect(getMarkerProps().map((props) => props.tracksViewChanges)).toEqual([false, false]),
+  );
   await waitFor(() => screen.UNSAFE_getAllByType(Polygon));
 
   async function moveDog(position, status?) {
@@ -88,9 +92,6 @@ it('frames pins, accuracy circles and fences on Google Maps, and switches the la
 
 it('renders one pin and one row for a fix, and redraws a marker only for a new state', async () => {
   const { moveDog } = await renderMap();
-  await waitFor(() =>
-    expect(getMarkerProps().map((props) => props.tracksViewChanges)).toEqual([false, false]),
-  );
   const getRenderedProps = () => [
     screen.UNSAFE_getByType(GoogleMap).props,
     ...getMarkerProps(),
