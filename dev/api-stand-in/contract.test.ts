@@ -6,17 +6,15 @@ import { collarEndpoints } from '@roamwell/contracts/collars';
 import { commandEndpoints } from '@roamwell/contracts/commands';
 import { dogEndpoints } from '@roamwell/contracts/dogs';
 import { fenceEndpoints } from '@roamwell/contracts/fences';
+import { activityEndpoints } from '@roamwell/contracts/healthActivity';
 import { trackingEndpoints } from '@roamwell/contracts/tracking';
+import { addDays } from '@roamwell/domain/health';
 import { createOwner } from '@roamwell/test/support/accounts';
+import { createDaySamples, RAISED_REST_PLANS } from '@roamwell/test/support/activityPlans';
 import { createRectangle } from '@roamwell/test/support/coordinates';
-import {
-  buildDogBody,
-  buildFenceBody,
-  createDog,
-  createFence,
-  getDog,
-  listFences,
-} from '@roamwell/test/support/records';
+import { connectCollar } from '@roamwell/test/support/mqttClients';
+import { createDog, createFence, getDog, listFences } from '@roamwell/test/support/records';
+import { buildDogBody, buildFenceBody } from '@roamwell/test/support/requestBodies';
 import { startTestServer } from '@roamwell/test/support/testServer';
 import { afterAll, describe, expect, test } from 'vitest';
 
@@ -27,11 +25,21 @@ const realApi = {
   ...server,
   provisionCollar: async () => (await provisionCollars(server.context, 1))[0],
   addMember: (householdId, userId) => insertMembership(server.context.db, householdId, userId),
+  async storeSamples(_dogId, credentials, samples) {
+    const collar = await connectCollar(server, credentials);
+    await collar.sendMessage({ type: 'activitySamples', samples });
+    await collar.close();
+  },
+};
+const standIn = {
+  ...(await startApiStandIn()),
+  storeSamples: (dogId, _credentials, samples) =>
+    standIn.tables.activitySamples.push(...samples.map((sample) => ({ ...sample, dogId }))),
 };
 
 describe.each([
   ['real API', realApi],
-  ['stand-in', await startApiStandIn()],
+  ['stand-in', standIn],
 ])('%s', (_name, api) => {
   afterAll(() => api.close());
 
@@ -39,11 +47,11 @@ describe.each([
     const [owner, member] = [await createOwner(api), await createOwner(api)];
     await api.addMember(owner.householdId, member.user.id);
     const dog = await createDog(owner);
-    const { serial } = await api.provisionCollar();
+    const credentials = await api.provisionCollar();
     const collar = await owner.call(collarEndpoints.claimCollar, {
-      body: { dogId: dog.id, serial: serial.toLowerCase() },
+      body: { dogId: dog.id, serial: credentials.serial.toLowerCase() },
     });
-    return { owner, member, dog, collar };
+    return { owner, member, dog, collar, credentials };
   }
 
   test('signs up, in and out', async () => {
@@ -139,6 +147,52 @@ describe.each([
     expect(
       (await owner.call(commandEndpoints.listCommands, { params: { id: dog.id } })).items,
     ).toEqual([body]);
+  });
+
+  test('summarizes activity by day, week and month', async () => {
+    const { member, dog, credentials } = await createHousehold();
+    const params = { id: dog.id };
+    const sendQuery = (query, account = member) =>
+      account.send(activityEndpoints.getActivity, { params, query });
+    const { body: emptyMonth } = await sendQuery({ range: 'month' });
+    expect(emptyMonth).toMatchObject({
+      firstDate: null,
+      validDayCount: 0,
+      baseline: null,
+      means: null,
+    });
+    expect(emptyMonth.buckets).toHaveLength(30);
+
+    const today = emptyMonth.endDate;
+    for (const [index, plan] of RAISED_REST_PLANS.entries())
+      await api.storeSamples(
+        dog.id,
+        credentials,
+        createDaySamples(addDays(today, index - 14), 'UTC', plan),
+      );
+
+    const { body: week } = await sendQuery({ range: 'week' });
+    expect(week.buckets.map(({ restMinutes }) => restMinutes)).toEqual([
+      720, 720, 720, 720, 1008, 1008, 0,
+    ]);
+    expect(week).toMatchObject({
+      firstDate: addDays(today, -14),
+      validDayCount: 14,
+      baseline: { restMinutes: 720, activeMinutes: 200 },
+      means: { restMinutes: 816, dayCount: 6 },
+      previousMeans: { restMinutes: 720, dayCount: 7 },
+      guides: { rest: { warningThreshold: 936 }, activity: { warningThreshold: 100 } },
+    });
+    const { body: day } = await sendQuery({ date: addDays(today, -1) });
+    expect(day.buckets[16]).toMatchObject({ restMinutes: 48, walkMinutes: 12 });
+    expect(day.timeline.map(({ state }) => state)).toEqual(['rest', 'walk', 'run', 'jump', null]);
+    expect(await member.call(activityEndpoints.getHealthOverview, { params })).toMatchObject({
+      today: { date: today, wearMinutes: 0 },
+      comparison: 'insufficientData',
+      goalMinutes: 120,
+    });
+    expect((await sendQuery({ range: 'year' })).status).toBe(422);
+    expect((await sendQuery({}, await createOwner(api))).status).toBe(404);
   });
 
   test('starts with no alerts', async () => {

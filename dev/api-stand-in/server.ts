@@ -7,6 +7,7 @@ import type { Collar } from '@roamwell/contracts/collars';
 import { formatSerial, SERIAL_SYMBOL_COUNT } from '@roamwell/contracts/collarSerials';
 
 import { addAccountHandlers } from './accounts';
+import { addActivityHandlers } from './activity';
 import { addAlertHandlers } from './alerts';
 import { addCommandHandlers } from './commands';
 import { addDogHandlers } from './dogs';
@@ -31,6 +32,7 @@ export async function startApiStandIn(): Promise<ApiStandIn> {
   addFenceHandlers(router, tables);
   addCommandHandlers(router, tables);
   addAlertHandlers(router, tables);
+  addActivityHandlers(router, tables);
 
   const server = createServer(router.handleRequest).listen(0, '127.0.0.1');
   await once(server, 'listening');

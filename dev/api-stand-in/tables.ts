@@ -5,6 +5,7 @@ import type { Collar } from '@roamwell/contracts/collars';
 import type { Command } from '@roamwell/contracts/commands';
 import type { Dog } from '@roamwell/contracts/dogs';
 import type { Fence } from '@roamwell/contracts/fences';
+import type { ActivitySample } from '@roamwell/contracts/healthActivity';
 import type { Household, Role } from '@roamwell/contracts/households';
 import type { PositionFix } from '@roamwell/contracts/tracking';
 
@@ -21,6 +22,7 @@ export class Tables {
   fixes: PositionFix[] = [];
   commands: Command[] = [];
   alerts: Alert[] = [];
+  activitySamples: (ActivitySample & { dogId: string })[] = [];
 }
 
 export function listHouseholds({ households }: Tables, userId: string): HouseholdRecord[] {

@@ -1,0 +1,111 @@
+import { getLocalDate, getLocalDay, listLocalDays } from '@roamwell/api/core/localDays';
+import {
+  activityEndpoints,
+  type DaySummary,
+  RANGE_DAY_COUNTS,
+} from '@roamwell/contracts/healthActivity';
+import {
+  addDays,
+  buildBucket,
+  buildChartGuide,
+  buildTimeline,
+  compareWithUsualDay,
+  computeBaseline,
+  computeDayMeans,
+  computeUsualSoFar,
+  createSeries,
+  DEFAULT_GOAL_MINUTES,
+  getEpochMinute,
+  getRequiredRange,
+  getStateCode,
+  listLocalHours,
+  type MinuteSeries,
+  selectBaselineDays,
+  summarizeDay,
+  WINDOW_DAY_COUNT,
+} from '@roamwell/domain/health';
+
+import type { Router } from './router';
+import { requireRecord, type Tables } from './tables';
+
+type DogSamples = { samples: Tables['activitySamples']; timeZone: string; today: string };
+
+function summarizeDays(
+  { samples, timeZone }: DogSamples,
+  endDate: string,
+  dayCount: number,
+): { series: MinuteSeries; days: DaySummary[] } {
+  const localDays = listLocalDays(addDays(endDate, 1 - dayCount), endDate, timeZone);
+  const series = createSeries(getRequiredRange(localDays));
+  for (const { minuteTs, state, steps } of samples) {
+    // A typed array ignores an index that is out of range.
+    const index = getEpochMinute(Date.parse(minuteTs)) - series.startMinute;
+    series.states[index] = getStateCode(state);
+    series.steps[index] = steps;
+  }
+  return { series, days: localDays.map((day) => summarizeDay(series, day, Date.now())) };
+}
+
+/** There is no daily job here, so there are no reminders or markers. */
+export function addActivityHandlers({ setHandler }: Router, tables: Tables): void {
+  function requireDogSamples(userId: string, dogId: string): DogSamples {
+    const { householdId } = requireRecord(tables, 'dogs', userId, dogId, 'member');
+    const { timeZone } = tables.households.find(({ id }) => id === householdId)!;
+    const samples = tables.activitySamples.filter((sample) => sample.dogId === dogId);
+    return { samples, timeZone, today: getLocalDate(new Date(), timeZone) };
+  }
+
+  setHandler(activityEndpoints.getActivity, ({ userId, params, query: { range, date } }) => {
+    const dogSamples = requireDogSamples(userId, params.id);
+    const { samples, timeZone, today } = dogSamples;
+    const dayCount = RANGE_DAY_COUNTS[range];
+    const endDay = getLocalDay(date ?? today, timeZone);
+    const { series, days: previousDays } = summarizeDays(dogSamples, endDay.date, 2 * dayCount);
+    const days = previousDays.splice(dayCount);
+    const lastDate = addDays(today, -1);
+    const history = { ...summarizeDays(dogSamples, lastDate, WINDOW_DAY_COUNT), reminders: [] };
+    const endMinute = Math.min(endDay.endMinute, getEpochMinute(Date.now()));
+    const isDay = range === 'day';
+    return {
+      ...computeBaseline(history.days, lastDate),
+      range,
+      timeZone,
+      startDate: days[0].date,
+      endDate: endDay.date,
+      firstDate: samples.length > 0 ? getLocalDate(new Date(samples[0].minuteTs), timeZone) : null,
+      buckets: isDay
+        ? listLocalHours(endDay, timeZone).map((hour) => buildBucket(series, hour))
+        : days,
+      days,
+      timeline: isDay ? buildTimeline(series, { ...endDay, endMinute }) : [],
+      means: computeDayMeans(days),
+      previousMeans: computeDayMeans(previousDays),
+      guides: {
+        activity: buildChartGuide(history, 'activity', lastDate),
+        rest: buildChartGuide(history, 'rest', lastDate),
+      },
+      goalMinutes: DEFAULT_GOAL_MINUTES,
+      markers: [],
+    };
+  });
+
+  setHandler(activityEndpoints.getHealthOverview, ({ userId, params }) => {
+    const dogSamples = requireDogSamples(userId, params.id);
+    const { timeZone } = dogSamples;
+    const { series, days } = summarizeDays(dogSamples, dogSamples.today, WINDOW_DAY_COUNT + 1);
+    const [{ date: lastDate }, today] = days.slice(-2);
+    const baselineDays = selectBaselineDays(days, lastDate).map(({ date }) =>
+      getLocalDay(date, timeZone),
+    );
+    const usualSoFar = computeUsualSoFar(series, baselineDays, timeZone, Date.now());
+    return {
+      ...computeBaseline(days, lastDate),
+      asOf: new Date().toISOString(),
+      timeZone,
+      today,
+      usualSoFar,
+      comparison: compareWithUsualDay(today, usualSoFar),
+      goalMinutes: DEFAULT_GOAL_MINUTES,
+    };
+  });
+}
