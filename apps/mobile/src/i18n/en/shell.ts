@@ -1,5 +1,5 @@
 export const shell = {
-  tabs: { map: 'Map', more: 'More' },
+  tabs: { map: 'Map', health: 'Health', more: 'More' },
   openProfile: 'Your profile',
   chooseDate: 'Choose a date',
   pageTitle: '{{title}} · Roamwell',

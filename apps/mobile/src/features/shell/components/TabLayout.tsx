@@ -11,6 +11,7 @@ const TAB_BAR_HEIGHT = 60;
 /** `route` is a file in app/(app)/(tabs). */
 const TABS = [
   { route: 'index', titleKey: 'tabs.map', icon: 'map' },
+  { route: 'health', titleKey: 'tabs.health', icon: 'heart' },
   { route: 'more', titleKey: 'tabs.more', icon: 'grid' },
 ] as const;
 
