@@ -116,10 +116,8 @@ export async function loadSeries(
     const series = seriesByDog.get(dogId)!;
     const offset = epochDay * MINUTES_PER_DAY - series.startMinute;
     series.states.set(states, offset);
-    const stepView = new DataView(steps.buffer, steps.byteOffset, steps.length);
-    for (let index = 0; index * STEP_BYTE_COUNT < steps.length; index++) {
-      series.steps[offset + index] = stepView.getUint16(index * STEP_BYTE_COUNT, true);
-    }
+    // x64 and arm64 are little-endian, like the stored steps.
+    new Uint8Array(series.steps.buffer).set(steps, offset * STEP_BYTE_COUNT);
   }
   return [...seriesByDog.values()];
 }

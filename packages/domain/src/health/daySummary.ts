@@ -58,13 +58,16 @@ export function buildBucket(series: MinuteSeries, range: MinuteRange): ActivityB
 
 export function summarizeDay(series: MinuteSeries, day: LocalDay, nowMs: number): DaySummary {
   const bucket = buildBucket(series, day);
-  const daytime = { startMinute: day.nightEndMinute, endMinute: day.nightStartMinute };
-  const dayRestMinutes = computeTotals(series, daytime).restMinutes;
+  const nightRestMinutes =
+    computeTotals(series, { startMinute: day.startMinute, endMinute: day.nightEndMinute })
+      .restMinutes +
+    computeTotals(series, { startMinute: day.nightStartMinute, endMinute: day.endMinute })
+      .restMinutes;
   return {
     date: day.date,
     isValid: day.endMinute <= getEpochMinute(nowMs) && bucket.wearMinutes >= MIN_VALID_DAY_SAMPLES,
-    dayRestMinutes,
-    nightRestMinutes: bucket.restMinutes - dayRestMinutes,
+    nightRestMinutes,
+    dayRestMinutes: bucket.restMinutes - nightRestMinutes,
     longestRestMinutes: computeLongestRest(series, day),
     nightInterruptionCount: countNightInterruptions(series, day),
     ...bucket,

@@ -37,12 +37,15 @@ export function sliceSeries(series: MinuteSeries, range: MinuteRange): MinuteSer
 export function computeTotals(series: MinuteSeries, range: MinuteRange): ActivityTotals {
   const { states, steps } = sliceSeries(series, range);
   const minuteCounts = STATES_BY_CODE.map(() => 0);
+  let restMinutes = 0;
   let stepCount = 0;
   for (let index = 0; index < states.length; index++) {
-    minuteCounts[states[index]]++;
+    // Most minutes are rest, and a local counter is faster than an array element.
+    if (states[index] === REST_CODE) restMinutes++;
+    else minuteCounts[states[index]]++;
     stepCount += steps[index];
   }
-  const [, restMinutes, walkMinutes, runMinutes, jumpMinutes] = minuteCounts;
+  const [, , walkMinutes, runMinutes, jumpMinutes] = minuteCounts;
   const activeMinutes = walkMinutes + runMinutes + jumpMinutes;
   return {
     runMinutes,
