@@ -98,9 +98,8 @@ export const danger = {
   },
   responders: {
     none: "Nobody has said they're on it yet",
-    self: "You're on it",
-    other: '{{name}} is on it',
-    withTime: '{{text}} · {{time}}',
+    self: "You're on it · {{time}}",
+    other: '{{name}} is on it · {{time}}',
   },
   trigger: {
     title: 'What set it off',
@@ -141,15 +140,14 @@ export const danger = {
     },
   },
   report: {
-    subtitle: '{{name}} · {{time}}',
     showOnMap: 'Show on the map',
-    editReview: 'Edit check and cause',
-    signsFound: 'Signs found: {{signs}}',
+    cause: 'Cause: {{cause}}',
+    injuryCheck: 'Injury check',
     noSignsFound: 'No signs of injury found',
   },
   review: {
     title: 'Check for injuries',
-    prompt: 'Found {{name}}?',
+    prompt: 'As soon as you have your dog',
     instructions:
       'Fright can hide pain. Look {{name}} over from nose to tail, and tick all that apply.',
     noSigns: 'None of these',
@@ -227,11 +225,11 @@ export const danger = {
     on: 'If {{name}} bolts in fright, fences go tone-only for 10 minutes and you get an alert.',
     off: "Fences keep their usual feedback if {{name}} bolts, and there's no Danger alert.",
     confirmations: {
-      on: 'On, confirmed by the collar',
-      off: 'Off, confirmed by the collar',
-      turningOn: 'Waiting for the collar to turn it on',
-      turningOff: 'Waiting for the collar to turn it off',
-      noCollar: 'Needs a paired collar',
+      on: 'Turned on in the collar',
+      off: 'Turned off in the collar',
+      turningOn: 'On once the collar confirms',
+      turningOff: 'Off once the collar confirms',
+      noCollar: 'Starts once a collar is paired',
     },
     turnOff: {
       title: 'Turn off danger mode?',

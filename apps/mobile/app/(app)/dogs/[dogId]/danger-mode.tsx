@@ -1,0 +1,1 @@
+export { DangerModeScreen as default } from '@/src/features/danger/screens/DangerModeScreen';

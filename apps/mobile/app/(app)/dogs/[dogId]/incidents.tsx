@@ -1,0 +1,1 @@
+export { IncidentHistoryScreen as default } from '@/src/features/danger/screens/IncidentHistoryScreen';

@@ -1,0 +1,1 @@
+export { IncidentReplayScreen as default } from '@/src/features/danger/screens/IncidentReplayScreen';

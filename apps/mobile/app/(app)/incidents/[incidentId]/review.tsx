@@ -1,0 +1,1 @@
+export { IncidentReviewScreen as default } from '@/src/features/danger/screens/IncidentReviewScreen';

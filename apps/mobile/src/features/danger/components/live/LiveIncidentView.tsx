@@ -1,0 +1,110 @@
+import type { AlertKind } from '@roamwell/contracts/alerts';
+import type { Dog } from '@roamwell/contracts/dogs';
+import type { Incident } from '@roamwell/contracts/incidents';
+import { router, useFocusEffect } from 'expo-router';
+import { type ReactElement, useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Screen } from '@/src/components/layout/Screen';
+import { Section } from '@/src/components/layout/Section';
+import { ListCard } from '@/src/components/ui/Card';
+import { ListRow } from '@/src/components/ui/ListRow';
+import { Text } from '@/src/components/ui/Text';
+import { suppressToasts } from '@/src/features/alerts/services/alertPresenter';
+import { QuickCommands } from '@/src/features/commands/components/QuickCommands';
+import { useAccount, useHousehold } from '@/src/features/household/hooks/useAccount';
+import { spacing } from '@/src/theme';
+import { formatTime } from '@/src/utils/formatTime';
+
+import { describeEvent } from '../../utils/describeIncident';
+import { getFeedbackState, type LiveIncident } from '../../utils/liveIncident';
+import { FeedbackNotice } from '../FeedbackStatus';
+import { LateNotice } from '../LateNotice';
+import { FollowingMap } from './FollowingMap';
+import { LiveFacts } from './LiveFacts';
+import { LiveHeader } from './LiveHeader';
+import { ResponseActions } from './ResponseActions';
+import { ResumeControl } from './ResumeControl';
+
+/** The screen shows these itself, and their toasts would cover its map. */
+const DISPLAYED_ALERT_KINDS: AlertKind[] = ['danger', 'fenceExit', 'restrictedEntry'];
+
+const ADVICE_ITEMS = [
+  { key: 'safety', icon: 'eye-outline' },
+  { key: 'approach', icon: 'hand-left-outline' },
+  { key: 'leash', icon: 'paw-outline' },
+] as const;
+
+function TriggerSection({ incident }: { incident: Incident }): ReactElement {
+  const { t } = useTranslation('danger');
+  const { units } = useAccount().user;
+  const { timeZone } = useHousehold(incident.householdId);
+  return (
+    <Section title={t('trigger.title')}>
+      <ListCard>
+        {incident.events.map((event) => (
+          <ListRow {...describeEvent(event, units)} key={event.eventId} trailing={<Text isSecondary variant="micro">{formatTime(event.ts, timeZone)}</Text>} />
+        ))}
+      </ListCard>
+      <Text isSecondary variant="caption">
+        {t('trigger.caveat')}
+      </Text>
+    </Section>
+  );
+}
+
+function AdviceSection({ incidentId }: { incidentId: string }): ReactElement {
+  const { t } = useTranslation('danger');
+  return (
+    <Section title={t('advice.title')}>
+      <ListCard>
+        {ADVICE_ITEMS.map(({ key, icon }) => (
+          <ListRow icon={icon} key={key} subtitle={t(`advice.${key}.message`)} title={t(`advice.${key}.title`)} tone="accent" />
+        ))}
+        <ListRow icon="medkit-outline" onPress={() => router.push(`/incidents/${incidentId}/review`)} subtitle={t('review.prompt')} title={t('review.title')} />
+      </ListCard>
+    </Section>
+  );
+}
+
+type Props = {
+  dog: Dog;
+  liveIncident: LiveIncident;
+  /** Undefined until it loads, which the map, the facts and Recall do not wait for. */
+  incident: Incident | undefined;
+  nowMs: number;
+};
+
+export function LiveIncidentView({ dog, liveIncident, incident, nowMs }: Props): ReactElement {
+  const { t } = useTranslation('danger');
+  const { incidentId, eventId, endsAt, phase } = liveIncident;
+  const feedbackState = getFeedbackState(dog, liveIncident, nowMs);
+  useFocusEffect(
+    useCallback(
+      () => suppressToasts(({ dogId, kind }) => dogId === dog.id && DISPLAYED_ALERT_KINDS.includes(kind)),
+      [dog.id],
+    ),
+  );
+
+  return (
+    <Screen footer={<QuickCommands dogId={dog.id} />} header={<LiveHeader dogName={dog.name} liveIncident={liveIncident} />} isScrollable={false}>
+      <FollowingMap dog={dog} incident={incident} />
+      <ScrollView contentContainerStyle={styles.content} tabIndex={0}>
+        <LiveFacts dog={dog} feedbackState={feedbackState} nowMs={nowMs} />
+        <ResponseActions dog={dog} incident={incident} incidentId={incidentId} />
+        {incident && <LateNotice incident={incident} />}
+        <Section title={t('feedback.title')}>
+          <FeedbackNotice dog={dog} endsAt={endsAt} state={feedbackState} />
+          {phase === 'danger' && <ResumeControl dog={dog} eventId={eventId} />}
+        </Section>
+        <AdviceSection incidentId={incidentId} />
+        {incident && <TriggerSection incident={incident} />}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md },
+});

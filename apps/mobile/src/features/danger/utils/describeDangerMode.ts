@@ -1,0 +1,27 @@
+import type { IconName } from '@/src/components/ui/Icon';
+import type { DogRecord } from '@/src/features/dogs/hooks/useDogs';
+import { i18n } from '@/src/i18n';
+import type { Tone } from '@/src/theme';
+
+const APPEARANCES = {
+  on: { icon: 'checkmark-circle-outline', tone: 'safe' },
+  off: { icon: 'remove-circle-outline', tone: 'neutral' },
+  turningOn: { icon: 'time-outline', tone: 'warning' },
+  turningOff: { icon: 'time-outline', tone: 'warning' },
+  noCollar: { icon: 'link-outline', tone: 'neutral' },
+} as const;
+
+function getConfirmation({ collarSync, dangerModeEnabled }: DogRecord): keyof typeof APPEARANCES {
+  if (!collarSync) return 'noCollar';
+  const { state, pendingChanges } = collarSync;
+  // A new collar lists no change for the default setting, although it has confirmed nothing.
+  if (state === 'pending' || pendingChanges.includes('dangerMode'))
+    return dangerModeEnabled ? 'turningOn' : 'turningOff';
+  return dangerModeEnabled ? 'on' : 'off';
+}
+
+/** The Danger mode setting as far as the collar has confirmed it. */
+export function describeDangerMode(dog: DogRecord): { label: string; icon: IconName; tone: Tone } {
+  const confirmation = getConfirmation(dog);
+  return { ...APPEARANCES[confirmation], label: i18n.t(`danger:settings.confirmations.${confirmation}`) };
+}

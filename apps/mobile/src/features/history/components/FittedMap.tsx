@@ -1,0 +1,41 @@
+import type { Vertex } from '@roamwell/contracts/fences';
+import { computeBounds } from '@roamwell/domain/geometry';
+import { type ReactElement, useMemo } from 'react';
+import { View } from 'react-native';
+
+import { fitCamera, type MapPadding } from '@/src/components/map/camera';
+import { MapView } from '@/src/components/map/MapView';
+import type { MapViewProps } from '@/src/components/map/MapView.types';
+import { useFencePolygons } from '@/src/features/fences/hooks/useFencePolygons';
+import { useAccount } from '@/src/features/household/hooks/useAccount';
+import { useMapViewStore } from '@/src/features/live-map/stores/useMapViewStore';
+import { useLayoutSize } from '@/src/hooks/useLayoutSize';
+
+type Props = Pick<MapViewProps, 'areGesturesEnabled' | 'children' | 'circles'> & {
+  /** Must not be empty. */
+  vertices: Vertex[];
+  margin: MapPadding;
+  height: number;
+};
+
+/** A map with the household's fences that opens with `vertices` in view. */
+export function FittedMap({ vertices, margin, height, ...props }: Props): ReactElement {
+  const { units } = useAccount().user;
+  const fences = useFencePolygons();
+  const layer = useMapViewStore((state) => state.layer);
+  const [size, handleLayout] = useLayoutSize();
+  const bounds = useMemo(() => computeBounds(vertices), [vertices]);
+  return (
+    <View onLayout={handleLayout} style={{ height }}>
+      {size && (
+        <MapView
+          {...props}
+          initialCamera={fitCamera(bounds, size, margin)}
+          layer={layer}
+          polygons={fences}
+          units={units}
+        />
+      )}
+    </View>
+  );
+}
