@@ -24,5 +24,6 @@ export const alerts = {
     request: 'Turn on',
     openSettings: 'Open Settings',
   },
+  dangerChannelName: 'Danger alerts',
   channelName: 'Dog alerts',
 } as const;

@@ -229,6 +229,7 @@ export const danger = {
       off: 'Turned off in the collar',
       turningOn: 'On once the collar confirms',
       turningOff: 'Off once the collar confirms',
+      syncing: 'Set to on, collar still syncing',
       noCollar: 'Starts once a collar is paired',
     },
     turnOff: {

@@ -12,7 +12,7 @@ import type { AlertHandler } from '../services/localNotifications.types';
 
 const MAX_RETRY_COUNT = 5;
 
-/** Returns a function that shows an alert's dog on the Map and marks the alert as read. */
+/** Returns a function that opens an alert's screen and marks the alert as read. */
 export function useOpenAlert(): AlertHandler {
   // A failure shows no error over the map: the alert stays unread, and the e-mail still goes.
   const { mutate: markAlertRead } = useMutation({
@@ -25,9 +25,10 @@ export function useOpenAlert(): AlertHandler {
     (alert) => {
       markAlertRead(alert.id);
       void localNotifications.dismissAlert(alert.id);
-      // From a stacked screen, `navigate` would push a second copy of the tabs.
-      if (router.canDismiss()) router.dismissTo(getAlertPath(alert));
-      else router.navigate(getAlertPath(alert));
+      const path = getAlertPath(alert);
+      // From a stacked screen, navigating to the Map would push a second copy of the tabs.
+      if (path.startsWith('/?') && router.canDismiss()) router.dismissTo(path);
+      else router.navigate(path);
     },
     [markAlertRead],
   );

@@ -16,6 +16,7 @@ const TOAST_DURATION_MS = 10_000;
 const DUPLICATE_WINDOW_MS = 60_000;
 
 const presentationTimesMs = new Map<string, number>();
+const toastSuppressors = new Set<(alert: Alert) => boolean>();
 let lastToast: { priority: number; endMs: number } | undefined;
 
 onSessionEnd(() => {
@@ -32,6 +33,12 @@ export function wasAlertPresented(alertId: string): boolean {
   return presentationTimesMs.has(alertId);
 }
 
+/** For a view that shows the alerts matching `isDisplayed` itself. Returns a function that undoes it. */
+export function suppressToasts(isDisplayed: (alert: Alert) => boolean): () => void {
+  toastSuppressors.add(isDisplayed);
+  return () => void toastSuppressors.delete(isDisplayed);
+}
+
 /** An alert that reaches this device late may already have a return. */
 function formatMessage(alert: Alert): string {
   const returnedAt = getReturnTime(alert);
@@ -44,6 +51,7 @@ function formatMessage(alert: Alert): string {
 function showAlertToast(alert: Alert, openAlert: AlertHandler): boolean {
   const { icon, tone, priority } = ALERT_APPEARANCES[alert.kind];
   if (AppState.currentState === 'background') return false;
+  if ([...toastSuppressors].some((isDisplayed) => isDisplayed(alert))) return true;
   if (lastToast && priority < lastToast.priority && Date.now() < lastToast.endMs) return false;
   lastToast = { priority, endMs: Date.now() + TOAST_DURATION_MS };
   const action = { label: i18n.t('view', { ns: 'alerts' }), onPress: () => openAlert(alert) };
@@ -55,6 +63,8 @@ function showAlertToast(alert: Alert, openAlert: AlertHandler): boolean {
 async function showNotification(alert: Alert): Promise<boolean> {
   try {
     if ((await localNotifications.getPermission()) !== 'granted') return false;
+    // Replacing a notification that is still showing can be silent.
+    if (alert.isRepeat) await localNotifications.dismissAlert(alert.id);
     await localNotifications.showAlert(alert);
     return true;
   } catch {
@@ -64,7 +74,8 @@ async function showNotification(alert: Alert): Promise<boolean> {
 
 /** Shows `alert`, and confirms its delivery only if the user can see it, since that delays the e-mail. */
 export async function presentAlert(alert: Alert, openAlert: AlertHandler): Promise<void> {
-  if (Date.now() - (presentationTimesMs.get(alert.id) ?? -Infinity) < DUPLICATE_WINDOW_MS) return;
+  const elapsedMs = Date.now() - (presentationTimesMs.get(alert.id) ?? -Infinity);
+  if (elapsedMs < DUPLICATE_WINDOW_MS && !alert.isRepeat) return;
   recordPresentation(alert.id);
 
   const displayedAlert = { ...alert, message: formatMessage(alert) };

@@ -6,7 +6,9 @@ import { i18n } from '@/src/i18n';
 
 import type { LocalNotifications, PermissionState } from './localNotifications.types';
 
-const CHANNEL_ID = 'alerts';
+const ALERT_CHANNEL_ID = 'alerts';
+const DANGER_CHANNEL_ID = 'danger';
+const DANGER_VIBRATION_PATTERN_MS = [0, 600, 200, 600, 200, 600];
 
 // Applies in the foreground only, where the app's own toast replaces the system banner.
 Notifications.setNotificationHandler({
@@ -19,12 +21,19 @@ Notifications.setNotificationHandler({
 });
 
 /** Android shows its permission prompt only once a channel exists. */
-async function createChannel(): Promise<void> {
+async function createChannels(): Promise<void> {
   if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+  await Notifications.setNotificationChannelAsync(ALERT_CHANNEL_ID, {
     name: i18n.t('channelName', { ns: 'alerts' }),
     importance: Notifications.AndroidImportance.HIGH,
     enableVibrate: true,
+  });
+  // A separate channel stays audible when the user mutes the other alerts.
+  await Notifications.setNotificationChannelAsync(DANGER_CHANNEL_ID, {
+    name: i18n.t('dangerChannelName', { ns: 'alerts' }),
+    importance: Notifications.AndroidImportance.MAX,
+    enableVibrate: true,
+    vibrationPattern: DANGER_VIBRATION_PATTERN_MS,
   });
 }
 
@@ -39,12 +48,13 @@ function toPermissionState({
 export const localNotifications: LocalNotifications = {
   getPermission: async () => toPermissionState(await Notifications.getPermissionsAsync()),
   async requestPermission() {
-    await createChannel();
+    await createChannels();
     return toPermissionState(await Notifications.requestPermissionsAsync());
   },
   openSettings: () => Linking.openSettings(),
   async showAlert(alert) {
-    await createChannel();
+    await createChannels();
+    const isDanger = alert.kind === 'danger';
     await Notifications.scheduleNotificationAsync({
       identifier: alert.id,
       content: {
@@ -53,8 +63,9 @@ export const localNotifications: LocalNotifications = {
         // A string crosses both platforms' native serialization unchanged, nulls included.
         data: { alertJson: JSON.stringify(alert) },
         sound: true,
+        interruptionLevel: isDanger ? 'timeSensitive' : 'active',
       },
-      trigger: { channelId: CHANNEL_ID },
+      trigger: { channelId: isDanger ? DANGER_CHANNEL_ID : ALERT_CHANNEL_ID },
     });
   },
   dismissAlert: (alertId) => Notifications.dismissNotificationAsync(alertId),

@@ -8,16 +8,18 @@ const APPEARANCES = {
   off: { icon: 'remove-circle-outline', tone: 'neutral' },
   turningOn: { icon: 'time-outline', tone: 'warning' },
   turningOff: { icon: 'time-outline', tone: 'warning' },
+  syncing: { icon: 'time-outline', tone: 'neutral' },
   noCollar: { icon: 'link-outline', tone: 'neutral' },
 } as const;
 
 function getConfirmation({ collarSync, dangerModeEnabled }: DogRecord): keyof typeof APPEARANCES {
   if (!collarSync) return 'noCollar';
   const { state, pendingChanges } = collarSync;
-  // A new collar lists no change for the default setting, although it has confirmed nothing.
-  if (state === 'pending' || pendingChanges.includes('dangerMode'))
+  if (pendingChanges.includes('dangerMode'))
     return dangerModeEnabled ? 'turningOn' : 'turningOff';
-  return dangerModeEnabled ? 'on' : 'off';
+  if (!dangerModeEnabled) return 'off';
+  // A new collar lists no change for the default setting, although it has confirmed nothing.
+  return state === 'pending' ? 'syncing' : 'on';
 }
 
 /** The Danger mode setting as far as the collar has confirmed it. */

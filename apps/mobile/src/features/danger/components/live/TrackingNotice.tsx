@@ -27,6 +27,8 @@ export function TrackingNotice({ problem, status: { lastSeenAt, lastFix }, nowMs
   return (
     <Banner
       icon={ICONS[problem]}
+      // This text changes with every fix, which a live region would speak each time.
+      isStatic={problem === 'weakGps'}
       message={t(`problems.${problem}.message`, { distance })}
       title={t(`problems.${problem}.title`, { duration })}
       tone="warning"
