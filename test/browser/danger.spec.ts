@@ -19,7 +19,11 @@ function getButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true });
 }
 
-test('acceptance check 8: the alert and push arrive, and the chip reads Danger for 10 min', async ({ page, server, owner }) => {
+test('acceptance check 8: the alert and push arrive, and the chip reads Danger for 10 min', async ({
+  page,
+  server,
+  owner,
+}) => {
   await createFencedDog(server, owner, 'Archie');
   const { collar } = await createLocatedDog(server, owner, getPosition(60, 50));
   await page.clock.install();
@@ -50,7 +54,11 @@ test('acceptance check 8: the alert and push arrive, and the chip reads Danger f
   await expect(page.getByText('Normal feedback not confirmed yet')).toBeVisible();
 });
 
-test('acceptance check 8: Resume clears the chip, and feedback is normal once the collar says so', async ({ page, server, owner }) => {
+test('acceptance check 8: Resume clears the chip, and feedback is normal once the collar says so', async ({
+  page,
+  server,
+  owner,
+}) => {
   const { collar } = await createFencedDog(server, owner);
   await page.setViewportSize({ width: 320, height: 568 });
   await openApp(page, owner, '/alerts');
@@ -60,7 +68,11 @@ test('acceptance check 8: Resume clears the chip, and feedback is normal once th
   await expect(getBanner(page)).toBeVisible();
   await page.getByTestId('alert-row').click();
   await expect(page.getByTestId('feedback-mode')).toHaveText('Tone-only');
-  for (const locator of [page.getByTestId('incident-facts'), getButton(page, 'Directions'), getButton(page, 'Recall Biscuit')])
+  for (const locator of [
+    page.getByTestId('incident-facts'),
+    getButton(page, 'Directions'),
+    getButton(page, 'Recall Biscuit'),
+  ])
     await expect(locator).toBeInViewport({ ratio: 0.99 });
   await expect(page.getByText('Heart rate 210 bpm')).toBeAttached();
   await expectAccessibleScreen(page);
@@ -79,7 +91,12 @@ test('acceptance check 8: Resume clears the chip, and feedback is normal once th
   await expect(getBanner(page)).toBeHidden();
 });
 
-test('owner and member see one incident live, and the member has no Resume', async ({ page, browser, server, owner }) => {
+test('owner and member see one incident live, and the member has no Resume', async ({
+  page,
+  browser,
+  server,
+  owner,
+}) => {
   const { collar } = await createFencedDog(server, owner);
   const { lat, lng } = getPosition(0, 50);
   const memberPage = await browser.newPage({
@@ -93,9 +110,13 @@ test('owner and member see one incident live, and the member has no Resume', asy
   await getBanner(memberPage).click();
 
   const fix = await collar.sendFix(getPosition(150, 50), { speedMps: 10 });
-  await expect(memberPage.getByTestId('incident-facts')).toContainText(/150 m east of you.*Outside.*36 km\/h/);
+  await expect(memberPage.getByTestId('incident-facts')).toContainText(
+    /150 m east of you.*Outside.*36 km\/h/,
+  );
   await getButton(memberPage, 'Share position').click();
-  await expect.poll(() => memberPage.evaluate(() => navigator.clipboard.readText())).toContain(`${fix.lat.toFixed(6)},${fix.lng.toFixed(6)}`);
+  await expect
+    .poll(() => memberPage.evaluate(() => navigator.clipboard.readText()))
+    .toContain(`${fix.lat.toFixed(6)},${fix.lng.toFixed(6)}`);
   await memberPage.getByRole('switch', { name: "I'm on it" }).click();
   await expect(page.getByTestId('responders')).toContainText('Test Member is on it');
   await getButton(memberPage, 'Recall Biscuit').click();
@@ -109,7 +130,11 @@ test('owner and member see one incident live, and the member has no Resume', asy
   await memberPage.close();
 });
 
-test('words a late event, weak GPS, a silent collar and unlowered feedback differently', async ({ page, server, owner }) => {
+test('words a late event, weak GPS, a silent collar and unlowered feedback differently', async ({
+  page,
+  server,
+  owner,
+}) => {
   const { collar } = await createFencedDog(server, owner);
   await sendFeedbackMode(server, collar, 'normal');
   server.clock.advanceTime(4 * MINUTE_MS);
@@ -132,7 +157,11 @@ test('words a late event, weak GPS, a silent collar and unlowered feedback diffe
   await expect(page.getByTestId('feedback-mode')).toHaveText('Not lowered');
 });
 
-test("keeps every household's countdown across restarts and offline, on a wrong phone clock", async ({ page, server, owner }) => {
+test("keeps every household's countdown across restarts and offline, on a wrong phone clock", async ({
+  page,
+  server,
+  owner,
+}) => {
   const { collar } = await createFencedDog(server, owner);
   const otherOwner = await createOwner(server);
   const otherDog = await createFencedDog(server, otherOwner, 'Juniper');
@@ -154,7 +183,9 @@ test("keeps every household's countdown across restarts and offline, on a wrong 
   await expectCountdowns();
 
   await page.routeWebSocket(/\/mqtt$/, (socket) => socket.close());
-  await page.route('**/*', (route) => route.request().resourceType() === 'xhr' ? route.abort() : route.fallback());
+  await page.route('**/*', (route) =>
+    route.request().resourceType() === 'xhr' ? route.abort() : route.fallback(),
+  );
   await page.reload();
   await expectCountdowns();
   await getBanner(page).click();

@@ -4,22 +4,38 @@ import { createFencedDog, sendFlightAndReturn } from './support/danger';
 import { expect, expectAccessibleScreen, test } from './support/fixtures';
 import { openApp } from './support/openApp';
 
-test('the history points out a repeat location, and an incident has a replay and a review', async ({ page, server, owner }) => {
+test('the history points out a repeat location, and an incident has a replay and a review', async ({
+  page,
+  server,
+  owner,
+}) => {
   const { dog, collar } = await createFencedDog(server, owner);
   for (let index = 0; index < 2; index++) {
     const { eventId } = await sendFlightAndReturn(server, collar);
-    await owner.call(incidentEndpoints.resumeFeedback, { params: { id: dog.id }, body: { eventId } });
+    await owner.call(incidentEndpoints.resumeFeedback, {
+      params: { id: dog.id },
+      body: { eventId },
+    });
     server.clock.advanceTime(60_000);
   }
   await openApp(page, owner, `/dogs/${dog.id}`);
   await page.getByRole('button', { name: 'Incident history' }).click();
   await expect(page.getByText('2 incidents started here')).toBeVisible();
   await expectAccessibleScreen(page);
-  await page.getByRole('button', { name: /Back inside.*3\d s · 2\d\d m · up to 32 km\/h/ }).first().click();
+  await page
+    .getByRole('button', { name: /Back inside.*3\d s · 2\d\d m · up to 32 km\/h/ })
+    .first()
+    .click();
 
   await page.getByRole('button', { name: 'Replay' }).click();
   const entries = page.getByTestId('timeline-entry');
-  await expect(entries).toContainText(['Sudden sprint', 'Left Yard', 'Back inside Yard', 'Test Owner tapped Resume', 'Danger mode ended']);
+  await expect(entries).toContainText([
+    'Sudden sprint',
+    'Left Yard',
+    'Back inside Yard',
+    'Test Owner tapped Resume',
+    'Danger mode ended',
+  ]);
   const getPinX = async () => (await page.getByTestId('playback-pin').boundingBox())!.x;
   const startX = await getPinX();
   await entries.nth(1).click();
@@ -48,7 +64,11 @@ test('the history points out a repeat location, and an incident has a replay and
   await expectAccessibleScreen(page);
 });
 
-test('Danger mode reads as off only once the collar confirms, and the vet number is checked', async ({ page, server, owner }) => {
+test('Danger mode reads as off only once the collar confirms, and the vet number is checked', async ({
+  page,
+  server,
+  owner,
+}) => {
   const { collar } = await createFencedDog(server, owner);
   await openApp(page, owner, '/settings');
   await page.getByRole('button', { name: /Biscuit.*Turned on in the collar/ }).click();

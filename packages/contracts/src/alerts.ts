@@ -80,7 +80,9 @@ export function getReturnTime({ payload }: Alert): string | null {
 }
 
 /** The app route that an alert opens, from the list, a notification or an e-mail. */
-export function getAlertPath(alert: Alert): `/?dogId=${string}` | `/health/reminders/${string}` | `/incidents/${string}` {
+export function getAlertPath(
+  alert: Alert,
+): `/?dogId=${string}` | `/health/reminders/${string}` | `/incidents/${string}` {
   if (alert.kind === 'danger') return `/incidents/${alert.payload.incidentId}`;
   if (alert.kind === 'health') return `/health/reminders/${alert.payload.reminderId}`;
   return `/?dogId=${alert.dogId}`;

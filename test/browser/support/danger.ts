@@ -19,7 +19,11 @@ export function getBanner(page: Page, name = 'Biscuit') {
   return page.getByTestId('incident-banner').filter({ hasText: name });
 }
 
-export function sendFeedbackMode(server: TestServer, collar: TestCollar, feedbackMode: FeedbackMode) {
+export function sendFeedbackMode(
+  server: TestServer,
+  collar: TestCollar,
+  feedbackMode: FeedbackMode,
+) {
   const status = { ts: getTimestamp(server), batteryPct: 64, charging: false, feedbackMode };
   return collar.sendMessage({ type: 'collarStatus', ...status });
 }
@@ -34,7 +38,9 @@ export async function advanceClocks(page: Page, server: TestServer, durationMs: 
 export async function sendFlightAndReturn(server: TestServer, collar: TestCollar) {
   const event = await collar.sendDanger({ ...getPosition(50, 50), motionStress: true });
   for (const [index, eastM] of [50, 90, 130, 170, 130, 90].entries()) {
-    await collar.sendFix(getPosition(eastM, 50 + index * 10 - (index > 3 ? 20 : 0)), { speedMps: 8 });
+    await collar.sendFix(getPosition(eastM, 50 + index * 10 - (index > 3 ? 20 : 0)), {
+      speedMps: 8,
+    });
     server.clock.advanceTime(5000);
   }
   return event;

@@ -27,16 +27,49 @@ async function createScenario(overrides: Partial<Incident> = {}) {
   const endsAt = new Date(Date.parse(ts) + DANGER_DURATION_MS).toISOString();
   const danger = { incidentId: randomUUID(), eventId: randomUUID(), endsAt };
   const { incidentId, eventId } = danger;
-  const event = { eventId, ts, speedMps: 10, heartRateBpm: 205, motionStress: true, position: POSITION };
+  const event = {
+    eventId,
+    ts,
+    speedMps: 10,
+    heartRateBpm: 205,
+    motionStress: true,
+    position: POSITION,
+  };
   const incident: Incident = {
-    id: incidentId, householdId, dogId: dog.id, dogName: dog.name, startedAt: ts, reportedAt: ts, eventId, endsAt,
-    endedAt: null, endReason: null, position: POSITION, events: [event], responders: [], cause: null, note: '',
-    injurySigns: null, durationS: 0, distanceM: null, topSpeedMps: 10, outcome: null, hasLeftSafeArea: false, returnedAt: null,
+    id: incidentId,
+    householdId,
+    dogId: dog.id,
+    dogName: dog.name,
+    startedAt: ts,
+    reportedAt: ts,
+    eventId,
+    endsAt,
+    endedAt: null,
+    endReason: null,
+    position: POSITION,
+    events: [event],
+    responders: [],
+    cause: null,
+    note: '',
+    injurySigns: null,
+    durationS: 0,
+    distanceM: null,
+    topSpeedMps: 10,
+    outcome: null,
+    hasLeftSafeArea: false,
+    returnedAt: null,
     ...overrides,
   };
   const alert: Alert = {
-    id: randomUUID(), householdId, dogId: dog.id, kind: 'danger', ts, title: 'Biscuit may be in danger', message: 'Sudden sprint.',
-    payload: { ...danger, isPast: false, isFirstEvent: true }, readBy: [],
+    id: randomUUID(),
+    householdId,
+    dogId: dog.id,
+    kind: 'danger',
+    ts,
+    title: 'Biscuit may be in danger',
+    message: 'Sudden sprint.',
+    payload: { ...danger, isPast: false, isFirstEvent: true },
+    readBy: [],
   };
   const handleReadReceipt = jest.fn();
   api.setHandler(incidentEndpoints.markIncidentRead, handleReadReceipt);
@@ -46,7 +79,8 @@ async function createScenario(overrides: Partial<Incident> = {}) {
     track: [{ ...POSITION, ts, accuracyM: 5, speedMps: 10 }],
     timeline: [{ ...event, type: 'event' as const }],
   }));
-  const createFixMessage = () => recordFix(api, dog, POSITION, { danger: incident.endedAt ? null : danger });
+  const createFixMessage = () =>
+    recordFix(api, dog, POSITION, { danger: incident.endedAt ? null : danger });
   createFixMessage();
   return { api, owner, member, dog, incident, alert, createFixMessage, handleReadReceipt };
 }
@@ -71,10 +105,15 @@ test('announces Danger once, notifies on its own channel, and shows the repeat',
   await publishMessage(getPushTopic(owner.user.id), { ...alert, isRepeat: true });
   await screen.findByText(alert.title);
   expect(Haptics.notificationAsync).toHaveBeenCalledTimes(2);
-  const request = { content: { interruptionLevel: 'timeSensitive' }, trigger: { channelId: 'danger' } };
+  const request = {
+    content: { interruptionLevel: 'timeSensitive' },
+    trigger: { channelId: 'danger' },
+  };
   expect(notifications.scheduleNotificationAsync.mock.calls).toMatchObject([[request], [request]]);
   const channels = Object.fromEntries(notifications.setNotificationChannelAsync.mock.calls);
-  expect(channels.danger?.importance).toBe(Platform.select({ android: Notifications.AndroidImportance.MAX }));
+  expect(channels.danger?.importance).toBe(
+    Platform.select({ android: Notifications.AndroidImportance.MAX }),
+  );
 });
 
 test("opens the incident from its notification, with the phone's maps, share sheet and dialer", async () => {
@@ -85,14 +124,17 @@ test("opens the incident from its notification, with the phone's maps, share she
   } as unknown as Notifications.NotificationResponse);
   renderApp(api, member);
   await screen.findByText('Heart rate 205 bpm · Frantic movement');
-  for (const label of ['Directions', 'Call vet', 'Share position']) fireEvent.press(screen.getByText(label));
+  for (const label of ['Directions', 'Call vet', 'Share position'])
+    fireEvent.press(screen.getByText(label));
 
   const parameterName = Platform.OS === 'ios' ? 'daddr' : 'destination';
   expect(jest.mocked(Linking.openURL).mock.calls).toEqual([
     [expect.stringContaining(`${parameterName}=44.500000,-72.250000`)],
     ['tel:5550100199'],
   ]);
-  expect(share).toHaveBeenCalledWith({ message: expect.stringMatching(/Biscuit.*44.500000,-72.250000/) });
+  expect(share).toHaveBeenCalledWith({
+    message: expect.stringMatching(/Biscuit.*44.500000,-72.250000/),
+  });
   expect(screen.queryByText('Resume')).toBeNull();
   await waitFor(() => expect(handleReadReceipt).toHaveBeenCalled());
 });
@@ -109,7 +151,11 @@ test('does not count an incident screen in the background as read', async () => 
 
 test('leads from an unknown outcome through the injury check to the vet notice and the replay', async () => {
   const endedAt = new Date().toISOString();
-  const { api, owner, incident } = await createScenario({ endedAt, endReason: 'resume', outcome: 'unknown' });
+  const { api, owner, incident } = await createScenario({
+    endedAt,
+    endReason: 'resume',
+    outcome: 'unknown',
+  });
   renderApp(api, owner, `/incidents/${incident.id}`);
   await screen.findByText('Outcome unknown');
   fireEvent.press(screen.getByText('Check for injuries'));

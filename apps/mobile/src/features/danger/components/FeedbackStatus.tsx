@@ -23,7 +23,13 @@ const APPEARANCES: Record<FeedbackState, { icon: IconName; tone: Tone }> = {
 
 export function FeedbackChip({ state }: { state: FeedbackState }): ReactElement {
   const { t } = useTranslation('danger');
-  return <Chip {...APPEARANCES[state]} label={t(`feedback.states.${state}.chip`)} testID="feedback-mode" />;
+  return (
+    <Chip
+      {...APPEARANCES[state]}
+      label={t(`feedback.states.${state}.chip`)}
+      testID="feedback-mode"
+    />
+  );
 }
 
 type Props = { dog: Dog; state: FeedbackState; endsAt: string };

@@ -29,5 +29,10 @@ export function FigureRow({ figures }: { figures: Figure[] }): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   figure: { flex: 1 },
-  row: { backgroundColor: colors.surfaceMuted, borderRadius: radius.lg, flexDirection: 'row', paddingVertical: spacing.sm },
+  row: {
+    backgroundColor: colors.surfaceMuted,
+    borderRadius: radius.lg,
+    flexDirection: 'row',
+    paddingVertical: spacing.sm,
+  },
 }));

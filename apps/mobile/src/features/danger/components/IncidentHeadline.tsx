@@ -25,7 +25,12 @@ function Countdown({ endsAt }: Pick<LiveIncident, 'endsAt'>): ReactElement {
   const remainingMs = Math.min(DANGER_DURATION_MS, Date.parse(endsAt) - useServerNow());
   return (
     <View style={styles.countdown}>
-      <Text maxFontSizeMultiplier={MAX_FONT_SCALE} testID="danger-countdown" tone="danger" variant="heading">
+      <Text
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        testID="danger-countdown"
+        tone="danger"
+        variant="heading"
+      >
         {Duration.fromMillis(Math.max(0, remainingMs)).toFormat('m:ss')}
       </Text>
       <Text maxFontSizeMultiplier={MAX_FONT_SCALE} tone="danger" variant="micro">
@@ -38,7 +43,10 @@ function Countdown({ endsAt }: Pick<LiveIncident, 'endsAt'>): ReactElement {
 type Props = { dogName: string; liveIncident: LiveIncident };
 
 /** What is happening and to which dog, for a row in the phase's tone. */
-export function IncidentHeadline({ dogName, liveIncident: { phase, endsAt } }: Props): ReactElement {
+export function IncidentHeadline({
+  dogName,
+  liveIncident: { phase, endsAt },
+}: Props): ReactElement {
   const { t } = useTranslation('danger');
   const textProps = { maxFontSizeMultiplier: MAX_FONT_SCALE, tone: PHASE_TONES[phase] };
   return (

@@ -15,7 +15,12 @@ export function TriggerPin({ incident }: { incident: Incident }): ReactElement |
   const { t } = useTranslation('danger');
   if (!incident.position) return null;
   return (
-    <MapPin anchor={{ x: 0.5, y: 0.5 }} label={t('triggerPin', { name: incident.dogName })} position={incident.position} zIndex={0}>
+    <MapPin
+      anchor={{ x: 0.5, y: 0.5 }}
+      label={t('triggerPin', { name: incident.dogName })}
+      position={incident.position}
+      zIndex={0}
+    >
       <View style={styles.pin}>
         <Icon color={lightColors.error} name="flash" size={15} />
       </View>

@@ -13,7 +13,9 @@ export function useDogsByUrgency(): DogsByUrgency {
   const endangeredDogIds = useDogSelection((householdDogs) =>
     householdDogs
       .flatMap(({ id, status: { danger }, ...dog }) =>
-        danger && dog.householdId === householdId ? { id, endsAtMs: Date.parse(danger.endsAt) } : [],
+        danger && dog.householdId === householdId
+          ? { id, endsAtMs: Date.parse(danger.endsAt) }
+          : [],
       )
       .sort((first, second) => second.endsAtMs - first.endsAtMs)
       .map(({ id }) => id),

@@ -1,4 +1,8 @@
-import { type Incident, incidentEndpoints, type IncidentReview } from '@roamwell/contracts/incidents';
+import {
+  type Incident,
+  incidentEndpoints,
+  type IncidentReview,
+} from '@roamwell/contracts/incidents';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { type DogMutation, useDogMutation } from '@/src/features/dogs/hooks/useDogMutation';

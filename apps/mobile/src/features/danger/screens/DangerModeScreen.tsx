@@ -30,7 +30,13 @@ export function DangerModeScreen(): ReactElement {
           <Section title={t('settings.explanationTitle')}>
             <ListCard>
               {STEPS.map(({ key, icon, tone }) => (
-                <ListRow icon={icon} key={key} subtitle={t(`settings.steps.${key}.message`)} title={t(`settings.steps.${key}.title`)} tone={tone} />
+                <ListRow
+                  icon={icon}
+                  key={key}
+                  subtitle={t(`settings.steps.${key}.message`)}
+                  title={t(`settings.steps.${key}.title`)}
+                  tone={tone}
+                />
               ))}
             </ListCard>
           </Section>

@@ -30,8 +30,16 @@ function IncidentHistory({ dog }: { dog: Dog }): ReactElement {
   if (!query.data) return <QueryFallback query={query} />;
   if (query.data.length === 0) {
     return (
-      <MessageView illustration={<DogIllustration scene="resting" />} message={t('history.emptyMessage', { name: dog.name })} title={t('history.emptyTitle')}>
-        <Button label={t('report.showOnMap')} onPress={() => showDogOnMap(dog.id)} variant="secondary" />
+      <MessageView
+        illustration={<DogIllustration scene="resting" />}
+        message={t('history.emptyMessage', { name: dog.name })}
+        title={t('history.emptyTitle')}
+      >
+        <Button
+          label={t('report.showOnMap')}
+          onPress={() => showDogOnMap(dog.id)}
+          variant="secondary"
+        />
       </MessageView>
     );
   }
@@ -53,7 +61,12 @@ function IncidentHistory({ dog }: { dog: Dog }): ReactElement {
         </ListCard>
         <ErrorBanner error={query.isFetchNextPageError && query.error} />
         {query.hasNextPage && (
-          <Button isBusy={query.isFetchingNextPage} label={t('history.showOlder')} onPress={query.fetchNextPage} variant="secondary" />
+          <Button
+            isBusy={query.isFetchingNextPage}
+            label={t('history.showOlder')}
+            onPress={query.fetchNextPage}
+            variant="secondary"
+          />
         )}
       </Section>
     </HouseholdScopeContext>

@@ -21,7 +21,11 @@ import { useIncidentReplay } from '../hooks/useIncidents';
 
 const MAP_HEIGHT_FRACTION = 0.36;
 
-function ReplayPlayer({ dog, incident, replay }: IncidentProps & { replay: IncidentReplay }): ReactElement {
+function ReplayPlayer({
+  dog,
+  incident,
+  replay,
+}: IncidentProps & { replay: IncidentReplay }): ReactElement {
   const { t } = useTranslation('danger');
   const styles = useStyles();
   const { timeZone } = useHousehold(dog.householdId);
@@ -32,7 +36,9 @@ function ReplayPlayer({ dog, incident, replay }: IncidentProps & { replay: Incid
     [replay.timeline],
   );
   const startedAtMs = Date.parse(incident.startedAt);
-  const limitsMs = [track.at(0), track.at(-1), entries.at(0), entries.at(-1)].map((item) => item?.timeMs ?? startedAtMs);
+  const limitsMs = [track.at(0), track.at(-1), entries.at(0), entries.at(-1)].map(
+    (item) => item?.timeMs ?? startedAtMs,
+  );
   const playback = usePlayback(Math.min(...limitsMs), Math.max(...limitsMs), startedAtMs);
 
   return (
@@ -47,9 +53,20 @@ function ReplayPlayer({ dog, incident, replay }: IncidentProps & { replay: Incid
           </View>
         </>
       )}
-      <ScrollView aria-label={t('timeline.title')} contentContainerStyle={styles.timeline} role="group">
-        {track.length === 0 && <Banner icon="locate-outline" isStatic message={t('replay.noTrack')} tone="neutral" />}
-        <Timeline currentIndex={findIndexAtTime(entries, playback.timeMs)} entries={entries} onSelect={playback.setTimeMs} timeZone={timeZone} />
+      <ScrollView
+        aria-label={t('timeline.title')}
+        contentContainerStyle={styles.timeline}
+        role="group"
+      >
+        {track.length === 0 && (
+          <Banner icon="locate-outline" isStatic message={t('replay.noTrack')} tone="neutral" />
+        )}
+        <Timeline
+          currentIndex={findIndexAtTime(entries, playback.timeMs)}
+          entries={entries}
+          onSelect={playback.setTimeMs}
+          timeZone={timeZone}
+        />
       </ScrollView>
     </>
   );
@@ -60,7 +77,11 @@ function Replay(props: IncidentProps): ReactElement {
   const query = useIncidentReplay(props.incident.id);
   return (
     <Screen header={<TitleBar title={t('replay.title')} />} isScrollable={false}>
-      {query.data ? <ReplayPlayer {...props} replay={query.data} /> : <QueryFallback query={query} />}
+      {query.data ? (
+        <ReplayPlayer {...props} replay={query.data} />
+      ) : (
+        <QueryFallback query={query} />
+      )}
     </Screen>
   );
 }
@@ -71,6 +92,11 @@ export function IncidentReplayScreen(): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  controls: { borderBottomColor: colors.border, borderBottomWidth: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  controls: {
+    borderBottomColor: colors.border,
+    borderBottomWidth: 1,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+  },
   timeline: { gap: spacing.sm, padding: spacing.md },
 }));

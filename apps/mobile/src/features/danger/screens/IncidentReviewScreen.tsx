@@ -1,4 +1,8 @@
-import { incidentCauseSchema, type IncidentReview, incidentReviewSchema } from '@roamwell/contracts/incidents';
+import {
+  incidentCauseSchema,
+  type IncidentReview,
+  incidentReviewSchema,
+} from '@roamwell/contracts/incidents';
 import { getVetUrgency } from '@roamwell/domain/danger';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -38,7 +42,9 @@ function ReviewForm({ dog, incident }: IncidentProps): ReactElement {
   // The notice stays in view from the first sign on, except where the keyboard needs the room.
   const footer = (
     <>
-      {injurySigns && injurySigns.length > 0 && !isTyping && <VetNotice dog={dog} urgency={getVetUrgency(injurySigns)} />}
+      {injurySigns && injurySigns.length > 0 && !isTyping && (
+        <VetNotice dog={dog} urgency={getVetUrgency(injurySigns)} />
+      )}
       <ErrorBanner error={reviewIncident.error} />
       <Button
         isBusy={reviewIncident.isPending}
@@ -60,7 +66,10 @@ function ReviewForm({ dog, incident }: IncidentProps): ReactElement {
         signs={injurySigns}
       />
       <ChoiceGroup
-        choices={incidentCauseSchema.options.map((value) => ({ value, label: t(`causes.${value}`) }))}
+        choices={incidentCauseSchema.options.map((value) => ({
+          value,
+          label: t(`causes.${value}`),
+        }))}
         label={t('review.cause')}
         onChange={(value) => setEdits({ ...edits, cause: value === cause ? null : value })}
         value={cause}

@@ -22,7 +22,13 @@ export function IncidentScreen(): ReactElement {
   if (!dog || !liveIncident) return <IncidentRoute component={IncidentReport} title={t('title')} />;
   return (
     <HouseholdScopeContext value={dog.householdId}>
-      <LiveIncidentView dog={dog} incident={incident} key={incidentId} liveIncident={liveIncident} nowMs={nowMs} />
+      <LiveIncidentView
+        dog={dog}
+        incident={incident}
+        key={incidentId}
+        liveIncident={liveIncident}
+        nowMs={nowMs}
+      />
     </HouseholdScopeContext>
   );
 }

@@ -15,8 +15,7 @@ const APPEARANCES = {
 function getConfirmation({ collarSync, dangerModeEnabled }: DogRecord): keyof typeof APPEARANCES {
   if (!collarSync) return 'noCollar';
   const { state, pendingChanges } = collarSync;
-  if (pendingChanges.includes('dangerMode'))
-    return dangerModeEnabled ? 'turningOn' : 'turningOff';
+  if (pendingChanges.includes('dangerMode')) return dangerModeEnabled ? 'turningOn' : 'turningOff';
   if (!dangerModeEnabled) return 'off';
   // A new collar lists no change for the default setting, although it has confirmed nothing.
   return state === 'pending' ? 'syncing' : 'on';
@@ -25,5 +24,8 @@ function getConfirmation({ collarSync, dangerModeEnabled }: DogRecord): keyof ty
 /** The Danger mode setting as far as the collar has confirmed it. */
 export function describeDangerMode(dog: DogRecord): { label: string; icon: IconName; tone: Tone } {
   const confirmation = getConfirmation(dog);
-  return { ...APPEARANCES[confirmation], label: i18n.t(`danger:settings.confirmations.${confirmation}`) };
+  return {
+    ...APPEARANCES[confirmation],
+    label: i18n.t(`danger:settings.confirmations.${confirmation}`),
+  };
 }

@@ -32,7 +32,8 @@ const RESPONSE_APPEARANCES = {
 
 export function describeOutcome(incident: Incident, timeZone: string): Description {
   const { outcome, hasLeftSafeArea, returnedAt, dogName } = incident;
-  const key = outcome === 'backInside' && !hasLeftSafeArea ? 'stayedInside' : (outcome ?? 'pending');
+  const key =
+    outcome === 'backInside' && !hasLeftSafeArea ? 'stayedInside' : (outcome ?? 'pending');
   const time = returnedAt ? formatTime(returnedAt, timeZone) : '';
   return {
     ...OUTCOME_APPEARANCES[key],
@@ -66,17 +67,25 @@ export function describeTimelineEntry(entry: TimelineEntry, units: Units): Descr
     case 'crossing':
       return {
         ...CROSSING_APPEARANCES[entry.zoneState],
-        title: i18n.t(`danger:timeline.crossings.${entry.zoneState}`, { fenceName: entry.fenceName }),
+        title: i18n.t(`danger:timeline.crossings.${entry.zoneState}`, {
+          fenceName: entry.fenceName,
+        }),
       };
     case 'feedback': {
       const { title: feedback, ...appearance } = describeFeedback(entry);
-      return { ...appearance, title: i18n.t(`danger:timeline.feedback.${entry.source}`, { feedback }) };
+      return {
+        ...appearance,
+        title: i18n.t(`danger:timeline.feedback.${entry.source}`, { feedback }),
+      };
     }
     case 'command':
       return {
         icon: 'megaphone-outline',
         tone: entry.status === 'failed' ? 'error' : 'primary',
-        title: i18n.t('danger:timeline.command', { name, kind: i18n.t(`commands:kinds.${entry.kind}`) }),
+        title: i18n.t('danger:timeline.command', {
+          name,
+          kind: i18n.t(`commands:kinds.${entry.kind}`),
+        }),
         subtitle: entry.failureReason ?? i18n.t(`commands:statuses.${entry.status}`),
       };
     case 'ended':

@@ -70,13 +70,15 @@ export function getFeedbackState(
 ): FeedbackState {
   const endsAtMs = Date.parse(endsAt);
   const { feedbackMode, feedbackModeAt } = status;
-  const hasLaterReport = feedbackModeAt && Date.parse(feedbackModeAt) > endsAtMs - DANGER_DURATION_MS;
+  const hasLaterReport =
+    feedbackModeAt && Date.parse(feedbackModeAt) > endsAtMs - DANGER_DURATION_MS;
   const confirmedMode = hasLaterReport ? feedbackMode : 'toneOnly';
 
   if (confirmedMode === 'off') return 'off';
   if (phase === 'danger') return confirmedMode === 'normal' ? 'notLowered' : 'lowered';
   if (confirmedMode === 'normal') return 'restored';
-  if (nowMs < endsAtMs && collarSync?.pendingChanges.includes('dangerResume')) return 'resumePending';
+  if (nowMs < endsAtMs && collarSync?.pendingChanges.includes('dangerResume'))
+    return 'resumePending';
   return getAwayZone(status) ? 'loweredUntilInside' : 'restorePending';
 }
 
@@ -102,5 +104,7 @@ export function getLastPosition(
     .flatMap(({ position, ts }) => (position ? { ...position, ts } : []))
     .at(-1);
   if (!eventPosition) return lastFix;
-  return lastFix && Date.parse(lastFix.ts) >= Date.parse(eventPosition.ts) ? lastFix : eventPosition;
+  return lastFix && Date.parse(lastFix.ts) >= Date.parse(eventPosition.ts)
+    ? lastFix
+    : eventPosition;
 }

@@ -1,6 +1,11 @@
 import type { TrailPoint } from '@/src/features/live-map/utils/trail';
 
-import { buildChunkLines, CHUNK_POINT_COUNT, findIndexAtTime, isPointCurrent } from './playbackTrack';
+import {
+  buildChunkLines,
+  CHUNK_POINT_COUNT,
+  findIndexAtTime,
+  isPointCurrent,
+} from './playbackTrack';
 
 function createTrack(timesS: number[], stepDeg = 0.0001): TrailPoint[] {
   return timesS.map((timeS, index) => ({ timeMs: timeS * 1000, vertex: [10, index * stepDeg] }));
@@ -10,7 +15,9 @@ const DAY_TIMES_S = Array.from({ length: 86_400 }, (_, index) => index);
 
 test('finds the last point at or before a time in a whole day of fixes', () => {
   const track = createTrack(DAY_TIMES_S);
-  const indexes = [-1, 0, 999, 43_200_000, Infinity].map((timeMs) => findIndexAtTime(track, timeMs));
+  const indexes = [-1, 0, 999, 43_200_000, Infinity].map((timeMs) =>
+    findIndexAtTime(track, timeMs),
+  );
   expect(indexes).toEqual([-1, 0, 0, 43_200, 86_399]);
 });
 

@@ -38,13 +38,22 @@ export function IncidentBanner({ dog, liveIncident, onDismiss }: Props): ReactEl
         {phase === 'danger' && <Icon name="chevron-forward" tone="danger" />}
       </Touchable>
       {phase !== 'danger' && (
-        <IconButton icon="close" label={t('banner.dismiss', { name: dog.name })} onPress={onDismiss} />
+        <IconButton
+          icon="close"
+          label={t('banner.dismiss', { name: dog.name })}
+          onPress={onDismiss}
+        />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { alignItems: 'center', borderBottomWidth: 1, flexDirection: 'row', paddingRight: spacing.sm },
+  banner: {
+    alignItems: 'center',
+    borderBottomWidth: 1,
+    flexDirection: 'row',
+    paddingRight: spacing.sm,
+  },
   button: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: 10, paddingLeft: spacing.lg },
 });

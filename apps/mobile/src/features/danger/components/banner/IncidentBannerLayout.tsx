@@ -29,7 +29,12 @@ type BannerItem = { dog: BannerDog; liveIncident: LiveIncident };
 /** Leaves the position out, so that a fix does not render the banners. */
 function selectBannerDogs(dogs: Dog[]): BannerDog[] {
   return dogs.map(({ id, name, photoUrl, status: { danger, zoneState, hasSafeFence } }) => ({
-    id, name, photoUrl, danger, zoneState, hasSafeFence,
+    id,
+    name,
+    photoUrl,
+    danger,
+    zoneState,
+    hasSafeFence,
   }));
 }
 
@@ -48,7 +53,10 @@ function useBannerItems(): BannerItem[] {
 function suppressDangerToasts(): () => void {
   return suppressToasts(
     ({ kind, payload, isRepeat }) =>
-      kind === 'danger' && !isRepeat && !payload.isPast && Date.parse(payload.endsAt) > getServerNowMs(),
+      kind === 'danger' &&
+      !isRepeat &&
+      !payload.isPast &&
+      Date.parse(payload.endsAt) > getServerNowMs(),
   );
 }
 
@@ -65,7 +73,8 @@ export function IncidentBannerLayout({ children }: PropsWithChildren): ReactElem
   const items = useBannerItems();
   const dangerItems = items.filter(({ liveIncident }) => liveIncident.phase === 'danger');
   const awayItems = items.filter(
-    ({ liveIncident: { phase, eventId } }) => phase !== 'danger' && !dismissedEventIds.includes(eventId),
+    ({ liveIncident: { phase, eventId } }) =>
+      phase !== 'danger' && !dismissedEventIds.includes(eventId),
   );
   // An incident's own screen has the same headline as its header.
   const visibleItems = [...dangerItems, ...awayItems].filter(
@@ -73,7 +82,10 @@ export function IncidentBannerLayout({ children }: PropsWithChildren): ReactElem
   );
   const topPhase = visibleItems.at(0)?.liveIncident.phase;
 
-  const childInsets = useMemo(() => (topPhase ? { ...insets, top: 0 } : insets), [insets, topPhase]);
+  const childInsets = useMemo(
+    () => (topPhase ? { ...insets, top: 0 } : insets),
+    [insets, topPhase],
+  );
   const listHeight = topPhase && listSize ? listSize.height : 0;
   useEffect(() => {
     setToastOffset(listHeight);
@@ -83,17 +95,33 @@ export function IncidentBannerLayout({ children }: PropsWithChildren): ReactElem
   return (
     <View style={styles.layout}>
       {dangerItems.map(({ dog, liveIncident: { eventId } }) => (
-        <DangerAnnouncement eventId={eventId} key={dog.id} message={t('banner.announcement', { name: dog.name })} />
+        <DangerAnnouncement
+          eventId={eventId}
+          key={dog.id}
+          message={t('banner.announcement', { name: dog.name })}
+        />
       ))}
       {topPhase === 'danger' && <StatusBar style="light" />}
       {topPhase && (
-        <View style={{ backgroundColor: colors.tones[PHASE_TONES[topPhase]].background, paddingTop: insets.top }}>
-          <ScrollView bounces={false} keyboardShouldPersistTaps="always" onLayout={handleListLayout} style={styles.list}>
+        <View
+          style={{
+            backgroundColor: colors.tones[PHASE_TONES[topPhase]].background,
+            paddingTop: insets.top,
+          }}
+        >
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="always"
+            onLayout={handleListLayout}
+            style={styles.list}
+          >
             {visibleItems.map((item) => (
               <IncidentBanner
                 {...item}
                 key={item.dog.id}
-                onDismiss={() => setDismissedEventIds([...dismissedEventIds, item.liveIncident.eventId])}
+                onDismiss={() =>
+                  setDismissedEventIds([...dismissedEventIds, item.liveIncident.eventId])
+                }
               />
             ))}
           </ScrollView>

@@ -32,11 +32,25 @@ export const ClusterCard = memo(function ClusterCard({ cluster, dogName }: Props
   const circleStyle = { color: lightColors.error, strokeWidth: 2, fillOpacity: 0.25 };
   return (
     <Card style={styles.card}>
-      <FittedMap areGesturesEnabled={false} circles={[{ ...circleStyle, id: 'cluster', center, radiusM }]} height={MAP_HEIGHT} margin={MAP_MARGIN} vertices={corners} />
+      <FittedMap
+        areGesturesEnabled={false}
+        circles={[{ ...circleStyle, id: 'cluster', center, radiusM }]}
+        height={MAP_HEIGHT}
+        margin={MAP_MARGIN}
+        vertices={corners}
+      />
       <View style={styles.text}>
         <Text variant="strong">{t('clusters.count', { count: cluster.incidentIds.length })}</Text>
-        <IconText icon="time-outline" text={t('clusters.latest', { time: formatDateTime(cluster.lastStartedAt, timeZone) })} />
-        {cause && <IconText icon="flash-outline" text={t('clusters.cause', { cause: t(`causes.${cause}`) })} />}
+        <IconText
+          icon="time-outline"
+          text={t('clusters.latest', { time: formatDateTime(cluster.lastStartedAt, timeZone) })}
+        />
+        {cause && (
+          <IconText
+            icon="flash-outline"
+            text={t('clusters.cause', { cause: t(`causes.${cause}`) })}
+          />
+        )}
         <Text variant="caption">{t('clusters.advice', { name: dogName })}</Text>
       </View>
     </Card>

@@ -37,14 +37,27 @@ export function FollowingMap({ dog, incident }: Props): ReactElement {
 
   return (
     <View onLayout={handleLayout} style={[styles.area, { height }]} testID="incident-map">
-      <MapView initialCamera={WORLD_CAMERA} layer={layer} onGestureStart={() => setCameraMode('manual')} polygons={fences} ref={mapRef} units={units}>
+      <MapView
+        initialCamera={WORLD_CAMERA}
+        layer={layer}
+        onGestureStart={() => setCameraMode('manual')}
+        polygons={fences}
+        ref={mapRef}
+        units={units}
+      >
         <DogTrail dogId={dog.id} />
         {incident && <TriggerPin incident={incident} />}
         <PhoneDot />
         <DogPins selectedDogId={dog.id} />
       </MapView>
       {size && (
-        <CameraController fences={fences} focus={focus} mapRef={mapRef} selectedDogId={dog.id} viewport={{ size, padding: NO_PADDING }} />
+        <CameraController
+          fences={fences}
+          focus={focus}
+          mapRef={mapRef}
+          selectedDogId={dog.id}
+          viewport={{ size, padding: NO_PADDING }}
+        />
       )}
       <View style={styles.buttons}>
         <CameraButtons cameraMode={focus.cameraMode} dog={dog} onChange={setCameraMode} />
@@ -55,5 +68,11 @@ export function FollowingMap({ dog, incident }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   area: { minHeight: 152, overflow: 'hidden' },
-  buttons: { gap: spacing.xs, pointerEvents: 'box-none', position: 'absolute', right: spacing.sm, top: 6 },
+  buttons: {
+    gap: spacing.xs,
+    pointerEvents: 'box-none',
+    position: 'absolute',
+    right: spacing.sm,
+    top: 6,
+  },
 });

@@ -11,7 +11,10 @@ import { Text } from '@/src/components/ui/Text';
 import { Touchable } from '@/src/components/ui/Touchable';
 import { useAccount } from '@/src/features/household/hooks/useAccount';
 import { useDistanceText } from '@/src/features/live-map/hooks/useDistanceText';
-import { requestPhonePosition, usePhonePosition } from '@/src/features/live-map/hooks/usePhonePosition';
+import {
+  requestPhonePosition,
+  usePhonePosition,
+} from '@/src/features/live-map/hooks/usePhonePosition';
 import { getDogAppearance } from '@/src/features/live-map/utils/dogAppearance';
 import { useIsOffline } from '@/src/services/connectivity';
 import { spacing } from '@/src/theme';
@@ -31,7 +34,11 @@ function DistanceLine({ fix }: { fix: PositionFix }): ReactElement | null {
   if (distanceText) return <Text variant="title">{distanceText}</Text>;
   if (hasPhonePosition) return null;
   return (
-    <Touchable disabled={isLocating} onPress={() => startTransition(async () => void (await requestPhonePosition()))} style={styles.locateButton}>
+    <Touchable
+      disabled={isLocating}
+      onPress={() => startTransition(async () => void (await requestPhonePosition()))}
+      style={styles.locateButton}
+    >
       <Icon name="compass-outline" tone="primary" />
       <Text tone="primary" variant="strong">
         {t('facts.showDistance')}
@@ -61,10 +68,14 @@ export function LiveFacts({ dog, feedbackState, nowMs }: Props): ReactElement {
       </View>
       <FigureRow
         figures={[
-          { label: t('facts.speed'), value: lastFix && !problem ? formatSpeed(lastFix.speedMps, units) : null },
+          {
+            label: t('facts.speed'),
+            value: lastFix && !problem ? formatSpeed(lastFix.speedMps, units) : null,
+          },
           {
             label: t('facts.updated'),
-            value: lastFix && t('facts.age', { age: formatDuration(nowMs - Date.parse(lastFix.ts)) }),
+            value:
+              lastFix && t('facts.age', { age: formatDuration(nowMs - Date.parse(lastFix.ts)) }),
             tone: problem ? 'warning' : undefined,
           },
           {

@@ -25,7 +25,10 @@ export function LiveHeader({ dogName, liveIncident }: Props): ReactElement {
   const backgroundColor = useColors().tones[tone].background;
   usePageTitle(t(`headlines.${liveIncident.phase}`));
   return (
-    <View style={[styles.header, { backgroundColor, marginTop: -top, paddingTop: top }]} testID="incident-header">
+    <View
+      style={[styles.header, { backgroundColor, marginTop: -top, paddingTop: top }]}
+      testID="incident-header"
+    >
       {isFocused && tone === 'danger' && <StatusBar style="light" />}
       <Touchable aria-label={t('common:back')} onPress={navigateBack} style={styles.backButton}>
         <Icon name="chevron-back" size={23} tone={tone} />
@@ -37,5 +40,10 @@ export function LiveHeader({ dogName, liveIncident }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   backButton: { alignItems: 'center', justifyContent: 'center' },
-  header: { flexDirection: 'row', gap: spacing.xs, paddingLeft: spacing.xs, paddingRight: spacing.lg },
+  header: {
+    flexDirection: 'row',
+    gap: spacing.xs,
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.lg,
+  },
 });

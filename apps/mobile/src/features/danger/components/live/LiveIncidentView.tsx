@@ -44,7 +44,15 @@ function TriggerSection({ incident }: { incident: Incident }): ReactElement {
     <Section title={t('trigger.title')}>
       <ListCard>
         {incident.events.map((event) => (
-          <ListRow {...describeEvent(event, units)} key={event.eventId} trailing={<Text isSecondary variant="micro">{formatTime(event.ts, timeZone)}</Text>} />
+          <ListRow
+            {...describeEvent(event, units)}
+            key={event.eventId}
+            trailing={
+              <Text isSecondary variant="micro">
+                {formatTime(event.ts, timeZone)}
+              </Text>
+            }
+          />
         ))}
       </ListCard>
       <Text isSecondary variant="caption">
@@ -60,9 +68,20 @@ function AdviceSection({ incidentId }: { incidentId: string }): ReactElement {
     <Section title={t('advice.title')}>
       <ListCard>
         {ADVICE_ITEMS.map(({ key, icon }) => (
-          <ListRow icon={icon} key={key} subtitle={t(`advice.${key}.message`)} title={t(`advice.${key}.title`)} tone="accent" />
+          <ListRow
+            icon={icon}
+            key={key}
+            subtitle={t(`advice.${key}.message`)}
+            title={t(`advice.${key}.title`)}
+            tone="accent"
+          />
         ))}
-        <ListRow icon="medkit-outline" onPress={() => router.push(`/incidents/${incidentId}/review`)} subtitle={t('review.prompt')} title={t('review.title')} />
+        <ListRow
+          icon="medkit-outline"
+          onPress={() => router.push(`/incidents/${incidentId}/review`)}
+          subtitle={t('review.prompt')}
+          title={t('review.title')}
+        />
       </ListCard>
     </Section>
   );
@@ -82,13 +101,20 @@ export function LiveIncidentView({ dog, liveIncident, incident, nowMs }: Props):
   const feedbackState = getFeedbackState(dog, liveIncident, nowMs);
   useFocusEffect(
     useCallback(
-      () => suppressToasts(({ dogId, kind }) => dogId === dog.id && DISPLAYED_ALERT_KINDS.includes(kind)),
+      () =>
+        suppressToasts(
+          ({ dogId, kind }) => dogId === dog.id && DISPLAYED_ALERT_KINDS.includes(kind),
+        ),
       [dog.id],
     ),
   );
 
   return (
-    <Screen footer={<QuickCommands dogId={dog.id} />} header={<LiveHeader dogName={dog.name} liveIncident={liveIncident} />} isScrollable={false}>
+    <Screen
+      footer={<QuickCommands dogId={dog.id} />}
+      header={<LiveHeader dogName={dog.name} liveIncident={liveIncident} />}
+      isScrollable={false}
+    >
       <FollowingMap dog={dog} incident={incident} />
       <ScrollView contentContainerStyle={styles.content} tabIndex={0}>
         <LiveFacts dog={dog} feedbackState={feedbackState} nowMs={nowMs} />

@@ -34,7 +34,13 @@ function Action({ label, icon, onPress, isDisabled, isChecked }: ActionProps): R
   const color = isChecked ? colors.onPrimary : colors.tones.primary.foreground;
   const backgroundColor = isChecked ? colors.primary : colors.tones.primary.background;
   return (
-    <Touchable aria-checked={isChecked} disabled={isDisabled} onPress={() => onPress()} role={isChecked === undefined ? 'button' : 'switch'} style={[styles.action, { backgroundColor }]}>
+    <Touchable
+      aria-checked={isChecked}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      role={isChecked === undefined ? 'button' : 'switch'}
+      style={[styles.action, { backgroundColor }]}
+    >
       <Icon color={color} name={icon} size={24} />
       <Text isCentered maxFontSizeMultiplier={1.2} style={{ color }} variant="micro">
         {label}
@@ -65,7 +71,12 @@ export function ResponseActions({ dog, incidentId, incident }: Props): ReactElem
   return (
     <View style={styles.container}>
       <View style={styles.actions}>
-        <Action icon="navigate-outline" isDisabled={!position} label={t('actions.directions')} onPress={() => position && openExternalUrl(buildDirectionsUrl(position))} />
+        <Action
+          icon="navigate-outline"
+          isDisabled={!position}
+          label={t('actions.directions')}
+          onPress={() => position && openExternalUrl(buildDirectionsUrl(position))}
+        />
         <Action
           icon={isResponding ? 'checkmark-circle' : 'walk-outline'}
           isChecked={isResponding}
@@ -73,16 +84,26 @@ export function ResponseActions({ dog, incidentId, incident }: Props): ReactElem
           label={t('actions.respond')}
           onPress={() => setResponding.mutate(!isResponding, { onError: showErrorToast })}
         />
-        <Action icon="share-outline" isDisabled={!position} label={t('actions.share')} onPress={sharePosition} />
+        <Action
+          icon="share-outline"
+          isDisabled={!position}
+          label={t('actions.share')}
+          onPress={sharePosition}
+        />
         <Action {...getVetAction(dog)} />
       </View>
       <View aria-live="polite" style={styles.responders} testID="responders">
-        {incident?.responders.length === 0 && <IconText icon="people-outline" text={t('responders.none')} />}
+        {incident?.responders.length === 0 && (
+          <IconText icon="people-outline" text={t('responders.none')} />
+        )}
         {incident?.responders.map(({ userId, displayName: name, ts }) => (
           <IconText
             icon="walk"
             key={userId}
-            text={t(userId === user.id ? 'responders.self' : 'responders.other', { name, time: formatTime(ts, timeZone) })}
+            text={t(userId === user.id ? 'responders.self' : 'responders.other', {
+              name,
+              time: formatTime(ts, timeZone),
+            })}
             tone="primary"
           />
         ))}
@@ -92,7 +113,15 @@ export function ResponseActions({ dog, incidentId, incident }: Props): ReactElem
 }
 
 const styles = StyleSheet.create({
-  action: { alignItems: 'center', borderRadius: radius.lg, flex: 1, gap: 2, justifyContent: 'center', minHeight: 64, paddingVertical: spacing.xs },
+  action: {
+    alignItems: 'center',
+    borderRadius: radius.lg,
+    flex: 1,
+    gap: 2,
+    justifyContent: 'center',
+    minHeight: 64,
+    paddingVertical: spacing.xs,
+  },
   actions: { flexDirection: 'row', gap: 6 },
   container: { gap: spacing.sm },
   responders: { gap: spacing.xs },

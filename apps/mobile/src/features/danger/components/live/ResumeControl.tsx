@@ -24,7 +24,14 @@ export function ResumeControl({ dog, eventId }: Props): ReactElement {
       </Text>
       <ErrorBanner error={resumeFeedback.error} />
       {isOwner && (
-        <Button icon="shield-checkmark-outline" isBusy={resumeFeedback.isPending} isDisabled={isOffline} label={t('feedback.resume')} onPress={() => resumeFeedback.mutate(eventId)} variant="neutral" />
+        <Button
+          icon="shield-checkmark-outline"
+          isBusy={resumeFeedback.isPending}
+          isDisabled={isOffline}
+          label={t('feedback.resume')}
+          onPress={() => resumeFeedback.mutate(eventId)}
+          variant="neutral"
+        />
       )}
     </>
   );

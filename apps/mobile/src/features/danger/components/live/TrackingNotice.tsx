@@ -19,7 +19,11 @@ const ICONS: Record<TrackingProblem, IconName> = {
 
 type Props = { problem: TrackingProblem; status: DogStatus; nowMs: number };
 
-export function TrackingNotice({ problem, status: { lastSeenAt, lastFix }, nowMs }: Props): ReactElement {
+export function TrackingNotice({
+  problem,
+  status: { lastSeenAt, lastFix },
+  nowMs,
+}: Props): ReactElement {
   const { t } = useTranslation('danger');
   const { units } = useAccount().user;
   const duration = lastSeenAt ? formatDuration(nowMs - Date.parse(lastSeenAt)) : '';

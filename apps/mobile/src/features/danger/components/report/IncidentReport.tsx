@@ -34,23 +34,44 @@ const VET_NOTICE_DURATION_MS = 48 * 3_600_000;
 function ReportLinks({ dog, incident }: IncidentProps): ReactElement {
   const { t } = useTranslation('danger');
   const { id, injurySigns, cause, note } = incident;
-  const cluster = useIncidentClusters(dog.id).data?.find(({ incidentIds }) => incidentIds.includes(id));
+  const cluster = useIncidentClusters(dog.id).data?.find(({ incidentIds }) =>
+    incidentIds.includes(id),
+  );
   const openReview = (): void => router.push(`/incidents/${id}/review`);
   return (
     <ListCard>
-      <ListRow icon="play-outline" onPress={() => router.push(`/incidents/${id}/replay`)} subtitle={t('replay.subtitle')} title={t('replay.title')} />
+      <ListRow
+        icon="play-outline"
+        onPress={() => router.push(`/incidents/${id}/replay`)}
+        subtitle={t('replay.subtitle')}
+        title={t('replay.title')}
+      />
       {injurySigns && (
         <ListRow
           icon="medkit-outline"
           onPress={openReview}
-          subtitle={injurySigns.map((sign) => t(`review.signs.${sign}`)).join('\n') || t('report.noSignsFound')}
+          subtitle={
+            injurySigns.map((sign) => t(`review.signs.${sign}`)).join('\n') ||
+            t('report.noSignsFound')
+          }
           title={t('report.injuryCheck')}
           tone="rest"
         />
       )}
-      <ListRow icon="create-outline" onPress={openReview} subtitle={note} title={cause ? t('report.cause', { cause: t(`causes.${cause}`) }) : t('review.cause')} tone="accent" />
+      <ListRow
+        icon="create-outline"
+        onPress={openReview}
+        subtitle={note}
+        title={cause ? t('report.cause', { cause: t(`causes.${cause}`) }) : t('review.cause')}
+        tone="accent"
+      />
       {cluster && (
-        <ListRow icon="repeat-outline" onPress={() => router.push(`/dogs/${dog.id}/incidents`)} title={t('clusters.repeatTitle', { count: cluster.incidentIds.length })} tone="warning" />
+        <ListRow
+          icon="repeat-outline"
+          onPress={() => router.push(`/dogs/${dog.id}/incidents`)}
+          title={t('clusters.repeatTitle', { count: cluster.incidentIds.length })}
+          tone="warning"
+        />
       )}
     </ListCard>
   );
@@ -67,11 +88,18 @@ export function IncidentReport({ dog, incident }: IncidentProps): ReactElement {
   const ageMs = nowMs - Date.parse(incident.endedAt ?? endsAt);
   const isRecent = ageMs < FOLLOW_UP_DURATION_MS && dog.collarId !== null;
   const checkButton = injurySigns === null && ageMs < VET_NOTICE_DURATION_MS && (
-    <Button icon="medkit-outline" label={t('review.title')} onPress={() => router.push(`/incidents/${id}/review`)} />
+    <Button
+      icon="medkit-outline"
+      label={t('review.title')}
+      onPress={() => router.push(`/incidents/${id}/review`)}
+    />
   );
 
   return (
-    <Screen footer={checkButton} header={<TitleBar title={formatDateTime(incident.startedAt, timeZone)} />}>
+    <Screen
+      footer={checkButton}
+      header={<TitleBar title={formatDateTime(incident.startedAt, timeZone)} />}
+    >
       <OfflineBanner />
       <View style={styles.outcome}>
         <IconCircle icon={outcome.icon} size={72} tone={outcome.tone} />
@@ -83,17 +111,31 @@ export function IncidentReport({ dog, incident }: IncidentProps): ReactElement {
         </Text>
       </View>
       {isRecent && incident.outcome !== 'backInside' && (
-        <Button icon="map-outline" label={t('report.showOnMap')} onPress={() => showDogOnMap(dog.id)} variant="secondary" />
+        <Button
+          icon="map-outline"
+          label={t('report.showOnMap')}
+          onPress={() => showDogOnMap(dog.id)}
+          variant="secondary"
+        />
       )}
-      {injurySigns && ageMs < VET_NOTICE_DURATION_MS && <VetNotice dog={dog} urgency={getVetUrgency(injurySigns)} />}
+      {injurySigns && ageMs < VET_NOTICE_DURATION_MS && (
+        <VetNotice dog={dog} urgency={getVetUrgency(injurySigns)} />
+      )}
       {isRecent && !dog.status.danger && (
-        <FeedbackNotice dog={dog} endsAt={endsAt} state={getFeedbackState(dog, { endsAt }, nowMs)} />
+        <FeedbackNotice
+          dog={dog}
+          endsAt={endsAt}
+          state={getFeedbackState(dog, { endsAt }, nowMs)}
+        />
       )}
       <LateNotice incident={incident} />
       <FigureRow
         figures={[
           { label: t('facts.duration'), value: formatDuration(incident.durationS * 1000) },
-          { label: t('facts.distance'), value: distanceM === null ? null : formatDistance(distanceM, units) },
+          {
+            label: t('facts.distance'),
+            value: distanceM === null ? null : formatDistance(distanceM, units),
+          },
           { label: t('facts.topSpeed'), value: formatSpeed(incident.topSpeedMps, units) },
         ]}
       />

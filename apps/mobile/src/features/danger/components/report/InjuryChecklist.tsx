@@ -14,7 +14,11 @@ type CheckboxProps = { label: string; isChecked: boolean; onPress: () => void };
 function CheckboxRow({ label, isChecked, onPress }: CheckboxProps): ReactElement {
   return (
     <Touchable aria-checked={isChecked} onPress={onPress} role="checkbox" style={styles.row}>
-      <Icon name={isChecked ? 'checkbox' : 'square-outline'} size={24} tone={isChecked ? 'primary' : undefined} />
+      <Icon
+        name={isChecked ? 'checkbox' : 'square-outline'}
+        size={24}
+        tone={isChecked ? 'primary' : undefined}
+      />
       <Text style={styles.label} variant={isChecked ? 'strong' : 'body'}>
         {label}
       </Text>
@@ -34,9 +38,18 @@ export function InjuryChecklist({ signs, onChange }: Props): ReactElement {
   return (
     <ListCard>
       {injurySignSchema.options.map((sign) => (
-        <CheckboxRow isChecked={isChecked(sign)} key={sign} label={t(`review.signs.${sign}`)} onPress={() => toggleSign(sign)} />
+        <CheckboxRow
+          isChecked={isChecked(sign)}
+          key={sign}
+          label={t(`review.signs.${sign}`)}
+          onPress={() => toggleSign(sign)}
+        />
       ))}
-      <CheckboxRow isChecked={signs?.length === 0} label={t('review.noSigns')} onPress={() => onChange([])} />
+      <CheckboxRow
+        isChecked={signs?.length === 0}
+        label={t('review.noSigns')}
+        onPress={() => onChange([])}
+      />
     </ListCard>
   );
 }

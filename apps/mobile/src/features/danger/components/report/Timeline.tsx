@@ -18,7 +18,12 @@ type Props = {
   onSelect: (timeMs: number) => void;
 };
 
-export const Timeline = memo(function Timeline({ entries, currentIndex, timeZone, onSelect }: Props): ReactElement {
+export const Timeline = memo(function Timeline({
+  entries,
+  currentIndex,
+  timeZone,
+  onSelect,
+}: Props): ReactElement {
   const styles = useStyles();
   const { units } = useAccount().user;
   return (
@@ -26,7 +31,12 @@ export const Timeline = memo(function Timeline({ entries, currentIndex, timeZone
       {entries.map((entry, index) => {
         const { icon, tone, title, subtitle } = describeTimelineEntry(entry, units);
         return (
-          <Touchable key={index} onPress={() => onSelect(entry.timeMs)} style={[styles.row, index === currentIndex && styles.currentRow]} testID="timeline-entry">
+          <Touchable
+            key={index}
+            onPress={() => onSelect(entry.timeMs)}
+            style={[styles.row, index === currentIndex && styles.currentRow]}
+            testID="timeline-entry"
+          >
             <View style={styles.marker}>
               <View style={[styles.connector, index === 0 && styles.hidden]} />
               <IconCircle icon={icon} size={36} tone={tone} />
@@ -35,7 +45,9 @@ export const Timeline = memo(function Timeline({ entries, currentIndex, timeZone
             <View style={styles.text}>
               <Text variant="strong">{title}</Text>
               <Text isSecondary variant="caption">
-                {[formatTimeWithSeconds(entry.timeMs, timeZone), subtitle].filter(Boolean).join(' · ')}
+                {[formatTimeWithSeconds(entry.timeMs, timeZone), subtitle]
+                  .filter(Boolean)
+                  .join(' · ')}
               </Text>
             </View>
           </Touchable>
@@ -50,6 +62,11 @@ const useStyles = createThemedStyles((colors) => ({
   currentRow: { backgroundColor: colors.surfaceMuted },
   hidden: { opacity: 0 },
   marker: { alignItems: 'center' },
-  row: { borderRadius: radius.lg, flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.sm },
+  row: {
+    borderRadius: radius.lg,
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.sm,
+  },
   text: { flex: 1, paddingVertical: spacing.sm },
 }));

@@ -41,7 +41,12 @@ function DangerModeSwitch({ dog }: Props): ReactElement {
   return (
     <View>
       {isOwner ? (
-        <SwitchRow {...row} isDisabled={updateDog.isPending} onChange={setDangerMode} value={dog.dangerModeEnabled} />
+        <SwitchRow
+          {...row}
+          isDisabled={updateDog.isPending}
+          onChange={setDangerMode}
+          value={dog.dangerModeEnabled}
+        />
       ) : (
         <ListRow {...row} />
       )}
@@ -62,7 +67,13 @@ export function DangerModeCard({ dog }: Props): ReactElement {
     <ListCard>
       <DangerModeSwitch dog={dog} />
       <VetPhoneRow dog={dog} />
-      <ListRow icon="time-outline" onPress={() => router.push(`/dogs/${dog.id}/incidents`)} subtitle={t('history.subtitle')} title={t('history.title')} tone="accent" />
+      <ListRow
+        icon="time-outline"
+        onPress={() => router.push(`/dogs/${dog.id}/incidents`)}
+        subtitle={t('history.subtitle')}
+        title={t('history.title')}
+        tone="accent"
+      />
     </ListCard>
   );
 }

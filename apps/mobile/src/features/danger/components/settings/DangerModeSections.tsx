@@ -19,7 +19,12 @@ function openDangerMode({ id }: DogRecord): void {
 export function DogDangerModeSection({ dog }: { dog: DogRecord }): ReactElement {
   const { t } = useTranslation('danger');
   const explanationButton = (
-    <Button isCompact label={t('settings.explanationTitle')} onPress={() => openDangerMode(dog)} variant="plain" />
+    <Button
+      isCompact
+      label={t('settings.explanationTitle')}
+      onPress={() => openDangerMode(dog)}
+      variant="plain"
+    />
   );
   return (
     <Section action={explanationButton} title={t('settings.title')}>
@@ -37,7 +42,13 @@ export function HouseholdDangerModeSection(): ReactElement | null {
     <Section title={t('settings.title')}>
       <ListCard>
         {dogs.map((dog) => (
-          <ListRow key={dog.id} leading={<DogAvatar dog={dog} size={40} />} onPress={() => openDangerMode(dog)} subtitle={describeDangerMode(dog).label} title={dog.name} />
+          <ListRow
+            key={dog.id}
+            leading={<DogAvatar dog={dog} size={40} />}
+            onPress={() => openDangerMode(dog)}
+            subtitle={describeDangerMode(dog).label}
+            title={dog.name}
+          />
         ))}
       </ListCard>
     </Section>
