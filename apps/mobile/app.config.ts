@@ -14,7 +14,12 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   primaryColor: BRAND_COLOR,
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: 'app.roamwell.mobile', config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: 'app.roamwell.mobile',
+    config: { usesNonExemptEncryption: false },
+    // Lets a Danger alert through Focus modes.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+  },
   android: {
     package: 'app.roamwell.mobile',
     adaptiveIcon: {

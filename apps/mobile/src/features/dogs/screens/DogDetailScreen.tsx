@@ -8,6 +8,7 @@ import { Screen } from '@/src/components/layout/Screen';
 import { TitleBar } from '@/src/components/layout/TitleBar';
 import { Button } from '@/src/components/ui/Button';
 import { IconButton } from '@/src/components/ui/IconButton';
+import { DogDangerModeSection } from '@/src/features/danger/components/settings/DangerModeSections';
 import { useHousehold } from '@/src/features/household/hooks/useAccount';
 
 import { CollarSection } from '../components/detail/CollarSection';
@@ -49,6 +50,7 @@ function DogDetail({ dog }: Props): ReactElement {
       {dog.collarId ? <LiveStateSection dog={dog} /> : <NoCollarSection />}
       <FenceFeedbackSection dog={dog} />
       <FeedbackLogSection dog={dog} />
+      <DogDangerModeSection dog={dog} />
       <CollarSection dog={dog} />
       {isOwner && <DeleteDogButton dog={dog} />}
     </Screen>

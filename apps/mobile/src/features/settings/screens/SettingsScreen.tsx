@@ -7,6 +7,7 @@ import { Screen } from '@/src/components/layout/Screen';
 import { TitleBar } from '@/src/components/layout/TitleBar';
 import { Text } from '@/src/components/ui/Text';
 import { SignOutButton } from '@/src/features/auth/components/SignOutButton';
+import { HouseholdDangerModeSection } from '@/src/features/danger/components/settings/DangerModeSections';
 
 import { AccountSection } from '../components/AccountSection';
 import { AlertDeliverySection } from '../components/AlertDeliverySection';
@@ -19,6 +20,7 @@ export function SettingsScreen(): ReactElement {
       <OfflineBanner />
       <AccountSection />
       <UnitsSection />
+      <HouseholdDangerModeSection />
       <AlertDeliverySection />
       <SignOutButton />
       <Text isCentered isSecondary variant="caption">

@@ -5,6 +5,7 @@ import { QueryFallback } from '@/src/components/feedback/QueryFallback';
 import { Screen } from '@/src/components/layout/Screen';
 import { SignOutButton } from '@/src/features/auth/components/SignOutButton';
 import { usePendingLink } from '@/src/features/auth/hooks/usePendingLink';
+import { IncidentBannerLayout } from '@/src/features/danger/components/banner/IncidentBannerLayout';
 import { AccountContext, useAccountQuery } from '@/src/features/household/hooks/useAccount';
 import { startLiveUpdates } from '@/src/services/liveUpdates';
 import { useSessionStore } from '@/src/services/session';
@@ -28,7 +29,9 @@ export function SignedInLayout(): ReactElement {
   return (
     <AccountContext value={accountQuery.data}>
       <LiveUpdates />
-      <Stack screenOptions={{ headerShown: false }} />
+      <IncidentBannerLayout>
+        <Stack screenOptions={{ headerShown: false }} />
+      </IncidentBannerLayout>
     </AccountContext>
   );
 }
