@@ -7,7 +7,8 @@ import { Screen } from '@/src/components/layout/Screen';
 import { NO_PADDING, WORLD_CAMERA } from '@/src/components/map/camera';
 import { MapView } from '@/src/components/map/MapView';
 import type { MapViewHandle } from '@/src/components/map/MapView.types';
-import { useDogs } from '@/src/features/dogs/hooks/useDogs';
+import { TriggerPins } from '@/src/features/danger/components/TriggerPins';
+import { useDogsByUrgency } from '@/src/features/danger/hooks/useDogsByUrgency';
 import { useFencePolygons } from '@/src/features/fences/hooks/useFencePolygons';
 import { useAccount, useHousehold } from '@/src/features/household/hooks/useAccount';
 import { AppHeader } from '@/src/features/shell/components/AppHeader';
@@ -33,7 +34,7 @@ export function MapScreen(): ReactElement {
   const { t } = useTranslation('liveMap');
   const { units } = useAccount().user;
   const householdId = useHousehold().id;
-  const { data: dogs = [] } = useDogs();
+  const { dogs, endangeredDogIds } = useDogsByUrgency();
   const fences = useFencePolygons();
   const layer = useMapViewStore((state) => state.layer);
   const focus = useMapFocus();
@@ -49,6 +50,9 @@ export function MapScreen(): ReactElement {
     dogs.find(({ id }) => id === focus.dogId) ??
     dogs.find(({ collarId }) => collarId) ??
     dogs.at(0);
+  const trailDogs = dogs.filter(
+    (dog) => dog.collarId && (dog === selectedDog || endangeredDogIds.includes(dog.id)),
+  );
   const followDog = useCallback(
     (dogId: string) => setMapFocus(householdId, { dogId, cameraMode: 'follow' }),
     [householdId],
@@ -78,7 +82,10 @@ export function MapScreen(): ReactElement {
           ref={mapRef}
           units={units}
         >
-          {selectedDog?.collarId && <DogTrail dogId={selectedDog.id} />}
+          {trailDogs.map(({ id }) => (
+            <DogTrail dogId={id} key={id} />
+          ))}
+          <TriggerPins />
           <PhoneDot />
           <DogPins onSelect={followDog} selectedDogId={selectedDog?.id} />
         </MapView>

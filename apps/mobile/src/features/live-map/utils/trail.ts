@@ -4,7 +4,7 @@ import { isUsableFix } from '@roamwell/domain/zones';
 
 export const TRAIL_DURATION_MS = 15 * 60_000;
 /** A line across a longer gap would show a path that the dog may not have taken. */
-const MAX_TRAIL_GAP_MS = 60_000;
+export const MAX_TRAIL_GAP_MS = 60_000;
 
 export type TrailPoint = { timeMs: number; vertex: Vertex };
 
