@@ -4,26 +4,8 @@ import { type DogCreation, dogEndpoints } from '@roamwell/contracts/dogs';
 import { type FenceCreation, fenceEndpoints } from '@roamwell/contracts/fences';
 import type { ApiClient } from '@roamwell/dev/apiClient';
 
-import { createRectangle } from './coordinates';
+import { buildDogBody, buildFenceBody } from './requestBodies';
 import type { TestServer } from './testServer';
-
-/** An adult dog that is heavy enough for Static. */
-export function buildDogBody(overrides: Partial<DogCreation> = {}): DogCreation {
-  return {
-    name: 'Biscuit',
-    breed: 'Beagle',
-    birthDate: '2021-05-01',
-    sex: 'female',
-    weightKg: 12,
-    ...overrides,
-  };
-}
-
-/** The Safe square (0,0)–(100,100). */
-export function buildFenceBody(overrides: Partial<FenceCreation> = {}): FenceCreation {
-  const polygon = createRectangle(0, 0, 100, 100);
-  return { name: 'Yard', type: 'safe', parentId: null, polygon, enabled: true, ...overrides };
-}
 
 export function createDog(owner: ApiClient, overrides?: Partial<DogCreation>) {
   return owner.call(dogEndpoints.createDog, { body: buildDogBody(overrides) });

@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { dogEndpoints } from '@roamwell/contracts/dogs';
 import { pauseEndpoints } from '@roamwell/contracts/pauses';
 import { createMember, createOwner } from '@roamwell/test/support/accounts';
-import { buildDogBody, createDog, createPairedDog, getDog } from '@roamwell/test/support/records';
+import { createDog, createPairedDog, getDog } from '@roamwell/test/support/records';
+import { buildDogBody } from '@roamwell/test/support/requestBodies';
 import { startTestServer } from '@roamwell/test/support/testServer';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 

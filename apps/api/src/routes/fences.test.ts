@@ -5,13 +5,8 @@ import { fenceEndpoints, MAX_FENCE_REQUEST_BYTES } from '@roamwell/contracts/fen
 import { createMember, createOwner } from '@roamwell/test/support/accounts';
 import { createPolygon, createRectangle, getPosition } from '@roamwell/test/support/coordinates';
 import { connectCollar } from '@roamwell/test/support/mqttClients';
-import {
-  buildFenceBody,
-  createFence,
-  createPairedDog,
-  getDog,
-  listFences,
-} from '@roamwell/test/support/records';
+import { createFence, createPairedDog, getDog, listFences } from '@roamwell/test/support/records';
+import { buildFenceBody } from '@roamwell/test/support/requestBodies';
 import { startTestServer } from '@roamwell/test/support/testServer';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 

@@ -5,13 +5,8 @@ import { getHouseholdTopic } from '@roamwell/contracts/topics';
 import { createOwner } from '@roamwell/test/support/accounts';
 import { createRectangle } from '@roamwell/test/support/coordinates';
 import { connectApp, connectCollar } from '@roamwell/test/support/mqttClients';
-import {
-  buildFenceBody,
-  createFence,
-  createPairedDog,
-  getDog,
-  listFences,
-} from '@roamwell/test/support/records';
+import { createFence, createPairedDog, getDog, listFences } from '@roamwell/test/support/records';
+import { buildFenceBody } from '@roamwell/test/support/requestBodies';
 import { startTestServer } from '@roamwell/test/support/testServer';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 
