@@ -21,9 +21,8 @@ const STYLES = `
   .warn { color: #8A5300; background: #FFF3D6; }
   .info { color: #2F62AD; background: #E6EEFA; }
   .scroll { overflow-x: auto; }
-  /* On a narrow screen, a chart opens at its newest days. */
-  .chart { direction: rtl; }
-  .chart svg { direction: ltr; display: block; width: 100%; min-width: 560px; fill: #5C6663; font-size: 11px; text-anchor: middle; }
+  .chart { display: block; width: 100%; overflow: visible; fill: #5C6663; font-size: 11px; text-anchor: middle; }
+  @media screen and (max-width: 520px) { .chart { font-size: 19px; } }
   figcaption { display: flex; flex-wrap: wrap; gap: 2px 10px; margin-top: 4px; color: #5C6663; font-size: 11px; }
   figcaption i { display: inline-block; width: 12px; height: 10px; margin-right: 5px; border-radius: 2px; }
   figcaption .line { width: 18px; height: 5px; border-top: 2px solid #24302E; border-radius: 0; }
@@ -39,7 +38,6 @@ const STYLES = `
 `;
 
 const VALUE_AXIS = `
-  <text transform="translate(10 97) rotate(-90)">{{unit}}</text>
   {{#ticks}}
   <path d="M{{plot.left}} {{y}}H{{plot.right}}" stroke="#E6E9E6"/>
   <text x="{{plot.left}}" y="{{y}}" dx="-5" dy="4" text-anchor="end">{{label}}</text>
@@ -48,8 +46,8 @@ const VALUE_AXIS = `
 
 const BAR_CHART = `
 <figure>
-  <h2>{{title}}</h2>
-  <div class="scroll chart"><svg viewBox="0 0 700 190" role="img" aria-label="{{title}}, {{unit}}. The values are in the daily table.">
+  <h2>{{title}} <small>{{unit}}</small></h2>
+  <svg class="chart" viewBox="0 0 700 190" role="img" aria-label="{{title}}, {{unit}}. The values are in the daily table.">
     {{#guide}}<path d="M{{plot.left}} {{lowY}}H{{plot.right}}V{{highY}}H{{plot.left}}Z" fill="#E3F5F2"/>{{/guide}}
     {{> valueAxis}}
     {{#columns}}
@@ -57,13 +55,13 @@ const BAR_CHART = `
     {{#hatch}}<rect x="{{x}}" y="{{y}}" width="{{barWidth}}" height="{{height}}" fill="url(#hatch)"/>{{/hatch}}
     {{#isMissing}}<text x="{{centerX}}" y="{{plot.bottom}}" dy="-4">×</text>{{/isMissing}}
     {{#symbols}}<text x="{{centerX}}" y="16" font-size="9">{{.}}</text>{{/symbols}}
-    {{#dateLabel}}<text x="{{centerX}}" y="185">{{.}}</text>{{/dateLabel}}
+    {{#dateLabel}}<text x="{{centerX}}" y="168" dy="1.2em">{{.}}</text>{{/dateLabel}}
     {{/columns}}
     {{#guide}}
     <path d="M{{plot.left}} {{baselineY}}H{{plot.right}}" stroke="#24302E" stroke-width="1.25"/>
     {{#thresholdY}}<path d="M{{plot.left}} {{thresholdY}}H{{plot.right}}" stroke="#8A5300" stroke-width="1.25" stroke-dasharray="5 4"/>{{/thresholdY}}
     {{/guide}}
-  </svg></div>
+  </svg>
   <figcaption>
     {{#layers}}<span><i style="background: {{color}}"></i>{{label}}</span>{{/layers}}
     {{#guide}}
@@ -78,14 +76,14 @@ const BAR_CHART = `
 `;
 
 const WEIGHT_CHART = `
-<div class="scroll chart"><svg viewBox="0 0 700 200" role="img" aria-label="{{title}} in {{unit}}. The values follow.">
+<svg class="chart" viewBox="0 0 700 200" role="img" aria-label="{{title}} in {{unit}}. The values follow.">
   {{> valueAxis}}
   <polyline points="{{#points}}{{centerX}},{{y}} {{/points}}" fill="none" stroke="#0F766E" stroke-width="2"/>
   {{#points}}
   <circle cx="{{centerX}}" cy="{{y}}" r="4" fill="#0F766E"/>
-  {{#dateLabel}}<text x="{{centerX}}" y="185">{{.}}</text>{{/dateLabel}}
+  {{#dateLabel}}<text x="{{centerX}}" y="168" dy="1.2em">{{.}}</text>{{/dateLabel}}
   {{/points}}
-</svg></div>
+</svg>
 `;
 
 export const REPORT_PARTIALS = {
@@ -136,7 +134,7 @@ export const REPORT_TEMPLATE = `<!doctype html>
 {{#charts}}{{> barChart}}{{/charts}}
 
 <figure>
-  <h2>Weight</h2>
+  <h2>Weight <small>{{weightChart.unit}}</small></h2>
   {{#weightChart}}{{> weightChart}}{{/weightChart}}
   <div class="tiles">{{#weightRows}}<div><time>{{date}}</time><b>{{value}}</b></div>{{/weightRows}}</div>
   {{^weightRows}}<p class="empty">No weight was recorded by the end of this period.</p>{{/weightRows}}
