@@ -1,17 +1,24 @@
 import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
+import { setTimeout } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 
 import { waitForListener } from '@roamwell/api/core/startupError';
 
-import { isLoopbackHost } from './addresses';
+import { getLocalHost, isLoopbackHost } from './addresses';
 import { spawnExpo } from './expoCli';
 import type { DevSettings } from './settings';
 import type { DevStack } from './stack';
 
 const APP_DIRECTORY = fileURLToPath(new URL('app', import.meta.url));
+const STATUS_POLL_INTERVAL_MS = 200;
 
-type AppServer = { exited: Promise<unknown>; close: () => Promise<void> };
+type AppServer = {
+  /** Resolves once Expo answers requests. Stays pending if Expo exits first. */
+  ready: Promise<void>;
+  exited: Promise<unknown>;
+  close: () => Promise<void>;
+};
 
 /** Returns `appPort` once it is known to be free, or a free port for 0. Expo would prompt instead. */
 export async function resolveAppPort({ host, appPort }: DevSettings): Promise<number> {
@@ -20,6 +27,11 @@ export async function resolveAppPort({ host, appPort }: DevSettings): Promise<nu
   const { port } = listener.address() as AddressInfo;
   await once(listener.close(), 'close');
   return port;
+}
+
+async function waitForResponse(url: string): Promise<void> {
+  while (!(await fetch(url, { method: 'HEAD' }).catch(() => undefined)))
+    await setTimeout(STATUS_POLL_INTERVAL_MS, undefined, { ref: false });
 }
 
 /** Starts Expo's development server for dev/app. */
@@ -36,6 +48,7 @@ export function startAppServer({ host, appPort }: DevSettings, stack: DevStack):
   // Also runs after an uncaught exception, which would otherwise leave Expo holding its port.
   process.once('exit', () => expo.kill());
   return {
+    ready: waitForResponse(`http://${getLocalHost(host)}:${appPort}/status`),
     exited,
     async close() {
       expo.kill();

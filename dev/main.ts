@@ -55,7 +55,7 @@ await runEntryPoint(async () => {
   const stack = await startDevStack(settings);
   const stopSignal = createStopSignal(parentPid);
   const appServer = startAppServer(settings, stack);
-  console.log(formatSummary(settings, stack));
+  void appServer.ready.then(() => console.log(formatSummary(settings, stack)));
 
   await Promise.race([once(stopSignal, 'abort'), appServer.exited]);
   await Promise.all([appServer.close(), stack.close()]);
