@@ -12,11 +12,15 @@ import { Banner, type BannerProps } from './Banner';
 /** Clears the header, so that a toast never covers Back or the bell. */
 const TOP_OFFSET = 60;
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 export function showToast({ action, ...banner }: BannerProps, durationMs = 4000): void {
   const dismissingAction = action && {
     label: action.label,
     onPress: () => {
-      Toast.hide();
+      hideToast();
       action.onPress();
     },
   };

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { hideToast } from '@/src/components/feedback/Toasts';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { Text } from '@/src/components/ui/Text';
 import { createThemedStyles, radius, spacing } from '@/src/theme';
@@ -10,6 +11,12 @@ import { createThemedStyles, radius, spacing } from '@/src/theme';
 import { useUnreadCount } from '../hooks/useAlerts';
 
 const MAX_BADGE_COUNT = 99;
+
+function openAlerts(): void {
+  // An alert's toast would cover the top of the list, which shows the same alert.
+  hideToast();
+  router.navigate('/alerts');
+}
 
 export function AlertBell(): ReactElement {
   const { t } = useTranslation('alerts');
@@ -20,7 +27,7 @@ export function AlertBell(): ReactElement {
       <IconButton
         icon="notifications-outline"
         label={unreadCount > 0 ? t('bellWithUnread', { count: unreadCount }) : t('title')}
-        onPress={() => router.navigate('/alerts')}
+        onPress={openAlerts}
       />
       {unreadCount > 0 && (
         <View aria-hidden style={styles.badge}>
