@@ -5,6 +5,7 @@ import sharp from 'sharp';
 
 import { createPairedDog } from '../support/records';
 import { expect, expectAccessibleScreen, test } from './support/fixtures';
+import { getDogRow } from './support/liveMap';
 import { openApp } from './support/openApp';
 
 async function fillDogForm(page: Page) {
@@ -67,6 +68,9 @@ test('a new user signs up, adds a dog with a photo and pairs a collar by its ser
     .fill(` ${collar.serial.toLowerCase().replaceAll('-', '')}`);
   await page.getByRole('button', { name: 'Pair collar' }).click();
   await expect(page.getByRole('tab', { name: 'Map', selected: true })).toBeVisible();
+  await expect(getDogRow(page, 'Biscuit')).toContainText('Waiting for location');
+  await expectAccessibleScreen(page);
+  await expect(getDogRow(page, 'Biscuit')).toBeInViewport({ ratio: 1 });
 
   await page.getByRole('tab', { name: 'More' }).click();
   await expectAccessibleScreen(page);

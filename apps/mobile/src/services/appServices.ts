@@ -1,4 +1,5 @@
 import type { PushReceiver } from '@roamwell/contracts/push';
+import type { Position } from '@roamwell/domain/geometry';
 import { createContext, useContext } from 'react';
 
 /** Tiles for the browser map. `urlTemplate` has `{z}`, `{x}` and `{y}`. */
@@ -8,6 +9,8 @@ export type MapTileSource = { urlTemplate: string; attribution: string };
 export type AppServices = {
   apiUrl: string;
   mapTileSource: MapTileSource | null;
+  /** What the map shows until it has a dog or fence to frame. The default is the whole world. */
+  initialMapCamera?: Position & { zoom: number };
   pushGateway: PushReceiver;
 };
 

@@ -13,6 +13,7 @@ import { useFencePolygons } from '@/src/features/fences/hooks/useFencePolygons';
 import { useAccount, useHousehold } from '@/src/features/household/hooks/useAccount';
 import { AppHeader } from '@/src/features/shell/components/AppHeader';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
+import { useAppServices } from '@/src/services/appServices';
 import { shadow, spacing } from '@/src/theme';
 
 import { CameraButtons } from '../components/CameraButtons';
@@ -32,6 +33,7 @@ const BUTTON_COLUMN_HEIGHT = 180;
 
 export function MapScreen(): ReactElement {
   const { t } = useTranslation('liveMap');
+  const { initialMapCamera = WORLD_CAMERA } = useAppServices();
   const { units } = useAccount().user;
   const householdId = useHousehold().id;
   const { dogs, endangeredDogIds } = useDogsByUrgency();
@@ -41,7 +43,7 @@ export function MapScreen(): ReactElement {
   useDogLink();
 
   const mapRef = useRef<MapViewHandle>(null);
-  const [size, handleLayout] = useLayoutSize();
+  const [size, handleLayout, isDisplayed] = useLayoutSize();
   const [topOverlaySize, handleTopOverlayLayout] = useLayoutSize();
   const [footerSize, handleFooterLayout] = useLayoutSize();
   const [sheetHeight, setSheetHeight] = useState(0);
@@ -73,7 +75,7 @@ export function MapScreen(): ReactElement {
     <Screen header={<AppHeader />} isScrollable={false} isTab>
       <View onLayout={handleLayout} style={styles.area} testID="map-area">
         <MapView
-          initialCamera={WORLD_CAMERA}
+          initialCamera={initialMapCamera}
           layer={layer}
           onCameraChange={rememberCamera}
           onGestureStart={() => focus.cameraMode !== 'manual' && setCameraMode('manual')}
@@ -115,15 +117,18 @@ export function MapScreen(): ReactElement {
                 onChange={setCameraMode}
               />
             </View>
-            <DogSheet
-              availableHeight={size.height - footerHeight}
-              bottomInset={footerHeight}
-              dogs={dogs}
-              focus={focus}
-              onHeightChange={setSheetHeight}
-              onSelect={followDog}
-              selectedDog={selectedDog}
-            />
+            {/* In a container without height the snap points coincide, which collapses the sheet. */}
+            {isDisplayed && (
+              <DogSheet
+                availableHeight={size.height - footerHeight}
+                bottomInset={footerHeight}
+                dogs={dogs}
+                focus={focus}
+                onHeightChange={setSheetHeight}
+                onSelect={followDog}
+                selectedDog={selectedDog}
+              />
+            )}
           </>
         )}
         <View onLayout={handleFooterLayout} style={styles.footer}>
