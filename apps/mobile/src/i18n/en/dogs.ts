@@ -112,6 +112,7 @@ export const dogs = {
     pendingMessage: 'Not confirmed yet: {{changes}}.',
     changes: {
       fences: 'fence changes',
+      beacons: 'beacon changes',
       fenceFeedback: 'fence feedback',
       pause: 'turning fences back on',
       dangerMode: 'danger mode',
@@ -149,6 +150,7 @@ export const dogs = {
     },
     intensity: 'Intensity',
     intensityValue: '{{intensity}} of {{max}}',
+    noIntensity: 'Not used',
     intensityHint: 'Use the lowest level that {{name}} notices.',
     confirmed: 'Confirmed by the collar',
     unconfirmed: 'Not on the collar yet',

@@ -13,6 +13,7 @@ import { liveMap } from './liveMap';
 import { map } from './map';
 import { settings } from './settings';
 import { shell } from './shell';
+import { trainer } from './trainer';
 import { vet } from './vet';
 
 /** One namespace per feature. */
@@ -32,5 +33,6 @@ export const en = {
   map,
   settings,
   shell,
+  trainer,
   vet,
 };

@@ -1,5 +1,5 @@
 export const shell = {
-  tabs: { map: 'Map', health: 'Health', more: 'More' },
+  tabs: { map: 'Map', health: 'Health', trainer: 'Trainer', more: 'More' },
   openProfile: 'Your profile',
   chooseDate: 'Choose a date',
   pageTitle: '{{title}} · Roamwell',

@@ -18,6 +18,15 @@ const STATUS_APPEARANCES: Record<Command['status'], { icon: IconName; tone: Tone
 
 export type CommandSummary = Pick<Command, 'kind' | 'status' | 'failureReason' | 'createdAt'>;
 
+export function CommandStatusChip({ status }: Pick<Command, 'status'>): ReactElement {
+  const { t } = useTranslation('commands');
+  return (
+    <View>
+      <Chip {...STATUS_APPEARANCES[status]} label={t(`statuses.${status}`)} />
+    </View>
+  );
+}
+
 type Props = { command: CommandSummary; timeZone: string };
 
 export function CommandStatus({ command, timeZone }: Props): ReactElement {
@@ -33,9 +42,7 @@ export function CommandStatus({ command, timeZone }: Props): ReactElement {
           {status === 'failed' ? failureReason : t(`details.${status}`)}
         </Text>
       </View>
-      <View>
-        <Chip {...STATUS_APPEARANCES[status]} label={t(`statuses.${status}`)} />
-      </View>
+      <CommandStatusChip status={status} />
     </View>
   );
 }

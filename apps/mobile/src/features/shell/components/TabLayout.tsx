@@ -12,6 +12,7 @@ const TAB_BAR_HEIGHT = 60;
 const TABS = [
   { route: 'index', titleKey: 'tabs.map', icon: 'map' },
   { route: 'health', titleKey: 'tabs.health', icon: 'heart' },
+  { route: 'trainer', titleKey: 'tabs.trainer', icon: 'megaphone' },
   { route: 'more', titleKey: 'tabs.more', icon: 'grid' },
 ] as const;
 

@@ -1,35 +1,23 @@
 import type { Dog } from '@roamwell/contracts/dogs';
+import { feedbackKindSchema } from '@roamwell/contracts/feedback';
 import {
-  DEFAULT_FENCE_FEEDBACK,
-  type FeedbackKind,
-  feedbackKindSchema,
-  type FenceFeedback,
-  MAX_INTENSITY,
-  MIN_INTENSITY,
-  requiresIntensity,
-} from '@roamwell/contracts/feedback';
-import { getStaticRefusal, STATIC_CONFIRMATION_INTENSITY } from '@roamwell/domain/feedback';
+  getInitialIntensity,
+  getStaticRefusal,
+  needsStaticConfirmation,
+} from '@roamwell/domain/feedback';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/src/components/feedback/Banner';
 import { ErrorBanner } from '@/src/components/feedback/ErrorBanner';
 import { ModalSheet } from '@/src/components/layout/ModalSheet';
 import { Button } from '@/src/components/ui/Button';
 import { ChoiceGroup } from '@/src/components/ui/ChoiceGroup';
-import { Slider } from '@/src/components/ui/Slider';
 import { Text } from '@/src/components/ui/Text';
 import { getServerNowMs } from '@/src/services/serverClock';
 
 import { useUpdateDog } from '../../hooks/useDogChanges';
 import { describeFeedback } from '../../utils/describeFeedback';
-
-/** An intensity never carries over to another kind: Static always starts at the lowest one. */
-const INITIAL_FEEDBACK: Record<FeedbackKind, FenceFeedback> = {
-  tone: { kind: 'tone' },
-  vibrate: DEFAULT_FENCE_FEEDBACK,
-  static: { kind: 'static', intensity: MIN_INTENSITY },
-};
+import { IntensityFields } from '../IntensityFields';
 
 type Props = { dog: Dog; onClose: () => void };
 
@@ -38,9 +26,9 @@ export function FenceFeedbackSheet({ dog, onClose }: Props): ReactElement {
   const updateDog = useUpdateDog(dog.id);
   const [fenceFeedback, setFenceFeedback] = useState(dog.fenceFeedback);
   const [isConfirming, setIsConfirming] = useState(false);
-  const { kind, intensity = MIN_INTENSITY } = fenceFeedback;
+  const { kind, intensity } = fenceFeedback;
   const staticRefusal = getStaticRefusal(dog, getServerNowMs());
-  const needsConfirmation = kind === 'static' && intensity > STATIC_CONFIRMATION_INTENSITY;
+  const needsConfirmation = needsStaticConfirmation(fenceFeedback);
 
   function saveFeedback(): void {
     updateDog.mutate({ fenceFeedback }, { onSuccess: onClose });
@@ -79,28 +67,20 @@ export function FenceFeedbackSheet({ dog, onClose }: Props): ReactElement {
         label={t('feedback.kind')}
         onChange={(value) =>
           setFenceFeedback(
-            value === dog.fenceFeedback.kind ? dog.fenceFeedback : INITIAL_FEEDBACK[value],
+            value === dog.fenceFeedback.kind
+              ? dog.fenceFeedback
+              : { kind: value, intensity: getInitialIntensity(value) },
           )
         }
         value={kind}
       />
-      {requiresIntensity(kind) && (
-        <Slider
-          hint={t('feedback.intensityHint', { name: dog.name })}
-          label={t('feedback.intensity')}
-          max={MAX_INTENSITY}
-          min={MIN_INTENSITY}
-          onChange={(value) => setFenceFeedback({ kind, intensity: value })}
-          value={intensity}
-          valueText={t('feedback.intensityValue', { intensity, max: MAX_INTENSITY })}
-        />
-      )}
-      {staticRefusal !== null && (
-        <Banner icon="shield-outline" isStatic message={staticRefusal} tone="neutral" />
-      )}
-      {kind === 'static' && (
-        <Banner icon="warning-outline" message={t('feedback.regionalBan')} tone="warning" />
-      )}
+      <IntensityFields
+        dogName={dog.name}
+        intensity={intensity}
+        kind={kind}
+        onChange={(value) => setFenceFeedback({ kind, intensity: value })}
+        staticRefusal={staticRefusal}
+      />
       <ErrorBanner error={updateDog.error} />
       <Button
         isBusy={updateDog.isPending}

@@ -1,0 +1,1 @@
+export { TrainerScreen as default } from '@/src/features/trainer/screens/TrainerScreen';

@@ -1,0 +1,27 @@
+export const trainer = {
+  title: 'Remote trainer',
+  noDog: 'Add your dog and pair a collar to send Recall, Stay and other commands from anywhere.',
+  pairCollar: 'Pair a collar',
+  command: 'Command for {{name}}',
+  descriptions: {
+    recall: 'Plays the come-home tone. Fence and beacon feedback stops for 30 s.',
+    stay: 'Plays the stay tone. Fence and beacon feedback stops for 60 s.',
+    tone: 'One beep, to get attention.',
+    vibrate: 'A short vibration, for when a beep goes unheard.',
+    static: 'One pulse. Try Tone and Vibrate first.',
+  },
+  send: 'Send {{kind}}',
+  staticWarning: 'It can hurt or frighten {{name}}.',
+  staticCooldown: 'Static again in {{count}} s',
+  collarOffline: "{{name}}'s collar is offline. A command fails unless it reconnects in time.",
+  memberNote: 'Only the household owner can send Tone, Vibrate and Static.',
+  recent: {
+    title: 'Recent commands',
+    empty: 'None yet. Commands from everyone in your household are listed here.',
+    sent: '{{sender}} · {{time}}',
+    you: 'You',
+    formerMember: 'A former member',
+    showMore: 'Show earlier',
+    showFewer: 'Show fewer',
+  },
+} as const;
