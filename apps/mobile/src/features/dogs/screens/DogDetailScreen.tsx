@@ -9,6 +9,7 @@ import { TitleBar } from '@/src/components/layout/TitleBar';
 import { Button } from '@/src/components/ui/Button';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { DogDangerModeSection } from '@/src/features/danger/components/settings/DangerModeSections';
+import { TodayTotals } from '@/src/features/health/components/TodayTotals';
 import { useHousehold } from '@/src/features/household/hooks/useAccount';
 
 import { CollarSection } from '../components/detail/CollarSection';
@@ -48,6 +49,7 @@ function DogDetail({ dog }: Props): ReactElement {
       <OfflineBanner />
       <ProfileSection dog={dog} />
       {dog.collarId ? <LiveStateSection dog={dog} /> : <NoCollarSection />}
+      {dog.collarId && <TodayTotals dog={dog} />}
       <FenceFeedbackSection dog={dog} />
       <FeedbackLogSection dog={dog} />
       <DogDangerModeSection dog={dog} />
