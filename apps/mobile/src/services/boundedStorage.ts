@@ -1,4 +1,5 @@
 import { deviceStorage } from './deviceStorage';
+import { useSessionStore } from './session';
 
 type Storage = Pick<typeof deviceStorage, 'getItem' | 'setItem' | 'removeItem'>;
 
@@ -7,19 +8,24 @@ export function createBoundedStorage(indexKey: string, maxItemCount: number): St
   let lastWrite = Promise.resolve();
 
   /** An item is in the index for as long as it is stored, so an interruption orphans none. */
-  async function writeItem(key: string, value: string): Promise<void> {
+  async function writeItem(key: string, value: string, session: unknown): Promise<void> {
     const storedKeys = JSON.parse((await deviceStorage.getItem(indexKey)) ?? '[]') as string[];
+    // A sign-out has emptied the storage since this write was requested.
+    if (session !== useSessionStore.getState()) return;
     const keys = [...new Set([key, ...storedKeys])];
-    await Promise.all(keys.splice(maxItemCount).map(deviceStorage.removeItem));
-    await deviceStorage.setItem(indexKey, JSON.stringify(keys));
-    await deviceStorage.setItem(key, value);
+    await Promise.all([
+      ...keys.splice(maxItemCount).map(deviceStorage.removeItem),
+      deviceStorage.setItem(indexKey, JSON.stringify(keys)),
+      deviceStorage.setItem(key, value),
+    ]);
   }
 
   return {
     getItem: deviceStorage.getItem,
     removeItem: deviceStorage.removeItem,
     setItem(key, value) {
-      const write = lastWrite.then(() => writeItem(key, value));
+      const session = useSessionStore.getState();
+      const write = lastWrite.then(() => writeItem(key, value, session));
       lastWrite = write.catch(() => undefined);
       return write;
     },

@@ -2,6 +2,7 @@ import { experimental_createQueryPersister } from '@tanstack/query-persist-clien
 import type { Query } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
+import { createBoundedStorage } from './boundedStorage';
 import { deviceStorage } from './deviceStorage';
 import { queryClient } from './queryClient';
 import { onSessionEnd } from './session';
@@ -9,17 +10,28 @@ import { onSessionEnd } from './session';
 const WRITE_INTERVAL_MS = 2000;
 /** Changes whenever a cached response no longer fits its type. */
 const CACHE_FORMAT_VERSION = '1';
-
-const { persisterFn, persistQuery } = experimental_createQueryPersister({
-  storage: deviceStorage,
+/** The largest of these queries, a month of activity, is about 20 kB. */
+const MAX_BOUNDED_QUERY_COUNT = 40;
+const PERSISTER_OPTIONS = {
   prefix: 'roamwell.query',
   buster: CACHE_FORMAT_VERSION,
   maxAge: Infinity,
   refetchOnRestore: 'always',
+} as const;
+
+const { persisterFn, persistQuery } = experimental_createQueryPersister({
+  ...PERSISTER_OPTIONS,
+  storage: deviceStorage,
 });
 
 /** The `persister` option of a query that must open without a network. */
 export const offlinePersister = persisterFn;
+
+/** The same for queries whose number grows with use. They must not be patched by `setQueryData`. */
+export const { persisterFn: boundedPersister } = experimental_createQueryPersister({
+  ...PERSISTER_OPTIONS,
+  storage: createBoundedStorage('roamwell.boundedQueryKeys', MAX_BOUNDED_QUERY_COUNT),
+});
 
 // The persister stores fetch results only, so `setQueryData` patches are written from here.
 const patchedQueries = new Set<Query>();

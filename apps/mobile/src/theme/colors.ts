@@ -45,7 +45,7 @@ export const darkColors: Colors = {
   error: '#FF9DA3',
   accent: '#FF8A4C',
   scrim: 'rgba(0, 0, 0, 0.65)',
-  series: { walk: '#2A9488', run: '#9AEBDF', jump: '#B79AF2', rest: '#5B8FE0', dayRest: '#B4CFF9' },
+  series: { walk: '#2A9488', run: '#9AEBDF', jump: '#B79AF2', rest: '#4479CC', dayRest: '#86ADEB' },
   tones: {
     primary: { foreground: '#5FD4C5', background: '#143733' },
     accent: { foreground: '#FFB185', background: '#3B2517' },

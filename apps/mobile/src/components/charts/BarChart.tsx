@@ -7,16 +7,7 @@ import { type Bar, type BarLayers, BarMarks, sumValues } from './BarMarks';
 import { ChartCard } from './ChartCard';
 import type { TableRow } from './DataTable';
 import { createValueAxis } from './geometry';
-import type { ChartProps, LegendItem, Readout } from './types';
-
-export type ValueUnit = {
-  axisTitle: string;
-  /** Values per labeled unit: 60 labels minutes as hours. */
-  unitSize?: number;
-  /** The axis reaches at least this value, so that small values look small. */
-  minAxisValue: number;
-  formatValue: (value: number) => string;
-};
+import type { ChartProps, LegendItem, Readout, ValueUnit } from './types';
 
 type Props = ChartProps<Bar> & BarLayers & { unit: ValueUnit };
 
@@ -32,7 +23,7 @@ export function BarChart({
   const { t } = useTranslation('charts');
   const color = useColors().controlBorder;
   const { points: bars } = cardProps;
-  const { axisTitle, unitSize, minAxisValue, formatValue } = unit;
+  const { minAxisValue = 1, formatValue } = unit;
   const isStacked = series.length > 1;
   const maxValue = Math.max(
     minAxisValue,
@@ -97,7 +88,7 @@ export function BarChart({
         />
       )}
       valueColumns={[...series.map(({ label }) => label), ...(isStacked ? [t('total')] : [])]}
-      yAxis={createValueAxis(axisTitle, [0, maxValue], unitSize)}
+      yAxis={createValueAxis(unit, [0, maxValue])}
     />
   );
 }

@@ -20,7 +20,7 @@ export type Bar = Interval & {
 };
 
 /** A horizontal reference. A band spans from `minValue` to `value`. */
-export type Guide = Series & { value: number } & (
+export type Guide = Series & { value: number; valueText: string } & (
     { shape: 'line' | 'dashedLine' } | { shape: 'band'; minValue: number }
   );
 

@@ -92,7 +92,7 @@ export function DataTable<Item>({ label, columns, items, buildRow }: Props<Item>
 const useStyles = createThemedStyles((colors) => ({
   bodyRow: { borderTopColor: colors.border, borderTopWidth: 1 },
   cell: { flex: 1 },
-  header: { flex: 1.5, minWidth: 72 },
+  header: { flex: 1.15, minWidth: 84 },
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs, paddingVertical: spacing.sm },
   value: { textAlign: 'right' },
 }));

@@ -36,7 +36,7 @@ export function Legend({ items }: Props): ReactElement {
   return (
     <View style={styles.legend}>
       {items.map((item) => (
-        <View key={item.label} style={styles.item}>
+        <View key={item.label} style={[styles.item, !!item.valueText && styles.row]}>
           <View aria-hidden>
             <Svg height={14} viewBox="-7 -7 14 14" width={14}>
               <Swatch {...item} />
@@ -45,6 +45,11 @@ export function Legend({ items }: Props): ReactElement {
           <Text isSecondary style={styles.label} variant="micro">
             {item.label}
           </Text>
+          {!!item.valueText && (
+            <Text style={styles.value} variant="micro">
+              {item.valueText}
+            </Text>
+          )}
         </View>
       ))}
     </View>
@@ -55,4 +60,6 @@ const styles = StyleSheet.create({
   item: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs, maxWidth: '100%' },
   label: { flexShrink: 1 },
   legend: { columnGap: spacing.md, flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
+  row: { width: '100%' },
+  value: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
 });

@@ -4,17 +4,16 @@ import { Circle, Path } from 'react-native-svg';
 
 import { useColors } from '@/src/theme';
 
-import type { ValueUnit } from './BarChart';
 import { ChartCard } from './ChartCard';
 import { createValueAxis, getMidpointMs } from './geometry';
-import type { ChartProps, Interval, Scales, Series } from './types';
+import type { ChartProps, Interval, Scales, Series, ValueUnit } from './types';
 
 /** The axis does not start at zero, so without a margin any change would fill the plot. */
 const AXIS_MARGIN_FRACTION = 0.05;
 
 type Props = ChartProps<Interval & { value: number }> & {
   series: Series;
-  unit: Omit<ValueUnit, 'minAxisValue'>;
+  unit: ValueUnit;
 };
 
 /** Positive measurements taken at irregular times. It needs at least one point. */
@@ -62,7 +61,7 @@ export function LineChart({ series, unit, formatInterval, ...cardProps }: Props)
       legendItems={[{ ...series, shape: 'circle' }]}
       renderMarks={renderMarks}
       valueColumns={[series.label]}
-      yAxis={createValueAxis(unit.axisTitle, [minValue, maxValue], unit.unitSize)}
+      yAxis={createValueAxis(unit, [minValue, maxValue])}
     />
   );
 }

@@ -3,7 +3,7 @@ import { symbol, symbolCircle, symbolDiamond, symbolSquare, symbolTriangle } fro
 
 import { formatNumber } from '@/src/utils/formatUnits';
 
-import type { Axis, Interval, MarkerShape, Scales } from './types';
+import type { Axis, Interval, MarkerShape, Scales, ValueUnit } from './types';
 
 export const PLOT_HEIGHT = 196;
 export const PLOT_MARGIN = { top: 28, right: 2, bottom: 22, left: 36 };
@@ -23,18 +23,24 @@ export function createScales(xAxis: Axis, yAxis: Axis, width: number): Scales {
   };
 }
 
-/** Extends `[min, max]` to round ticks. A `unitSize` of 60 labels minutes as hours. */
-export function createValueAxis(title: string, [min, max]: Axis['domain'], unitSize = 1): Axis {
-  const scale = scaleLinear()
+/** Extends `[min, max]` to round ticks. */
+export function createValueAxis(
+  { axisTitle, unitSize = 1, tickStep }: ValueUnit,
+  [min, max]: Axis['domain'],
+): Axis {
+  const [firstTick, secondTick] = scaleLinear()
     .domain([min / unitSize, max / unitSize])
-    .nice(TICK_COUNT);
-  const [roundedMin, roundedMax] = scale.domain();
+    .ticks(TICK_COUNT);
+  const step = (tickStep ?? secondTick - firstTick) * unitSize;
+  const [firstIndex, lastIndex] = [Math.floor(min / step), Math.ceil(max / step)];
+  const values = Array.from(
+    { length: lastIndex - firstIndex + 1 },
+    (_, index) => (firstIndex + index) * step,
+  );
   return {
-    title,
-    domain: [roundedMin * unitSize, roundedMax * unitSize],
-    ticks: scale
-      .ticks(TICK_COUNT)
-      .map((tick) => ({ value: tick * unitSize, label: formatNumber(tick, 1) })),
+    title: axisTitle,
+    domain: [firstIndex * step, lastIndex * step],
+    ticks: values.map((value) => ({ value, label: formatNumber(value / unitSize, 2) })),
   };
 }
 

@@ -25,6 +25,19 @@ export type LegendItem = {
   shape: MarkerShape | 'bar' | 'hatch' | 'gap' | 'band' | 'line' | 'dashedLine';
   label: string;
   color: string;
+  /** An item with a value takes a whole row. */
+  valueText?: string;
+};
+
+export type ValueUnit = {
+  axisTitle: string;
+  /** Values per labeled unit: 60 labels minutes as hours. */
+  unitSize?: number;
+  /** In labeled units. By default it follows the data. */
+  tickStep?: number;
+  /** A bar chart's axis reaches at least this value, so that small values look small. */
+  minAxisValue?: number;
+  formatValue: (value: number) => string;
 };
 
 export type Series = { label: string; color: string };

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/src/components/ui/Text';
-import { spacing } from '@/src/theme';
+import { fontFamilies, spacing } from '@/src/theme';
+
+import { preventWrapping } from '../utils/formatHealth';
 
 type Statistic = {
   label: string;
@@ -32,8 +34,8 @@ export function StatisticGrid({ statistics, columnCount = 2 }: Props): ReactElem
             {typeof value === 'number' ? formatValue(value) : t('charts:noData')}
           </Text>
           {typeof usualValue === 'number' && (
-            <Text isSecondary variant="caption">
-              {t('totals.usual', { value: formatValue(usualValue) })}
+            <Text isSecondary style={styles.usualValue} variant="micro">
+              {t('totals.usual', { value: preventWrapping(formatValue(usualValue)) })}
             </Text>
           )}
         </View>
@@ -45,4 +47,5 @@ export function StatisticGrid({ statistics, columnCount = 2 }: Props): ReactElem
 const styles = StyleSheet.create({
   cell: { paddingRight: spacing.xs },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
+  usualValue: { fontFamily: fontFamilies.regular },
 });

@@ -4,19 +4,12 @@ import {
   type ActivityRange,
   type HealthOverview,
 } from '@roamwell/contracts/healthActivity';
-import {
-  keepPreviousData,
-  useQuery,
-  type UseQueryOptions,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { callApi } from '@/src/services/apiClient';
 import { queryClient } from '@/src/services/queryClient';
-import { offlinePersister } from '@/src/services/queryPersistence';
-
-import { boundedPersister } from '../api/boundedPersister';
+import { boundedPersister, offlinePersister } from '@/src/services/queryPersistence';
 
 export const RANGES: ActivityRange[] = ['day', 'week', 'month'];
 /** A silent collar causes no refetch, yet the time of day and the date still advance. */
@@ -37,7 +30,7 @@ function getActivityQueryOptions(
   };
 }
 
-/** The period that ends on `endDate`, or today. The previous result stays while it loads. */
+/** The period that ends on `endDate`, or today. The dog's previous result stays while it loads. */
 export function useActivity(
   dogId: string,
   range: ActivityRange,
@@ -45,7 +38,7 @@ export function useActivity(
 ): UseQueryResult<Activity> {
   return useQuery({
     ...getActivityQueryOptions(dogId, range, endDate),
-    placeholderData: keepPreviousData,
+    placeholderData: (data, query) => (query?.queryKey.includes(dogId) ? data : undefined),
     refetchInterval: !endDate && REFETCH_INTERVAL_MS,
   });
 }

@@ -8,9 +8,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { callApi } from '@/src/services/apiClient';
 import { queryClient } from '@/src/services/queryClient';
-import { offlinePersister } from '@/src/services/queryPersistence';
-
-import { boundedPersister } from '../api/boundedPersister';
+import { boundedPersister, offlinePersister } from '@/src/services/queryPersistence';
 
 const REMINDERS_KEY = ['health', 'reminders'];
 

@@ -36,8 +36,6 @@ export function HealthScreen(): ReactElement {
               <Overview dog={dog} />
             </>
           }
-          // One dog's charts must never stand in for another's while those load.
-          key={dog.id}
         />
       ) : (
         <>

@@ -17,7 +17,7 @@ import { Text } from '@/src/components/ui/Text';
 import { DogRoute } from '@/src/features/dogs/components/DogRoute';
 import type { DogRecord } from '@/src/features/dogs/hooks/useDogs';
 import { useHousehold } from '@/src/features/household/hooks/useAccount';
-import { spacing } from '@/src/theme';
+import { spacing, TOUCH_TARGET_SIZE } from '@/src/theme';
 import { formatDate } from '@/src/utils/formatTime';
 
 import { useNotes } from '../hooks/useHealthRecords';
@@ -26,14 +26,11 @@ function NoteCard({ note, isEditable }: { note: HealthNote; isEditable: boolean 
   const { t } = useTranslation('health');
   const date = formatDate(note.date);
   return (
-    <Card>
+    <Card style={styles.card}>
       <View style={styles.header}>
-        <View style={styles.title}>
-          <Text variant="strong">{date}</Text>
-          <Text isSecondary variant="caption">
-            {note.authorName}
-          </Text>
-        </View>
+        <Text style={styles.title} variant="strong">
+          {date}
+        </Text>
         {isEditable && (
           <IconButton
             icon="create-outline"
@@ -93,7 +90,13 @@ export function NotesScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'center', flexDirection: 'row', marginRight: -spacing.sm },
+  card: { gap: 0, paddingTop: spacing.xs },
+  header: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    marginRight: -spacing.sm,
+    minHeight: TOUCH_TARGET_SIZE,
+  },
   list: { flexGrow: 1, gap: spacing.md, padding: spacing.lg, paddingTop: 0 },
   title: { flex: 1 },
 });

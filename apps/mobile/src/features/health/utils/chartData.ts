@@ -7,7 +7,7 @@ import type {
   HealthMarker,
 } from '@roamwell/contracts/healthActivity';
 import type { ReminderMetric } from '@roamwell/contracts/healthReminders';
-import { MINUTE_MS, RULES } from '@roamwell/domain/health';
+import { MINUTE_MS, MINUTES_PER_DAY, RULES } from '@roamwell/domain/health';
 
 import type { Bar, Guide } from '@/src/components/charts/BarMarks';
 import type { Marker, Readout } from '@/src/components/charts/types';
@@ -75,32 +75,35 @@ export function buildGuides(
   colors: Colors,
 ): Guide[] {
   const { severity, direction } = RULES[metric];
-  return [
+  const guides: Guide[] = [
     {
       shape: 'line',
       value: baseline,
       color: colors.text,
-      label: i18n.t('health:guides.baseline', { value: formatValue(baseline) }),
+      label: i18n.t('health:guides.baseline'),
+      valueText: formatValue(baseline),
     },
     {
       shape: 'band',
       minValue: usualLow,
       value: usualHigh,
       color: colors.primary,
-      label: i18n.t('health:guides.usualRange', {
-        low: formatValue(usualLow),
-        high: formatValue(usualHigh),
+      label: i18n.t('health:guides.usualRange'),
+      valueText: i18n.t('health:span', {
+        start: formatValue(usualLow),
+        end: formatValue(usualHigh),
       }),
     },
     {
       shape: 'dashedLine',
       value: warningThreshold,
       color: colors.tones.warning.foreground,
-      label: i18n.t(`health:guides.${severity}.${direction}`, {
-        value: formatValue(warningThreshold),
-      }),
+      label: i18n.t(`health:guides.${severity}.${direction}`),
+      valueText: formatValue(warningThreshold),
     },
   ];
+  // The threshold of a dog that rests over 18.5 h is longer than a day.
+  return guides.filter(({ value }) => value <= MINUTES_PER_DAY);
 }
 
 /** A day's own values even when it is incomplete, or else the means of the period's valid days. */

@@ -1,4 +1,4 @@
-import type { ValueUnit } from '@/src/components/charts/BarChart';
+import type { ValueUnit } from '@/src/components/charts/types';
 import { i18n } from '@/src/i18n';
 import { formatNumber } from '@/src/utils/formatUnits';
 
@@ -6,7 +6,7 @@ import { formatHoursMinutes, formatMinuteCount } from './formatHealth';
 
 const UNITS = {
   minutes: { minAxisValue: 20, formatValue: formatMinuteCount },
-  hours: { minAxisValue: 4 * 60, unitSize: 60, formatValue: formatHoursMinutes },
+  hours: { minAxisValue: 12 * 60, unitSize: 60, tickStep: 6, formatValue: formatHoursMinutes },
   count: { minAxisValue: 4, formatValue: (value: number): string => formatNumber(value, 1) },
 };
 

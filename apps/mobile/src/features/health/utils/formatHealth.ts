@@ -21,6 +21,11 @@ export function formatHoursMinutes(minutes: number): string {
   return minutes < 1 ? formatMinuteCount(minutes) : formatDuration(Math.round(minutes) * MINUTE_MS);
 }
 
+/** Keeps a value and its unit on one line. */
+export function preventWrapping(text: string): string {
+  return text.replace(/ /g, '\u00A0');
+}
+
 /** Formats a `YYYY-MM-DD` date. */
 export function formatShortDate(date: string, format: keyof typeof DATE_FORMATS): string {
   return DateTime.fromISO(date, { zone: 'utc' }).toLocaleString(DATE_FORMATS[format]);

@@ -13,6 +13,7 @@ import { useHousehold } from '@/src/features/household/hooks/useAccount';
 import { spacing, useColors } from '@/src/theme';
 
 import { DAILY_TOTALS } from '../../utils/dailyTotals';
+import { preventWrapping } from '../../utils/formatHealth';
 import { ProgressBar } from '../ProgressBar';
 import { GoalSheet } from './GoalSheet';
 
@@ -90,7 +91,9 @@ export function TotalTiles({ dog, overview }: Props): ReactElement {
             <TotalCard total={total} value={formatTotal(total)}>
               {usualSoFar && (
                 <Text isSecondary variant="micro">
-                  {t('totals.usualSoFar', { value: total.formatValue(usualSoFar[total.field]) })}
+                  {t('totals.usualSoFar', {
+                    value: preventWrapping(total.formatValue(usualSoFar[total.field])),
+                  })}
                 </Text>
               )}
             </TotalCard>

@@ -1,15 +1,14 @@
 import type { HealthReminder } from '@roamwell/contracts/healthReminders';
-import { buildDialUrl } from '@roamwell/contracts/phoneNumbers';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { showErrorToast } from '@/src/components/feedback/Toasts';
 import { Section } from '@/src/components/layout/Section';
 import { Button } from '@/src/components/ui/Button';
 import { Card } from '@/src/components/ui/Card';
 import { Icon } from '@/src/components/ui/Icon';
 import { Text } from '@/src/components/ui/Text';
+import { getVetAction } from '@/src/features/vet/utils/getVetAction';
 import { spacing } from '@/src/theme';
 
 type Props = { reminder: HealthReminder; vetPhone: string | null };
@@ -34,13 +33,7 @@ export function AdviceSections({ reminder: { signs, vetAdvice }, vetPhone }: Pro
           <Text isSecondary variant="caption">
             {t('reminders.disclaimer')}
           </Text>
-          {!!vetPhone && (
-            <Button
-              icon="call-outline"
-              label={t('reminders.callVet')}
-              onPress={() => Linking.openURL(buildDialUrl(vetPhone)).catch(showErrorToast)}
-            />
-          )}
+          <Button {...getVetAction({ vetPhone })} />
         </Card>
       </Section>
     </>

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { BarChart } from '@/src/components/charts/BarChart';
 import { sumValues } from '@/src/components/charts/BarMarks';
 import { DataTable } from '@/src/components/charts/DataTable';
+import type { ValueUnit } from '@/src/components/charts/types';
 import { QueryFallback } from '@/src/components/feedback/QueryFallback';
 import { Section } from '@/src/components/layout/Section';
 import { Card } from '@/src/components/ui/Card';
@@ -31,6 +32,12 @@ const UNIT_NAMES: Record<ReminderMetric, UnitName> = {
   mobility: 'minutes',
 };
 
+/** Durations read as in the reminder's message: "1 h 49 min". */
+function getEvidenceUnit(metric: ReminderMetric): ValueUnit {
+  const unit = getChartUnit(UNIT_NAMES[metric]);
+  return UNIT_NAMES[metric] === 'count' ? unit : { ...unit, formatValue: formatHoursMinutes };
+}
+
 type ChartProps = { reminder: HealthReminder; activity: Activity };
 
 function EvidenceChart({
@@ -40,7 +47,7 @@ function EvidenceChart({
   const { t } = useTranslation('health');
   const colors = useColors();
   const { baseline, threshold } = evidence;
-  const unit = getChartUnit(UNIT_NAMES[metric]);
+  const unit = getEvidenceUnit(metric);
   const isActivity = UNIT_NAMES[metric] === 'minutes';
   const title = t(`reminders.metrics.${metric}`);
   const days = activity.days.filter((day) => day.date >= baseline.startDate);
@@ -93,12 +100,12 @@ export function EvidenceSection({ reminder, householdId }: Props): ReactElement 
   const endDate = addDays(baseline.startDate, RANGE_DAY_COUNTS.month - 1);
   const activityQuery = useActivity(reminder.dogId, 'month', endDate < today ? endDate : undefined);
   const activity = activityQuery.data;
-  const { formatValue } = getChartUnit(UNIT_NAMES[metric]);
+  const { formatValue } = getEvidenceUnit(metric);
   const rows = [
     ...days.map((day) => ({ ...day, header: formatShortDate(day.date, 'weekdayMonthDay') })),
     {
       ...baseline,
-      header: t('reminders.baseline'),
+      header: t('guides.baseline'),
       note: t('reminders.baselineDays', {
         count: baseline.dayCount,
         dates: formatDateRange(baseline),

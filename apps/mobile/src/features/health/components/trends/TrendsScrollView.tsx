@@ -13,6 +13,8 @@ import { PeriodCharts } from './PeriodCharts';
 import { PeriodControls } from './PeriodControls';
 
 const CONTROLS_CHILD_INDEX = 1;
+/** A browser's scroll anchoring would push the inserted timeline out of view. Phones ignore it. */
+const SCROLL_VIEW_STYLE = { flex: 1, overflowAnchor: 'none' };
 
 /** `header` and `footer` are elements, so that a change of period does not re-render them. */
 type Props = { dog: DogRecord; header: ReactNode; footer: ReactNode };
@@ -36,6 +38,7 @@ export function TrendsScrollView({ dog, header, footer }: Props): ReactElement {
       keyboardShouldPersistTaps="handled"
       ref={scrollViewRef}
       stickyHeaderIndices={isShortWindow ? undefined : [CONTROLS_CHILD_INDEX]}
+      style={SCROLL_VIEW_STYLE}
       tabIndex={0}
     >
       <View onLayout={handleHeaderLayout} style={[styles.block, styles.header]}>
