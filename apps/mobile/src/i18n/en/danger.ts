@@ -102,11 +102,10 @@ export const danger = {
     other: '{{name}} is on it · {{time}}',
   },
   trigger: {
-    title: 'What set it off',
     sprint: 'Sudden sprint at {{speed}}',
     heartRate: 'Heart rate {{heartRateBpm}} bpm',
     motionStress: 'Frantic movement',
-    caveat: 'A chase can look the same to the collar.',
+    withCaveat: '{{summary}}. A chase can look the same.',
   },
   advice: {
     title: 'When you get close',

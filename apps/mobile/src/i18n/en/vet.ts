@@ -5,8 +5,7 @@ export const vet = {
   notices: {
     emergency: {
       title: 'Call a vet now',
-      message:
-        "This can't wait, even if {{name}} seems fine. Call on your way so they can prepare.",
+      message: "Don't wait, even if {{name}} seems fine.",
     },
     today: {
       title: 'Talk to a vet today',

@@ -1,7 +1,7 @@
 import type { Dog } from '@roamwell/contracts/dogs';
 import type { Incident } from '@roamwell/contracts/incidents';
 import { type ReactElement, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { NO_PADDING, WORLD_CAMERA } from '@/src/components/map/camera';
 import { MapView } from '@/src/components/map/MapView';
@@ -27,7 +27,7 @@ export function FollowingMap({ dog, incident }: Props): ReactElement {
   const { units } = useAccount().user;
   const fences = useFencePolygons();
   const layer = useMapViewStore((state) => state.layer);
-  const height = useIsShortWindow() ? '34%' : '46%';
+  const height = Math.round(useWindowDimensions().height * (useIsShortWindow() ? 0.27 : 0.36));
   const mapRef = useRef<MapViewHandle>(null);
   const [size, handleLayout] = useLayoutSize();
   const [focus, setFocus] = useState<MapFocus>({ dogId: dog.id, cameraMode: 'follow' });

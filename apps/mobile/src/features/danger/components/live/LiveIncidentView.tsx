@@ -14,6 +14,7 @@ import { Text } from '@/src/components/ui/Text';
 import { suppressToasts } from '@/src/features/alerts/services/alertPresenter';
 import { QuickCommands } from '@/src/features/commands/components/QuickCommands';
 import { useAccount, useHousehold } from '@/src/features/household/hooks/useAccount';
+import { IconText } from '@/src/features/live-map/components/IconText';
 import { spacing } from '@/src/theme';
 import { formatTime } from '@/src/utils/formatTime';
 
@@ -36,30 +37,14 @@ const ADVICE_ITEMS = [
   { key: 'leash', icon: 'paw-outline' },
 ] as const;
 
-function TriggerSection({ incident }: { incident: Incident }): ReactElement {
+function TriggerLine({ incident: { events } }: { incident: Incident }): ReactElement {
   const { t } = useTranslation('danger');
   const { units } = useAccount().user;
-  const { timeZone } = useHousehold(incident.householdId);
-  return (
-    <Section title={t('trigger.title')}>
-      <ListCard>
-        {incident.events.map((event) => (
-          <ListRow
-            {...describeEvent(event, units)}
-            key={event.eventId}
-            trailing={
-              <Text isSecondary variant="micro">
-                {formatTime(event.ts, timeZone)}
-              </Text>
-            }
-          />
-        ))}
-      </ListCard>
-      <Text isSecondary variant="caption">
-        {t('trigger.caveat')}
-      </Text>
-    </Section>
-  );
+  const { timeZone } = useHousehold();
+  const event = events[events.length - 1];
+  const { icon, title, subtitle } = describeEvent(event, units);
+  const summary = [formatTime(event.ts, timeZone), title, subtitle].filter(Boolean).join(' · ');
+  return <IconText icon={icon} text={t('trigger.withCaveat', { summary })} />;
 }
 
 function AdviceSection({ incidentId }: { incidentId: string }): ReactElement {
@@ -120,12 +105,12 @@ export function LiveIncidentView({ dog, liveIncident, incident, nowMs }: Props):
         <LiveFacts dog={dog} feedbackState={feedbackState} nowMs={nowMs} />
         <ResponseActions dog={dog} incident={incident} incidentId={incidentId} />
         {incident && <LateNotice incident={incident} />}
+        {incident && <TriggerLine incident={incident} />}
         <Section title={t('feedback.title')}>
           <FeedbackNotice dog={dog} endsAt={endsAt} state={feedbackState} />
           {phase === 'danger' && <ResumeControl dog={dog} eventId={eventId} />}
         </Section>
         <AdviceSection incidentId={incidentId} />
-        {incident && <TriggerSection incident={incident} />}
       </ScrollView>
     </Screen>
   );

@@ -27,6 +27,7 @@ import { FeedbackNotice } from '../FeedbackStatus';
 import { FigureRow } from '../FigureRow';
 import type { IncidentProps } from '../IncidentRoute';
 import { LateNotice } from '../LateNotice';
+import { RoutePreview } from './RoutePreview';
 
 /** The two days that the mildest vet notice asks for. After them the signs are only a record. */
 const VET_NOTICE_DURATION_MS = 48 * 3_600_000;
@@ -139,6 +140,7 @@ export function IncidentReport({ dog, incident }: IncidentProps): ReactElement {
           { label: t('facts.topSpeed'), value: formatSpeed(incident.topSpeedMps, units) },
         ]}
       />
+      <RoutePreview incident={incident} />
       <ReportLinks dog={dog} incident={incident} />
     </Screen>
   );
