@@ -15,6 +15,13 @@ const MAX_TILE_ZOOM = 19;
 type Listeners = Required<Pick<MapViewProps, 'onCameraChange' | 'onGestureStart' | 'onPress'>>;
 export type LeafletController = MapViewHandle & { map: Leaflet.Map; destroy: () => void };
 
+const destroyedMaps = new WeakMap<HTMLElement, Leaflet.Map>();
+
+function removeDestroyedMap(container: HTMLElement): void {
+  destroyedMaps.get(container)?.remove();
+  destroyedMaps.delete(container);
+}
+
 export function createBaseLayer(tileSource: MapTileSource | null): Leaflet.GridLayer {
   if (!tileSource) return Leaflet.gridLayer({ className: 'map-grid' });
   return Leaflet.tileLayer(tileSource.urlTemplate, {
@@ -37,6 +44,8 @@ export function createLeafletController(
   initialCamera: MapCamera,
   listeners: Listeners,
 ): LeafletController {
+  // An effect that runs again reuses its container before the next frame.
+  removeDestroyedMap(container);
   const map = Leaflet.map(container, {
     center: initialCamera,
     zoom: initialCamera.zoom,
@@ -90,7 +99,10 @@ export function createLeafletController(
       map.eachLayer((layer) => {
         if (layer instanceof Leaflet.Path) layer.remove();
       });
-      map.remove();
+      // Leaflet's canvas loses track of a queued redraw when the camera moves in the same frame,
+      // and that redraw throws once the map is removed.
+      destroyedMaps.set(container, map);
+      requestAnimationFrame(() => removeDestroyedMap(container));
     },
   };
 }
