@@ -26,7 +26,6 @@ test('acceptance check 8: the alert and push arrive, and the chip reads Danger f
 }) => {
   await createFencedDog(server, owner, 'Archie');
   const { collar } = await createLocatedDog(server, owner, getPosition(60, 50));
-  await page.clock.install();
   await openApp(page, owner);
   await expect(getChip(page)).toHaveText('Inside');
 
@@ -139,7 +138,6 @@ test('words a late event, weak GPS, a silent collar and unlowered feedback diffe
   await sendFeedbackMode(server, collar, 'normal');
   server.clock.advanceTime(4 * MINUTE_MS);
   await collar.sendDanger({ ts: getTimestamp(server, -180) });
-  await page.clock.install();
   await openApp(page, owner);
   await expect(getBanner(page)).toContainText(/6:\d\d/);
   await getBanner(page).click();
@@ -194,4 +192,9 @@ test("keeps every household's countdown across restarts and offline, on a wrong 
   await expect(getButton(page, 'Directions')).toBeEnabled();
   await expect(page.getByRole('img', { name: 'Biscuit on the map' })).toBeInViewport();
   await expect(page.getByTestId('incident-banner')).toHaveText([/Juniper/]);
+
+  await page.clock.fastForward(8 * MINUTE_MS);
+  await expect(page.getByText('Danger mode has ended')).toBeVisible();
+  await expect(page.getByText('Normal feedback not confirmed yet')).toBeVisible();
+  await expect(getBanner(page, 'Juniper')).toContainText(/1:\d\d/);
 });

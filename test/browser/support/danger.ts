@@ -28,10 +28,10 @@ export function sendFeedbackMode(
   return collar.sendMessage({ type: 'collarStatus', ...status });
 }
 
-/** Needs `page.clock.install()`. */
+/** Moves the server's clock. The app reads it on the return to the foreground that follows. */
 export async function advanceClocks(page: Page, server: TestServer, durationMs: number) {
   server.clock.advanceTime(durationMs);
-  await page.clock.fastForward(durationMs);
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 }
 
 /** A flight from (50,50) out to (170,80) and back, with a fix every 5 s of server time. */

@@ -6,6 +6,8 @@ import { MAX_TRAIL_GAP_MS, splitTrail, type TrailPoint } from '@/src/features/li
 export const CHUNK_POINT_COUNT = 500;
 /** About 2 m. Dropping shorter steps removes most vertices of a resting dog. */
 const MIN_STEP_DEG = 0.00002;
+/** The slider's step. */
+const TIME_RESOLUTION_MS = 1000;
 
 export function convertToTrack(fixes: { ts: string; lat: number; lng: number }[]): TrailPoint[] {
   return fixes.map(({ ts, lat, lng }) => ({ timeMs: Date.parse(ts), vertex: [lat, lng] }));
@@ -25,7 +27,7 @@ export function findIndexAtTime(items: { timeMs: number }[], timeMs: number): nu
 
 /** False when `point` is later than `timeMs`, or too old to say where the dog was by then. */
 export function isPointCurrent(point: TrailPoint, timeMs: number): boolean {
-  return point.timeMs <= timeMs && timeMs - point.timeMs <= MAX_TRAIL_GAP_MS;
+  return point.timeMs < timeMs + TIME_RESOLUTION_MS && timeMs - point.timeMs <= MAX_TRAIL_GAP_MS;
 }
 
 function simplifyLine(vertices: Vertex[]): Vertex[] {

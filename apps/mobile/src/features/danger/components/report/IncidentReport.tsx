@@ -1,4 +1,4 @@
-import { FOLLOW_UP_DURATION_MS, getVetUrgency } from '@roamwell/domain/danger';
+import { FOLLOW_UP_DURATION_MS, getVetUrgency, isDangerActive } from '@roamwell/domain/danger';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -122,7 +122,7 @@ export function IncidentReport({ dog, incident }: IncidentProps): ReactElement {
       {injurySigns && ageMs < VET_NOTICE_DURATION_MS && (
         <VetNotice dog={dog} urgency={getVetUrgency(injurySigns)} />
       )}
-      {isRecent && !dog.status.danger && (
+      {isRecent && !isDangerActive(dog.status, nowMs) && (
         <FeedbackNotice
           dog={dog}
           endsAt={endsAt}
