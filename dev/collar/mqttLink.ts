@@ -5,6 +5,8 @@ import mqtt, { type MqttClient } from 'mqtt';
 import type { Firmware } from './firmware/firmware';
 import type { PendingUplink } from './firmware/uplinkBuffer';
 
+/** A dead connection is replaced after 1.5 intervals, in time for a command that lasts 60 s. */
+const KEEPALIVE_S = 20;
 const MIN_RECONNECT_DELAY_MS = 250;
 const MAX_RECONNECT_DELAY_MS = 10_000;
 
@@ -69,6 +71,7 @@ export function createMqttLink({
       clientId: id,
       username: id,
       password: secret,
+      keepalive: KEEPALIVE_S,
       reconnectPeriod: 0,
     });
     activeClient = client;

@@ -46,6 +46,7 @@ it('rule 1: always warns a dog that walks from the interior into the warning ban
       !previousFix.isSuppressed &&
       getClearanceM(previousFix) > 3 &&
       getClearanceM(fix) < 3 &&
+      (getClearanceM(fix) > 0 || fix.timeMs - previousFix.timeMs <= 10_000) &&
       fix.accuracyM <= 25 &&
       fix.activityState !== 'rest'
     );
@@ -58,6 +59,19 @@ it('rule 1: pulses only with the configured kind, past the boundary by more than
     expect(-getClearanceM(fix)).toBeGreaterThan(fix.accuracyM);
     expect(fix.feedback).toBe(fix.kind);
   });
+});
+
+it('rule 1: pulses only within 10 s of a warning tone', () => {
+  checkFixes(isPulse, (fix, history) => {
+    const toneFix = history.findLast(({ feedback }) => feedback === 'tone');
+    expect(fix.timeMs - toneFix.timeMs).toBeLessThanOrEqual(10_000);
+  });
+});
+
+it('rule 2: gives no feedback past the boundary on the first fix after a 10 s gap', () => {
+  const isAfterGap = (fix, history) =>
+    getClearanceM(fix) < 0 && fix.timeMs - history.at(-1)?.timeMs > 10_000;
+  checkFixes(isAfterGap, (fix) => expect(fix.feedback).toBeNull());
 });
 
 it('rule 2: needs a fix on the permitted side after any edit, reboot or timer', () => {

@@ -7,6 +7,10 @@ import { computeClearanceM } from '../clearance';
 
 const WARNING_DISTANCE_M = 3;
 const TONE_INTERVAL_MS = 5000;
+/** A dog cannot connect a pulse with an older tone. */
+const MAX_WARNING_AGE_MS = 10_000;
+/** After a longer gap between usable fixes, the time of a crossing and the direction are unknown. */
+const MAX_FIX_GAP_MS = 10_000;
 const PULSE_INTERVAL_MS = 2000;
 const MAX_BURST_PULSE_COUNT = 3;
 const MAX_BURST_DURATION_MS = 10_000;
@@ -72,13 +76,18 @@ export function createFenceEnforcer(): FenceEnforcer {
       lastToneMs = null;
       return null;
     }
+    if (clearanceM < 0 && nowMs - Date.parse(previousFix.ts) > MAX_FIX_GAP_MS) {
+      disarmFences();
+      return null;
+    }
     // A resting dog's position changes only through GPS drift.
     if (fix.activityState === 'rest') return null;
     if (clearanceM >= computeClearanceM(armedFences, previousFix)) return null;
 
+    const toneAgeMs = nowMs - (lastToneMs ?? -Infinity);
     const isPulseAllowed =
       setting.kind !== 'tone' &&
-      lastToneMs !== null &&
+      toneAgeMs <= MAX_WARNING_AGE_MS &&
       -clearanceM > fix.accuracyM &&
       !isToneOnly(nowMs);
     if (isPulseAllowed) {
@@ -86,7 +95,7 @@ export function createFenceEnforcer(): FenceEnforcer {
       pulseTimesMs.push(nowMs);
       return setting;
     }
-    if (nowMs - (lastToneMs ?? -Infinity) < TONE_INTERVAL_MS) return null;
+    if (toneAgeMs < TONE_INTERVAL_MS) return null;
     lastToneMs = nowMs;
     return { kind: 'tone' };
   }

@@ -35,6 +35,18 @@ describe('fence feedback', () => {
     expect(takeFixes([95, 107, 119])).toEqual([null, 'tone', 'vibrate']);
   });
 
+  it('gives none for a crossing made during a GPS outage, until the dog is back inside', () => {
+    expect(takeFixes([90, 98])).toEqual([null, 'tone']);
+    collar.advanceTime(300_000);
+    expect(takeFixes([400, 395, 402, 410, 90, 98])).toEqual([null, null, null, null, null, 'tone']);
+  });
+
+  it('warns again before it pulses a dog that rested at the boundary', () => {
+    expect(takeFixes([90, 99])).toEqual([null, 'tone']);
+    takeFixes(Array(600).fill(99), { activityState: 'rest' });
+    expect(takeFixes([106, 113])).toEqual(['tone', 'vibrate']);
+  });
+
   it('enforces a restricted fence', () => {
     sendConfig({ fences: [HOME, POND] });
     expect(takeFixes([80, 72, 64])).toEqual([null, 'tone', 'vibrate']);
