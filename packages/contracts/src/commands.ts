@@ -29,6 +29,8 @@ const commandCreationSchema = z
     dogId: idSchema,
     kind: commandKindSchema,
     intensity: intensitySchema.nullish(),
+    /** When the user sent it, on the server's clock. Static expires 10 s after this time. */
+    requestedAt: timestampSchema.optional(),
   })
   .check(intensityCheck);
 export type CommandCreation = z.infer<typeof commandCreationSchema>;

@@ -109,6 +109,31 @@ test('never sends an expired Static, and fails it as unreachable at 60 s', async
     .toMatchObject({ status: 'failed', failureReason: 'Collar unreachable' });
 });
 
+test.each([
+  { delayMs: 4000, expectedLifetimeMs: 6000 },
+  { delayMs: -60_000, expectedLifetimeMs: 10_000 },
+])(
+  'a Static requested $delayMs ms earlier has $expectedLifetimeMs ms left',
+  async ({ delayMs, expectedLifetimeMs }) => {
+    const requestedAt = new Date(server.clock.getNow().getTime() - delayMs).toISOString();
+    const { createdAt, expiresAt } = (await sendCommand({ ...STATIC, requestedAt })).body;
+    const lifetimeMs = Date.parse(expiresAt) - Date.parse(createdAt);
+    expect(lifetimeMs).toBeLessThanOrEqual(expectedLifetimeMs);
+    expect(lifetimeMs).toBeGreaterThan(0);
+  },
+);
+
+test('refuses a Static whose request took 10 s to arrive, and accepts such a Recall', async () => {
+  const requestedAt = server.clock.getNow().toISOString();
+  server.clock.advanceTime(10_000);
+  expect(await sendCommand({ ...STATIC, requestedAt })).toMatchObject({
+    status: 409,
+    body: { code: 'commandExpired' },
+  });
+  await sendCommand({ requestedAt });
+  expect(await listCommands()).toMatchObject([{ kind: 'recall' }]);
+});
+
 test('sends a collar that reconnects after 11 s its Recall but not its Static', async () => {
   await sendCommand(STATIC);
   const { id } = (await sendCommand()).body;

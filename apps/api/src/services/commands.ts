@@ -105,7 +105,7 @@ async function requireStaticAllowed(
 export async function createCommand(
   context: ServiceContext,
   actor: Actor,
-  { id, dogId, kind, intensity }: CommandCreation,
+  { id, dogId, kind, intensity, requestedAt }: CommandCreation,
 ): Promise<Command> {
   await requireDogAccess(context, actor, dogId, getRequiredRole(kind));
   return runTransaction(context, async (transaction) => {
@@ -119,6 +119,18 @@ export async function createCommand(
       throw new RequestError(409, 'noCollar', `Pair a collar with ${dog.name} to send commands`);
     }
     if (kind === 'static') await requireStaticAllowed(transaction, dogId, dog);
+    const expiryMs = getCommandExpiryMs(
+      kind,
+      now.getTime(),
+      new Date(requestedAt ?? now).getTime(),
+    );
+    if (expiryMs <= now.getTime()) {
+      throw new RequestError(
+        409,
+        'commandExpired',
+        'Not sent: your connection delayed it too long',
+      );
+    }
     const command: StoredCommand = {
       id: id ?? randomUUID(),
       dogId,
@@ -128,7 +140,7 @@ export async function createCommand(
       kind,
       intensity: requiresIntensity(kind) ? (intensity ?? null) : null,
       createdAt: now,
-      expiresAt: new Date(getCommandExpiryMs(kind, now.getTime())),
+      expiresAt: new Date(expiryMs),
       progress: createCommandProgress(now.getTime()),
     };
     if (!(await insertCommand(db, command))) {

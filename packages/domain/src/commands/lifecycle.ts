@@ -18,8 +18,15 @@ export type CommandProgress = Pick<Command, 'status' | 'failureReason' | 'revisi
 
 type CommandAck = Pick<UplinkOf<'commandAck'>, 'status' | 'reason'>;
 
-export function getCommandExpiryMs(kind: CommandKind, createdAtMs: number): number {
-  return createdAtMs + (kind === 'static' ? STATIC_LIFETIME_MS : COMMAND_LIFETIME_MS);
+/** The lifetime of Static includes the time that its request took to reach the server. */
+export function getCommandExpiryMs(
+  kind: CommandKind,
+  createdAtMs: number,
+  requestedAtMs: number = createdAtMs,
+): number {
+  return kind === 'static'
+    ? Math.min(createdAtMs, requestedAtMs) + STATIC_LIFETIME_MS
+    : createdAtMs + COMMAND_LIFETIME_MS;
 }
 
 export function isCommandOpen({ status }: Pick<Command, 'status'>): boolean {

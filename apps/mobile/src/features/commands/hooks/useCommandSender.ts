@@ -32,7 +32,7 @@ export function useCommandSender(dogId: string): CommandSender {
     const id = randomUUID();
     const createdAt = new Date(getServerNowMs()).toISOString();
     mutate(
-      { id, dogId, kind, intensity },
+      { id, dogId, kind, intensity, requestedAt: createdAt },
       {
         onSuccess: () => setFailedRequest(undefined),
         onError: (error) =>
