@@ -17,6 +17,9 @@ const REQUEST_TIMEOUT_MS = 15_000;
 
 const httpClient = axios.create({ timeout: REQUEST_TIMEOUT_MS, validateStatus: null });
 
+let requestCount = 0;
+let latestAnsweredRequestIndex = -1;
+
 export function setApiUrl(apiUrl: string): void {
   httpClient.defaults.baseURL = apiUrl;
 }
@@ -29,9 +32,17 @@ function getToken(): string | undefined {
   return useSessionStore.getState().credentials?.token;
 }
 
+/** A request that stalled on an earlier network says nothing about the one that answered since. */
+function updateConnectivity(requestIndex: number, isAnswered: boolean): void {
+  if (requestIndex < latestAnsweredRequestIndex) return;
+  if (isAnswered) latestAnsweredRequestIndex = requestIndex;
+  useConnectivityStore.setState({ isOffline: !isAnswered });
+}
+
 /** Sends a request with the bearer token, and throws `ApiError` unless it succeeds. */
 export async function sendRequest<Body>(config: AxiosRequestConfig): Promise<Body> {
   const token = getToken();
+  const requestIndex = requestCount++;
   const sentAtMs = Date.now();
   const response = await httpClient
     .request<Body>({
@@ -42,7 +53,7 @@ export async function sendRequest<Body>(config: AxiosRequestConfig): Promise<Bod
 
   // An answer without the header came from a proxy or a captive portal, not from the API.
   const serverTimeMs = Number(response?.headers[SERVER_TIME_HEADER]);
-  useConnectivityStore.setState({ isOffline: !serverTimeMs });
+  updateConnectivity(requestIndex, Boolean(serverTimeMs));
   if (!response || !serverTimeMs) throw new ApiError(null);
   // The time on a cacheable response can be old.
   if (response.headers['cache-control'] === 'no-store') synchronizeClock(serverTimeMs, sentAtMs);

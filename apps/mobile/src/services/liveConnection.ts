@@ -11,6 +11,8 @@ const KEEPALIVE_S = 10;
 const CONNECT_TIMEOUT_MS = 10_000;
 const MIN_RECONNECT_DELAY_MS = 1000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
+/** Each connection refetches every query, so one that drops sooner keeps the backoff. */
+const STABLE_CONNECTION_MS = 10_000;
 
 type Handler = (payload: never) => void;
 type ConnectionListeners = {
@@ -78,11 +80,14 @@ export function openLiveConnection(
       resubscribe: false,
     });
     current = { client, listeners };
+    let connectedAtMs = Infinity;
 
     function scheduleReconnect(): void {
       if (current?.client !== client) return;
       const wasLive = useConnectivityStore.getState().isLive;
       closeSocket();
+      if (Date.now() - connectedAtMs >= STABLE_CONNECTION_MS)
+        reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
       // Jitter keeps phones from reconnecting in step after a server restart.
       reconnectTimer = setTimeout(openSocket, reconnectDelayMs * (0.5 + Math.random() / 2));
       reconnectDelayMs = Math.min(reconnectDelayMs * 2, MAX_RECONNECT_DELAY_MS);
@@ -92,7 +97,7 @@ export function openLiveConnection(
     client.on('close', scheduleReconnect);
     client.on('error', scheduleReconnect);
     client.on('connect', () => {
-      reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
+      connectedAtMs = Date.now();
       useConnectivityStore.setState({ isLive: true });
       requestSubscriptions([...handlersByTopic.keys()]);
     });

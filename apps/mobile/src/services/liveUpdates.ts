@@ -21,11 +21,25 @@ const REFETCH_DEBOUNCE_MS = 100;
 // NetInfo is only a hint to try again; its default probe would call a third party.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
+/**
+ * Queries that failed or were invalidated since their last fetch began. Their state does not keep
+ * this: a live patch clears an error, and a first fetch in flight absorbs an invalidation.
+ */
+const outdatedQueries = new WeakSet<Query>();
+
+queryClient.getQueryCache().subscribe((event) => {
+  if (event.type !== 'updated') return;
+  const { action, query } = event;
+  const isTransientError =
+    action.type === 'error' && action.error instanceof ApiError && action.error.isTransient;
+  if (isTransientError || action.type === 'invalidate') outdatedQueries.add(query);
+  else if (action.type === 'fetch') outdatedQueries.delete(query);
+});
+
 function pollQueries(): void {
   const { isLive, isOffline } = useConnectivityStore.getState();
-  const isDue = ({ meta, state: { error } }: Query): boolean =>
-    (error instanceof ApiError && error.isTransient) ||
-    Boolean(meta?.isPolled && (!isLive || isOffline));
+  const isDue = (query: Query): boolean =>
+    outdatedQueries.has(query) || Boolean(query.meta?.isPolled && (!isLive || isOffline));
   void queryClient.invalidateQueries({ predicate: isDue }, { cancelRefetch: false });
 }
 
