@@ -11,22 +11,23 @@ import { useHousehold } from '@/src/features/household/hooks/useAccount';
 import { spacing } from '@/src/theme';
 
 import { describeFeedback } from '../../utils/describeFeedback';
+import { getSettingConfirmation } from '../../utils/getSettingConfirmation';
 import { FenceFeedbackSheet } from './FenceFeedbackSheet';
+
+const CONFIRMATION_CHIPS = {
+  noCollar: { icon: 'link-outline', labelKey: 'feedback.noCollar', tone: 'neutral' },
+  unconfirmed: { icon: 'time-outline', labelKey: 'feedback.unconfirmed', tone: 'warning' },
+  syncing: { icon: 'time-outline', labelKey: 'collar.syncStates.pending', tone: 'neutral' },
+  confirmed: { icon: 'checkmark-circle-outline', labelKey: 'feedback.confirmed', tone: 'safe' },
+} as const;
 
 type Props = { dog: Dog };
 
 function ConfirmationChip({ dog: { collarSync } }: Props): ReactElement {
   const { t } = useTranslation('dogs');
-  if (!collarSync)
-    return <Chip icon="link-outline" label={t('feedback.noCollar')} tone="neutral" />;
-  if (collarSync.pendingChanges.includes('fenceFeedback'))
-    return <Chip icon="time-outline" label={t('feedback.unconfirmed')} tone="warning" />;
-  // A new collar lists no change for the default feedback, although it has confirmed nothing.
-  return collarSync.state === 'pending' ? (
-    <Chip icon="time-outline" label={t('collar.syncStates.pending')} tone="neutral" />
-  ) : (
-    <Chip icon="checkmark-circle-outline" label={t('feedback.confirmed')} tone="safe" />
-  );
+  const { labelKey, ...appearance } =
+    CONFIRMATION_CHIPS[getSettingConfirmation(collarSync, 'fenceFeedback')];
+  return <Chip {...appearance} label={t(labelKey)} />;
 }
 
 export function FenceFeedbackSection({ dog }: Props): ReactElement {
