@@ -12,7 +12,7 @@ import {
 } from '@roamwell/domain/health';
 
 import { listSimulatedCollars } from '../database/simulatedCollars';
-import { generateDaySamples, type Rhythm } from './dailyRhythm';
+import { generateDaySamples, getDogSeed, type Rhythm } from './dailyRhythm';
 import { getUsualRhythm } from './demoRhythms';
 
 /** Writes through the ingest service, since a collar may not send samples older than 30 days. */
@@ -23,7 +23,7 @@ export async function storeGeneratedSamples(
   getRhythm: (date: string) => Rhythm,
 ): Promise<void> {
   const getDate = (minute: number): string => getLocalDate(new Date(minute * MINUTE_MS), timeZone);
-  const seed = Number.parseInt(id.slice(0, 6), 16);
+  const seed = getDogSeed(id);
   const samples = listLocalDays(getDate(startMinute), getDate(endMinute), timeZone)
     .flatMap((day) => generateDaySamples(day, getRhythm(day.date), seed))
     .filter(({ minute }) => minute >= startMinute && minute < endMinute);

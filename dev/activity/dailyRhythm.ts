@@ -83,3 +83,7 @@ export function generateDaySamples(day: LocalDay, rhythm: Rhythm, seed: number):
     return { minute: day.startMinute + index, state, steps };
   });
 }
+
+export function getDogSeed(dogId: string): number {
+  return Number.parseInt(dogId.slice(0, 6), 16);
+}

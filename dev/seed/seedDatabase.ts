@@ -4,6 +4,7 @@ import { backfillActivity } from '../activity/backfill';
 import { createSimulatedCollarTable, listSimulatedCollars } from '../database/simulatedCollars';
 import { seedDemoHealth } from './demoHealth';
 import { DEMO_INCIDENTS, seedDemoIncident } from './demoIncidents';
+import { seedDemoTracks } from './demoTracks';
 import { seedDemoHousehold } from './seedDemoHousehold';
 import { runSeedServer } from './seedServer';
 
@@ -29,5 +30,8 @@ export async function seedDatabase(settings: Settings): Promise<void> {
     const startMs = nowMs - incident.ageHours * 3_600_000;
     await runSeedServer(settings, startMs, (server) => seedDemoIncident(server, incident));
   }
-  await runSeedServer(settings, Date.now(), seedDemoHealth);
+  await runSeedServer(settings, Date.now(), async (server) => {
+    await seedDemoHealth(server);
+    await seedDemoTracks(server);
+  });
 }

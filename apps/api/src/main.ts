@@ -1,6 +1,7 @@
 import { systemClock } from './core/clock';
 import { readSettings, settingsSchema } from './core/settings';
 import { runEntryPoint } from './core/startupError';
+import { loadGazetteer } from './integrations/gazetteer/loadGazetteer';
 import { createSmtpMailer } from './integrations/mailer';
 import { createMqttPushGateway } from './integrations/mqttPushGateway';
 import { createServer } from './server';
@@ -12,6 +13,10 @@ await runEntryPoint(async () => {
     mailer: createSmtpMailer(settings.smtpUrl, settings.mailFrom),
     createPushGateway: createMqttPushGateway,
   });
+  // Otherwise the first place search would wait for the index.
+  loadGazetteer().catch((error: unknown) =>
+    server.context.logger.error(error, 'Loading the gazetteer failed'),
+  );
   await new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
   await server.close();
 });

@@ -7,10 +7,16 @@ import { IconButton } from '@/src/components/ui/IconButton';
 import { Text } from '@/src/components/ui/Text';
 import { createThemedStyles, MAX_COLUMN_WIDTH, radius, spacing } from '@/src/theme';
 
-type Props = PropsWithChildren<{ title: string; onClose: () => void }>;
+type Props = PropsWithChildren<{
+  title: string;
+  /** Keeps the greatest height, so that a field stays in place while the content below it changes. */
+  isTall?: boolean;
+  onShow?: () => void;
+  onClose: () => void;
+}>;
 
 /** A dialog at the bottom of the screen, open while mounted. iOS presents only one at a time. */
-export function ModalSheet({ title, onClose, children }: Props): ReactElement {
+export function ModalSheet({ title, isTall, onShow, onClose, children }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -20,12 +26,13 @@ export function ModalSheet({ title, onClose, children }: Props): ReactElement {
       aria-label={title}
       navigationBarTranslucent
       onRequestClose={onClose}
+      onShow={onShow}
       statusBarTranslucent
       transparent
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <Pressable aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} tabIndex={-1} />
-        <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+        <View style={[styles.sheet, isTall && styles.tallSheet, { paddingBottom: insets.bottom }]}>
           <View style={styles.header}>
             <Text role="heading" style={styles.title} variant="title">
               {title}
@@ -64,5 +71,6 @@ const useStyles = createThemedStyles((colors) => ({
     maxWidth: MAX_COLUMN_WIDTH,
     width: '100%',
   },
+  tallSheet: { flex: 1 },
   title: { flex: 1 },
 }));

@@ -1,0 +1,2 @@
+export { computeHeatCells, type HeatCell } from './heatCells';
+export { convertToTrack, MAX_TRACK_GAP_MS, splitTrack, type TrackPoint } from './track';
