@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import { NotFoundError, RequestError } from '@roamwell/api/core/errors';
-import { accountEndpoints, type Session, type User } from '@roamwell/contracts/accounts';
+import {
+  accountEndpoints,
+  getDefaultDisplayName,
+  type Session,
+  type SignUpRequest,
+  type User,
+} from '@roamwell/contracts/accounts';
 import type { Role } from '@roamwell/contracts/households';
 
 import type { Router } from './router';
@@ -20,7 +26,24 @@ export function addAccountHandlers({ setHandler }: Router, tables: Tables): void
     return row.user;
   }
 
-  setHandler(accountEndpoints.signUp, ({ body: { password, timeZone, ...profile } }) => {
+  function insertUser(
+    { timeZone, ...profile }: Omit<SignUpRequest, 'password'>,
+    password: string | null,
+  ): Tables['users'][number] {
+    const user = {
+      ...profile,
+      id: randomUUID(),
+      mutedAlertKinds: [],
+      hasPassword: password !== null,
+      createdAt: new Date().toISOString(),
+    };
+    const row = { user, password, isEmailVerified: false };
+    tables.users.push(row);
+    tables.households.push({ id: randomUUID(), ownerId: user.id, memberIds: [], timeZone });
+    return row;
+  }
+
+  setHandler(accountEndpoints.signUp, ({ body: { password, ...profile } }) => {
     if (tables.users.some(({ user }) => user.email === profile.email)) {
       throw new RequestError(
         409,
@@ -29,10 +52,7 @@ export function addAccountHandlers({ setHandler }: Router, tables: Tables): void
         { field: 'email' },
       );
     }
-    const user = { ...profile, id: randomUUID(), createdAt: new Date().toISOString() };
-    tables.users.push({ user, password });
-    tables.households.push({ id: randomUUID(), ownerId: user.id, memberIds: [], timeZone });
-    return createSession(user);
+    return createSession(insertUser(profile, password).user);
   });
   setHandler(accountEndpoints.signIn, ({ body }) => {
     const row = tables.users.find(
@@ -46,12 +66,38 @@ export function addAccountHandlers({ setHandler }: Router, tables: Tables): void
       );
     return createSession(row.user);
   });
+  setHandler(accountEndpoints.requestMagicLink, ({ body: { email } }) => {
+    tables.magicLinks.push({ email, token: randomUUID() });
+  });
+  setHandler(accountEndpoints.redeemMagicLink, ({ body: { token, ...regionalSettings } }) => {
+    const email = tables.magicLinks.find((link) => link.token === token)?.email;
+    if (!email) {
+      throw new RequestError(
+        410,
+        'linkExpired',
+        'This link has expired or was already used. Ask for a new one.',
+      );
+    }
+    tables.magicLinks = tables.magicLinks.filter((link) => link.email !== email);
+    const row =
+      tables.users.find(({ user }) => user.email === email) ??
+      insertUser({ ...regionalSettings, email, displayName: getDefaultDisplayName(email) }, null);
+    if (!row.isEmailVerified) {
+      Object.assign(row, { isEmailVerified: true, password: null });
+      row.user.hasPassword = false;
+      for (const [sessionToken, userId] of tables.userIdsByToken) {
+        if (userId === row.user.id) tables.userIdsByToken.delete(sessionToken);
+      }
+    }
+    return createSession(row.user);
+  });
   setHandler(accountEndpoints.signOut, ({ token }) => void tables.userIdsByToken.delete(token));
   setHandler(accountEndpoints.updateUser, ({ userId, body }) =>
     Object.assign(getUser(userId), body),
   );
   setHandler(accountEndpoints.getAccount, ({ userId }) => ({
     user: getUser(userId),
+    requiresCurrentPassword: getUser(userId).hasPassword,
     households: listHouseholds(tables, userId).map((household) => {
       const getRole = (id: string): Role => (id === household.ownerId ? 'owner' : 'member');
       const people = [household.ownerId, ...household.memberIds].map((id) => ({

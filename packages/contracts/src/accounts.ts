@@ -1,16 +1,18 @@
 import { z } from 'zod';
 
+import { DOG_ALERT_KINDS } from './alerts';
 import { createLineSchema, idSchema, normalizeLine, timestampSchema } from './common';
 import type { Endpoint } from './endpoint';
 import { householdSchema, timeZoneSchema } from './households';
 
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 256;
+export const MAGIC_LINK_LIFETIME_MINUTES = 15;
 
 const unitsSchema = z.enum(['metric', 'imperial']);
 export type Units = z.infer<typeof unitsSchema>;
 
-const emailSchema = z
+export const emailSchema = z
   .string('Enter your e-mail address')
   .overwrite(normalizeLine)
   .toLowerCase()
@@ -25,13 +27,30 @@ const passwordSchema = z
   .string('Enter your password')
   .max(MAX_PASSWORD_LENGTH, `Use ${MAX_PASSWORD_LENGTH} characters or fewer`);
 
-const displayNameSchema = createLineSchema(60, 'Enter your name');
+const newPasswordSchema = passwordSchema.min(
+  MIN_PASSWORD_LENGTH,
+  `Use at least ${MIN_PASSWORD_LENGTH} characters for your password`,
+);
+
+const MAX_DISPLAY_NAME_LENGTH = 60;
+const displayNameSchema = createLineSchema(MAX_DISPLAY_NAME_LENGTH, 'Enter your name');
+
+/** The initial name of an account that a magic link creates. */
+export function getDefaultDisplayName(email: string): string {
+  return normalizeLine(email.split('@')[0].slice(0, MAX_DISPLAY_NAME_LENGTH));
+}
+
+const mutedAlertKindsSchema = z.array(z.enum(DOG_ALERT_KINDS, 'Choose a known type of alert'));
 
 const userSchema = z.object({
   id: idSchema,
   email: z.string(),
   displayName: z.string(),
   units: unitsSchema,
+  /** Listed in Alerts, but not delivered. */
+  mutedAlertKinds: mutedAlertKindsSchema,
+  /** False from the first use of a magic link until a password is set. */
+  hasPassword: z.boolean(),
   createdAt: timestampSchema,
 });
 export type User = z.infer<typeof userSchema>;
@@ -40,15 +59,17 @@ const sessionSchema = z.object({ token: z.string(), user: userSchema });
 export type Session = z.infer<typeof sessionSchema>;
 
 /** `households` is ordered by membership, newest first. */
-const accountSchema = z.object({ user: userSchema, households: z.array(householdSchema) });
+const accountSchema = z.object({
+  user: userSchema,
+  households: z.array(householdSchema),
+  /** Whether this session needs `currentPassword` to set a password or delete the account. */
+  requiresCurrentPassword: z.boolean(),
+});
 export type Account = z.infer<typeof accountSchema>;
 
 export const signUpSchema = z.object({
   email: emailSchema,
-  password: passwordSchema.min(
-    MIN_PASSWORD_LENGTH,
-    `Use at least ${MIN_PASSWORD_LENGTH} characters for your password`,
-  ),
+  password: newPasswordSchema,
   displayName: displayNameSchema,
   timeZone: timeZoneSchema,
   units: unitsSchema.default('metric'),
@@ -61,7 +82,32 @@ export const signInSchema = z.object({
 });
 export type SignInRequest = z.infer<typeof signInSchema>;
 
-const userUpdateSchema = z.object({ displayName: displayNameSchema, units: unitsSchema }).partial();
+export const magicLinkRequestSchema = z.object({ email: emailSchema });
+export type MagicLinkRequest = z.infer<typeof magicLinkRequestSchema>;
+
+/** `timeZone` and `units` apply only when the link creates the account. */
+const magicLinkRedemptionSchema = z.object({
+  token: z.string('Open the link from your e-mail again').trim(),
+  timeZone: timeZoneSchema.default('UTC'),
+  units: unitsSchema.default('metric'),
+});
+export type MagicLinkRedemption = z.infer<typeof magicLinkRedemptionSchema>;
+
+export const reauthenticationSchema = z.object({ currentPassword: passwordSchema.optional() });
+export type Reauthentication = z.infer<typeof reauthenticationSchema>;
+
+export const passwordChangeSchema = reauthenticationSchema.extend({
+  newPassword: newPasswordSchema,
+});
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;
+
+const userUpdateSchema = z
+  .object({
+    displayName: displayNameSchema,
+    units: unitsSchema,
+    mutedAlertKinds: mutedAlertKindsSchema.overwrite((kinds) => [...new Set(kinds)]),
+  })
+  .partial();
 export type UserUpdate = z.infer<typeof userUpdateSchema>;
 
 export const accountEndpoints = {
@@ -82,6 +128,22 @@ export const accountEndpoints = {
     body: signInSchema,
     response: sessionSchema,
   },
+  requestMagicLink: {
+    method: 'POST',
+    path: '/auth/magic',
+    summary: 'Send a sign-in link by e-mail; the reply is the same for every address',
+    isPublic: true,
+    body: magicLinkRequestSchema,
+    status: 202,
+  },
+  redeemMagicLink: {
+    method: 'POST',
+    path: '/auth/magic/redeem',
+    summary: "Sign in with a link's token, creating the account if the address has none",
+    isPublic: true,
+    body: magicLinkRedemptionSchema,
+    response: sessionSchema,
+  },
   signOut: { method: 'POST', path: '/auth/logout', summary: 'Revoke the bearer token' },
   getAccount: {
     method: 'GET',
@@ -95,5 +157,17 @@ export const accountEndpoints = {
     summary: "Change the user's own settings",
     body: userUpdateSchema,
     response: userSchema,
+  },
+  setPassword: {
+    method: 'PUT',
+    path: '/me/password',
+    summary: "Set a new password and revoke the user's other tokens",
+    body: passwordChangeSchema,
+  },
+  deleteAccount: {
+    method: 'DELETE',
+    path: '/me',
+    summary: 'Delete the user with the household that they own, and release its collars',
+    body: reauthenticationSchema,
   },
 } as const satisfies Record<string, Endpoint>;

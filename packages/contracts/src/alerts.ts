@@ -11,6 +11,17 @@ import {
 import type { Endpoint } from './endpoint';
 import { healthAlertPayloadSchema } from './healthReminders';
 
+/** Every kind but the test alert. A user can mute each of them. */
+export const DOG_ALERT_KINDS = [
+  'danger',
+  'fenceExit',
+  'restrictedEntry',
+  'offline',
+  'lowBattery',
+  'health',
+] as const;
+export type DogAlertKind = (typeof DOG_ALERT_KINDS)[number];
+
 const zonePayloadSchema = z.object({
   cause: z.enum(['movement', 'fenceChanged', 'pauseEnded', 'dangerEnded']),
   /** The Safe fence that was left, or the Restricted fence that was entered. */
@@ -59,13 +70,14 @@ export const alertSchema = z.discriminatedUnion('kind', [
     payload: z.object({ cause: z.enum(['noContact', 'noPosition']), since: timestampSchema }),
   }),
   alertBaseSchema.extend({ kind: z.literal('health'), payload: healthAlertPayloadSchema }),
+  alertBaseSchema.extend({ kind: z.literal('test'), dogId: z.null(), payload: z.object({}) }),
 ]);
 export type Alert = z.infer<typeof alertSchema>;
 export type AlertKind = Alert['kind'];
 
 type ContentOf<Variant> = Variant extends Alert ? Pick<Variant, 'kind' | 'ts' | 'payload'> : never;
 /** The part of an alert that a domain rule decides. */
-export type AlertContent = ContentOf<Alert>;
+export type AlertContent = ContentOf<Exclude<Alert, { kind: 'test' }>>;
 
 const alertPageQuerySchema = pageQuerySchema.extend(householdScopeSchema.shape);
 export type AlertPageQuery = z.infer<typeof alertPageQuerySchema>;
@@ -82,7 +94,8 @@ export function getReturnTime({ payload }: Alert): string | null {
 /** The app route that an alert opens, from the list, a notification or an e-mail. */
 export function getAlertPath(
   alert: Alert,
-): `/?dogId=${string}` | `/health/reminders/${string}` | `/incidents/${string}` {
+): `/?dogId=${string}` | `/health/reminders/${string}` | `/incidents/${string}` | '/alerts' {
+  if (alert.kind === 'test') return '/alerts';
   if (alert.kind === 'danger') return `/incidents/${alert.payload.incidentId}`;
   if (alert.kind === 'health') return `/health/reminders/${alert.payload.reminderId}`;
   return `/?dogId=${alert.dogId}`;
@@ -107,6 +120,14 @@ export const alertEndpoints = {
     method: 'POST',
     path: '/alerts/read',
     summary: "Mark all of the user's alerts as read",
+  },
+  sendTestAlert: {
+    method: 'POST',
+    path: '/alerts/test',
+    summary: 'Send the user alone a test alert, by push and by e-mail',
+    query: householdScopeSchema,
+    response: alertSchema,
+    status: 201,
   },
   confirmAlertDelivery: {
     method: 'POST',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { idSchema } from './common';
+import { idParamsSchema, idSchema } from './common';
+import type { Endpoint } from './endpoint';
 
 function isTimeZone(timeZone: string): boolean {
   try {
@@ -32,3 +33,20 @@ export const householdSchema = z.object({
   role: roleSchema,
 });
 export type Household = z.infer<typeof householdSchema>;
+
+export const householdEndpoints = {
+  updateHousehold: {
+    method: 'PATCH',
+    path: '/households/:id',
+    summary: "Change a household's time zone (owner only)",
+    params: idParamsSchema,
+    body: z.object({ timeZone: timeZoneSchema }),
+    response: householdSchema,
+  },
+  removeMember: {
+    method: 'DELETE',
+    path: '/households/:id/members/:userId',
+    summary: "Remove a member (owner only), or leave by giving one's own userId",
+    params: idParamsSchema.extend({ userId: idSchema }),
+  },
+} as const satisfies Record<string, Endpoint>;

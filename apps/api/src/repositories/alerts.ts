@@ -22,7 +22,7 @@ const readByColumn = sql<string[]>`
   ARRAY(SELECT user_id::text FROM alert_reads WHERE alert_id = alerts.id ORDER BY user_id)
 `.as('readBy');
 
-function toAlert({ sequenceNumber, ts, ...columns }: AlertRow): Alert {
+function toAlert({ sequenceNumber, recipientId, ts, ...columns }: AlertRow): Alert {
   return { ...columns, ts: ts.toISOString() } as Alert;
 }
 
@@ -34,7 +34,10 @@ function selectAlerts(
     .selectFrom('memberships')
     .select('memberships.householdId')
     .where('memberships.userId', '=', userId);
-  let query = db.selectFrom('alerts').where('alerts.householdId', 'in', householdIds);
+  let query = db
+    .selectFrom('alerts')
+    .where('alerts.householdId', 'in', householdIds)
+    .where(sql<boolean>`(recipient_id IS NULL OR recipient_id = ${userId})`);
   if (householdId !== undefined) query = query.where('alerts.householdId', '=', householdId);
   if (alertId !== undefined) query = query.where('alerts.id', '=', alertId);
   if (incidentId !== undefined) query = query.where(sql`payload ->> 'incidentId'`, '=', incidentId);
@@ -71,6 +74,28 @@ export async function insertAlerts(db: Database, alerts: Alert[]): Promise<void>
       title text, message text, payload jsonb
     )
   `.execute(db);
+}
+
+/** Stores `alert` in place of the recipient's previous test alert. */
+export async function replaceTestAlert(
+  db: Database,
+  recipientId: string,
+  { id, householdId, kind, ts, title, message, payload }: Alert,
+): Promise<void> {
+  await db.deleteFrom('alerts').where('recipientId', '=', recipientId).execute();
+  await db
+    .insertInto('alerts')
+    .values({
+      id,
+      householdId,
+      recipientId,
+      kind,
+      ts: new Date(ts),
+      title,
+      message,
+      payload: JSON.stringify(payload),
+    })
+    .execute();
 }
 
 /** Gives each alert that awaits a return the first one at or after its `ts`, and returns those. */

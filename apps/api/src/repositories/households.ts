@@ -3,7 +3,7 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../db/database';
 
 export type HouseholdRow = { householdId: string; ownerId: string; timeZone: string };
-type HouseholdWithPeople = HouseholdRow & { people: { id: string; name: string }[] };
+export type HouseholdWithPeople = HouseholdRow & { people: { id: string; name: string }[] };
 
 export async function insertHousehold(
   db: Database,
@@ -18,6 +18,14 @@ export async function insertHousehold(
   await insertMembership(db, id, ownerId);
 }
 
+export async function updateHouseholdTimeZone(
+  db: Database,
+  householdId: string,
+  timeZone: string,
+): Promise<void> {
+  await db.updateTable('households').set({ timeZone }).where('id', '=', householdId).execute();
+}
+
 export async function insertMembership(
   db: Database,
   householdId: string,
@@ -28,6 +36,20 @@ export async function insertMembership(
     .values({ householdId, userId })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
+}
+
+/** Returns false when there was no such membership. Its pending notifications go with it. */
+export async function deleteMembership(
+  db: Database,
+  householdId: string,
+  userId: string,
+): Promise<boolean> {
+  const { numDeletedRows } = await db
+    .deleteFrom('memberships')
+    .where('householdId', '=', householdId)
+    .where('userId', '=', userId)
+    .executeTakeFirstOrThrow();
+  return numDeletedRows > 0;
 }
 
 /** Returns the user's newest household among those that match `filter`. */

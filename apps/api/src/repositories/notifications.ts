@@ -21,6 +21,7 @@ export type LeasedNotification = {
   email: string;
   timeZone: string;
   isRepeat: boolean;
+  isMuted: boolean;
   /** Includes the attempt that holds the lease. */
   attemptCount: number;
 };
@@ -32,10 +33,11 @@ function lockNotifications(
   return db.selectFrom('notifications').select('id').orderBy('id').forUpdate();
 }
 
-/** Inserts each of `notifications` once for every user of its household. */
+/** Inserts each of `notifications` once for every user of its household, or for `recipientId` alone. */
 export async function insertNotifications(
   db: Database,
   notifications: PlannedNotification[],
+  recipientId?: string,
 ): Promise<void> {
   await sql`
     INSERT INTO notifications
@@ -46,6 +48,7 @@ export async function insertNotifications(
       "dueAt" timestamptz, "confirmedDueAt" timestamptz, "isRepeat" boolean
     )
     JOIN memberships ON memberships.household_id = input."householdId"
+    ${recipientId ? sql`WHERE memberships.user_id = ${recipientId}` : sql``}
     FOR KEY SHARE OF memberships
   `.execute(db);
 }
@@ -67,7 +70,7 @@ export async function leaseNotifications(
       RETURNING *
     )
     SELECT leased.id, leased.alert_id, leased.user_id, leased.attempt_count, leased.is_repeat,
-      users.email, households.time_zone
+      users.email, households.time_zone, alerts.kind = ANY(users.muted_alert_kinds) AS is_muted
     FROM leased
     JOIN alerts ON alerts.id = leased.alert_id
     JOIN users ON users.id = leased.user_id

@@ -1,5 +1,4 @@
-import type { UserUpdate } from '@roamwell/contracts/accounts';
-import type { Insertable, Selectable } from 'kysely';
+import type { Insertable, Selectable, Updateable } from 'kysely';
 
 import type { Database } from '../db/database';
 import type { Tables } from '../db/tables';
@@ -27,7 +26,21 @@ export function getUserRow(db: Database, userId: string): Promise<UserRow> {
   return db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();
 }
 
-export function updateUserRow(db: Database, userId: string, changes: UserUpdate): Promise<UserRow> {
+/** Serializes changes to the user's credentials. Returns undefined for a deleted user. */
+export function lockUserRow(db: Database, userId: string): Promise<UserRow | undefined> {
+  return db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+}
+
+export function updateUserRow(
+  db: Database,
+  userId: string,
+  changes: Updateable<Tables['users']>,
+): Promise<UserRow> {
   // Assigning `id` keeps the statement valid when `changes` is empty.
   const values = { ...changes, id: userId };
   return db
@@ -36,4 +49,24 @@ export function updateUserRow(db: Database, userId: string, changes: UserUpdate)
     .where('id', '=', userId)
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+/** Other households keep the user's commands and incident responses, under `anonymousId`. */
+export async function deleteUserRows(
+  db: Database,
+  { id, email }: UserRow,
+  anonymousId: string,
+): Promise<void> {
+  await db.deleteFrom('users').where('id', '=', id).execute();
+  await db.deleteFrom('invites').where('email', '=', email).execute();
+  await db
+    .updateTable('commands')
+    .set({ senderId: anonymousId })
+    .where('senderId', '=', id)
+    .execute();
+  await db
+    .updateTable('incidentActions')
+    .set({ userId: anonymousId })
+    .where('userId', '=', id)
+    .execute();
 }

@@ -2,7 +2,9 @@ import { accountEndpoints } from '@roamwell/contracts/accounts';
 import type { FastifyInstance } from 'fastify';
 
 import type { ServiceContext } from '../core/context';
-import { signIn, signOut, signUp } from '../services/sessions';
+import { deleteAccount } from '../services/accountDeletion';
+import { redeemMagicLink, requestMagicLink } from '../services/magicLinks';
+import { setPassword, signIn, signOut, signUp } from '../services/sessions';
 import { getAccount, updateUser } from '../services/users';
 import { registerEndpoint } from './registerEndpoint';
 
@@ -13,9 +15,33 @@ export function registerAccountRoutes(app: FastifyInstance, context: ServiceCont
   registerEndpoint(app, accountEndpoints.signIn, ({ body }) => signIn(context, body), {
     hasAddressRateLimit: true,
   });
+  registerEndpoint(
+    app,
+    accountEndpoints.requestMagicLink,
+    ({ body }) => requestMagicLink(context, body.email),
+    { hasAddressRateLimit: true },
+  );
+  registerEndpoint(
+    app,
+    accountEndpoints.redeemMagicLink,
+    ({ body }) => redeemMagicLink(context, body),
+    { hasAddressRateLimit: true },
+  );
   registerEndpoint(app, accountEndpoints.signOut, ({ actor }) => signOut(context, actor));
   registerEndpoint(app, accountEndpoints.getAccount, ({ actor }) => getAccount(context, actor));
   registerEndpoint(app, accountEndpoints.updateUser, ({ actor, body }) =>
     updateUser(context, actor, body),
+  );
+  registerEndpoint(
+    app,
+    accountEndpoints.setPassword,
+    ({ actor, body }) => setPassword(context, actor, body),
+    { hasAddressRateLimit: true },
+  );
+  registerEndpoint(
+    app,
+    accountEndpoints.deleteAccount,
+    ({ actor, body }) => deleteAccount(context, actor, body),
+    { hasAddressRateLimit: true },
   );
 }

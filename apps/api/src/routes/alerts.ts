@@ -7,6 +7,7 @@ import {
   listAlerts,
   markAlertRead,
   markAllAlertsRead,
+  sendTestAlert,
 } from '../services/alerts';
 import { registerEndpoint } from './registerEndpoint';
 
@@ -19,6 +20,12 @@ export function registerAlertRoutes(app: FastifyInstance, context: ServiceContex
   );
   registerEndpoint(app, alertEndpoints.markAllAlertsRead, ({ actor }) =>
     markAllAlertsRead(context, actor),
+  );
+  registerEndpoint(
+    app,
+    alertEndpoints.sendTestAlert,
+    ({ actor, query }) => sendTestAlert(context, actor, query.householdId),
+    { hasAddressRateLimit: true },
   );
   registerEndpoint(app, alertEndpoints.confirmAlertDelivery, ({ actor, params }) =>
     confirmAlertDelivery(context, actor, params.id),

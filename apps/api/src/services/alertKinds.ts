@@ -1,11 +1,11 @@
-import type { Alert, AlertContent, AlertKind } from '@roamwell/contracts/alerts';
+import type { Alert, AlertContent, DogAlertKind } from '@roamwell/contracts/alerts';
 import { buildReminderText } from '@roamwell/domain/health';
 import { DateTime } from 'luxon';
 
 import type { AlertSubject } from '../repositories/alerts';
 
 type AlertText = Pick<Alert, 'title' | 'message'>;
-type ContentByKind = { [Kind in AlertKind]: Extract<AlertContent, { kind: Kind }> };
+type ContentByKind = { [Kind in DogAlertKind]: Extract<AlertContent, { kind: Kind }> };
 
 type TextContext = {
   dogName: string;
@@ -13,7 +13,7 @@ type TextContext = {
   formatTime: (timestamp: string) => string;
 };
 
-type AlertKindDefinition<Kind extends AlertKind> = {
+type AlertKindDefinition<Kind extends DogAlertKind> = {
   /** An urgent alert goes by e-mail when it stays unopened, even after a confirmed push. */
   isUrgent: boolean;
   buildText: (content: ContentByKind[Kind], context: TextContext) => AlertText;
@@ -30,7 +30,7 @@ function toPastText({ title, message }: AlertText): AlertText {
   };
 }
 
-const ALERT_KINDS: { [Kind in AlertKind]: AlertKindDefinition<Kind> } = {
+const ALERT_KINDS: { [Kind in DogAlertKind]: AlertKindDefinition<Kind> } = {
   fenceExit: {
     isUrgent: true,
     buildText({ ts, payload }, { dogName, formatTime }) {
@@ -131,7 +131,7 @@ const ALERT_KINDS: { [Kind in AlertKind]: AlertKindDefinition<Kind> } = {
   },
 };
 
-export function isUrgentAlert(kind: AlertKind): boolean {
+export function isUrgentAlert(kind: DogAlertKind): boolean {
   return ALERT_KINDS[kind].isUrgent;
 }
 
@@ -142,7 +142,7 @@ export function formatLocalTime(timestamp: string, timeZone: string, now: Date):
   return time.toFormat(isToday ? 'h:mm a' : "h:mm a 'on' MMM d");
 }
 
-export function buildAlertText<Kind extends AlertKind>(
+export function buildAlertText<Kind extends DogAlertKind>(
   content: ContentByKind[Kind] & { kind: Kind },
   { dogName, timeZone }: AlertSubject,
   now: Date,

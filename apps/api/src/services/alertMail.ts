@@ -19,7 +19,9 @@ export function buildAlertMail(
     `${alert.title}. ${alert.message}`,
     timeLines.join('\n'),
     `Open Roamwell:\n${publicUrl}${getAlertPath(alert)}`,
-    "We sent this e-mail because you hadn't opened this alert in the app.",
+    alert.kind === 'test'
+      ? 'We sent this e-mail because you asked for a test alert in Settings.'
+      : "We sent this e-mail because you hadn't opened this alert in the app.",
   ];
   return { to: email, subject: alert.title, text: paragraphs.join('\n\n') };
 }

@@ -21,6 +21,7 @@ import {
   insertAlertReads,
   insertAlerts,
   listAlertPage,
+  replaceTestAlert,
   updateReturnTimes,
 } from '../repositories/alerts';
 import { applyDeliveryConfirmation, deleteReadNotifications } from '../repositories/notifications';
@@ -64,6 +65,36 @@ export async function createAlerts(
   await enqueueNotifications(transaction, alerts);
   publishAlerts(transaction, alerts);
   return alerts;
+}
+
+/** Goes through the same outbox, push gateway and mailer as a dog's alert, to the actor alone. */
+export function sendTestAlert(
+  context: ServiceContext,
+  actor: Actor,
+  requestedHouseholdId?: string,
+): Promise<Alert> {
+  return runTransaction(context, async (transaction) => {
+    const { householdId } = await requireHouseholdAccess(
+      transaction,
+      actor,
+      requestedHouseholdId,
+      'member',
+    );
+    const alert: Alert = {
+      id: randomUUID(),
+      householdId,
+      dogId: null,
+      kind: 'test',
+      ts: transaction.now.toISOString(),
+      title: 'Test alert from Roamwell',
+      message: 'Alerts about your dogs will reach you this way.',
+      payload: {},
+      readBy: [],
+    };
+    await replaceTestAlert(transaction.db, actor.userId, alert);
+    await enqueueNotifications(transaction, [alert], actor.userId);
+    return alert;
+  });
 }
 
 /** Call this after `createAlerts`, since one batch can hold both an exit and its return. */

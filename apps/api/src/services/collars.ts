@@ -1,11 +1,10 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 
 import type { ClaimRequest, Collar } from '@roamwell/contracts/collars';
 import {
   buildQrPayload,
   formatSerial,
   parseSerial,
-  SERIAL_ALPHABET,
   SERIAL_SYMBOL_COUNT,
 } from '@roamwell/contracts/collarSerials';
 import type { Dog } from '@roamwell/contracts/dogs';
@@ -13,7 +12,7 @@ import { createConfigState } from '@roamwell/domain/sync';
 
 import type { Actor, ServiceContext } from '../core/context';
 import { InvalidInputError, NotFoundError, RequestError } from '../core/errors';
-import { generateSecret, hashSecret } from '../core/secrets';
+import { generateBase32, generateSecret, hashSecret } from '../core/secrets';
 import { runTransaction, type Transaction } from '../core/transaction';
 import {
   attachCollar,
@@ -30,11 +29,7 @@ import { applyDogEvents } from './dogStates';
 export type ProvisionedCollar = { id: string; serial: string; secret: string; qrPayload: string };
 
 function generateCollar(): ProvisionedCollar {
-  const symbols = Array.from(
-    { length: SERIAL_SYMBOL_COUNT },
-    () => SERIAL_ALPHABET[randomInt(SERIAL_ALPHABET.length)],
-  );
-  const serial = formatSerial(symbols.join(''));
+  const serial = formatSerial(generateBase32(SERIAL_SYMBOL_COUNT));
   return { id: randomUUID(), serial, secret: generateSecret(), qrPayload: buildQrPayload(serial) };
 }
 

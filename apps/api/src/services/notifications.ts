@@ -52,6 +52,14 @@ const CHANNELS: Record<NotificationChannel, ChannelDefinition> = {
 function planNotifications(alert: Alert, nowMs: number): PlannedNotification[] {
   const startMs = alert.kind === 'health' ? Date.parse(alert.payload.notifyAt) : nowMs;
   const target = { alertId: alert.id, householdId: alert.householdId, isRepeat: false };
+  if (alert.kind === 'test') {
+    // Both channels are under test, so a confirmed push does not cancel the e-mail.
+    const schedule = { ...target, dueAt: new Date(startMs), confirmedDueAt: new Date(startMs) };
+    return [
+      { ...schedule, channel: 'push' },
+      { ...schedule, channel: 'email' },
+    ];
+  }
   const unopenedDueAt = new Date(startMs + UNOPENED_TIMEOUT_MS);
   const notifications: PlannedNotification[] = [
     { ...target, channel: 'push', dueAt: new Date(startMs), confirmedDueAt: null },
@@ -73,10 +81,12 @@ function planNotifications(alert: Alert, nowMs: number): PlannedNotification[] {
 export async function enqueueNotifications(
   transaction: Transaction<JobContext>,
   alerts: Alert[],
+  recipientId?: string,
 ): Promise<void> {
   await insertNotifications(
     transaction.db,
     alerts.flatMap((alert) => planNotifications(alert, transaction.now.getTime())),
+    recipientId,
   );
   transaction.afterCommit(() => transaction.signals.emit('notificationsDue'));
 }
@@ -132,7 +142,8 @@ export async function deliverDueNotifications(
     notifications.map(async (notification) => {
       // The alert is missing when its dog was deleted after the lease.
       const alert = alerts.get(notification.alertId);
-      const isObsolete = !alert || (notification.isRepeat && alert.readBy.length > 0);
+      const isObsolete =
+        !alert || notification.isMuted || (notification.isRepeat && alert.readBy.length > 0);
       const isFinished =
         isObsolete || (await attemptDelivery(context, channel, notification, alert));
       return isFinished ? [notification.id] : [];

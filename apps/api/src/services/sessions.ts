@@ -1,32 +1,42 @@
-import { hash, verify } from '@node-rs/argon2';
-import type { Session, SignInRequest, SignUpRequest } from '@roamwell/contracts/accounts';
+import type {
+  PasswordChange,
+  Session,
+  SignInRequest,
+  SignUpRequest,
+} from '@roamwell/contracts/accounts';
 
 import type { Actor, ServiceContext } from '../core/context';
 import { RequestError } from '../core/errors';
 import { generateSecret, hashSecret } from '../core/secrets';
-import { runTransaction } from '../core/transaction';
+import { runTransaction, type Transaction } from '../core/transaction';
 import { insertHousehold } from '../repositories/households';
-import { deleteSession, findSessionActor, insertSession } from '../repositories/sessions';
-import { findUserByEmail, insertUser, type UserRow } from '../repositories/users';
+import { deleteMagicLinks } from '../repositories/magicLinks';
+import {
+  deleteSession,
+  deleteUserSessions,
+  findSessionActor,
+  insertSession,
+} from '../repositories/sessions';
+import {
+  findUserByEmail,
+  insertUser,
+  lockUserRow,
+  updateUserRow,
+  type UserRow,
+} from '../repositories/users';
+import { hashPassword, reauthenticateUser, verifyPassword } from './passwords';
 import { buildUser } from './users';
 
-/** Keyboards encode the same accented character differently, so passwords are compared in NFKC. */
-function hashPassword(password: string): Promise<string> {
-  return hash(password.normalize('NFKC'));
-}
-
-async function verifyPassword(user: UserRow | undefined, password: string): Promise<boolean> {
-  if (user) return verify(user.passwordHash, password.normalize('NFKC'));
-  // An unknown address costs the same time as a wrong password.
-  await hashPassword(password);
-  return false;
-}
-
-async function createSession({ db, clock }: ServiceContext, user: UserRow): Promise<Session> {
+export async function createSession(
+  { db, clock }: ServiceContext,
+  user: UserRow,
+  { isFromMagicLink = false }: { isFromMagicLink?: boolean } = {},
+): Promise<Session> {
   const token = generateSecret();
   await insertSession(db, {
     userId: user.id,
     tokenHash: hashSecret(token),
+    isFromMagicLink,
     createdAt: clock.getNow(),
   });
   return { token, user: buildUser(user) };
@@ -56,16 +66,48 @@ export async function signUp(
   });
 }
 
+function createCredentialsError(): RequestError {
+  return new RequestError(401, 'wrongCredentials', "That e-mail address and password don't match");
+}
+
 export async function signIn(
   context: ServiceContext,
   { email, password }: SignInRequest,
 ): Promise<Session> {
   const user = await findUserByEmail(context.db, email);
   const isVerified = await verifyPassword(user, password);
-  if (!user || !isVerified) {
-    throw new RequestError(401, 'wrongCredentials', "That e-mail address and password don't match");
+  if (!user || !isVerified) throw createCredentialsError();
+  return runTransaction(context, async (transaction) => {
+    // A password that was replaced during its verification must not open a session.
+    const lockedUser = await lockUserRow(transaction.db, user.id);
+    if (lockedUser?.passwordHash !== user.passwordHash) throw createCredentialsError();
+    return createSession(transaction, user);
+  });
+}
+
+/** Revokes the user's tokens, except that of `keptSessionId`, and closes their connections. */
+export async function revokeSessions(
+  transaction: Transaction,
+  userId: string,
+  keptSessionId?: string,
+): Promise<void> {
+  for (const sessionId of await deleteUserSessions(transaction.db, userId, keptSessionId)) {
+    transaction.afterCommit(() => transaction.broker.disconnectClients({ sessionId }));
   }
-  return createSession(context, user);
+}
+
+export async function setPassword(
+  context: ServiceContext,
+  actor: Actor,
+  { currentPassword, newPassword }: PasswordChange,
+): Promise<void> {
+  const passwordHash = await hashPassword(newPassword);
+  await runTransaction(context, async (transaction) => {
+    const user = await reauthenticateUser(transaction, actor, currentPassword);
+    await updateUserRow(transaction.db, user.id, { passwordHash });
+    await revokeSessions(transaction, user.id, actor.sessionId);
+    await deleteMagicLinks(transaction.db, user.email);
+  });
 }
 
 export async function signOut({ db, broker }: ServiceContext, { sessionId }: Actor): Promise<void> {

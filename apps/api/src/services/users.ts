@@ -1,32 +1,30 @@
 import type { Account, User, UserUpdate } from '@roamwell/contracts/accounts';
 
 import type { Actor, ServiceContext } from '../core/context';
-import { announceChange, runTransaction } from '../core/transaction';
-import { listUserHouseholds } from '../repositories/households';
+import { runTransaction } from '../core/transaction';
 import { getUserRow, updateUserRow, type UserRow } from '../repositories/users';
-import { getRole } from './access';
+import { announceUserChange, listHouseholds } from './households';
+import { requiresCurrentPassword } from './passwords';
 
-export function buildUser({ id, email, displayName, units, createdAt }: UserRow): User {
-  return { id, email, displayName, units, createdAt: createdAt.toISOString() };
+export function buildUser(row: UserRow): User {
+  const { id, email, displayName, units, mutedAlertKinds } = row;
+  return {
+    id,
+    email,
+    displayName,
+    units,
+    mutedAlertKinds,
+    hasPassword: row.passwordHash !== null,
+    createdAt: row.createdAt.toISOString(),
+  };
 }
 
-export async function getAccount({ db }: ServiceContext, actor: Actor): Promise<Account> {
-  const user = await getUserRow(db, actor.userId);
-  const households = await listUserHouseholds(db, actor.userId);
+export async function getAccount(context: ServiceContext, actor: Actor): Promise<Account> {
+  const user = await getUserRow(context.db, actor.userId);
   return {
     user: buildUser(user),
-    households: households.map((household) => ({
-      id: household.householdId,
-      ownerId: household.ownerId,
-      memberIds: household.people.map(({ id }) => id).filter((id) => id !== household.ownerId),
-      people: household.people.map(({ id, name }) => ({
-        id,
-        displayName: name,
-        role: getRole(household, id),
-      })),
-      timeZone: household.timeZone,
-      role: getRole(household, actor.userId),
-    })),
+    households: await listHouseholds(context, actor.userId),
+    requiresCurrentPassword: await requiresCurrentPassword(context, actor, user),
   };
 }
 
@@ -37,9 +35,7 @@ export function updateUser(
 ): Promise<User> {
   return runTransaction(context, async (transaction) => {
     const user = await updateUserRow(transaction.db, actor.userId, changes);
-    for (const { householdId } of await listUserHouseholds(transaction.db, actor.userId)) {
-      announceChange(transaction, householdId, 'account');
-    }
+    await announceUserChange(transaction, actor.userId);
     return buildUser(user);
   });
 }

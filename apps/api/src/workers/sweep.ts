@@ -5,6 +5,8 @@ import { expireCommands } from '../services/commands';
 import { resendDueConfigs } from '../services/configSync';
 import { applyDogDeadlines } from '../services/dogStates';
 import { runDueHealthJobs } from '../services/healthJob';
+import { expireInvites } from '../services/invites';
+import { sendDueMagicLinks } from '../services/magicLinks';
 
 /** Applies whatever is due. It must be safe to run on several replicas at once. */
 type SweepTask = (context: ServiceContext, signal: AbortSignal) => Promise<unknown>;
@@ -36,8 +38,10 @@ export function startSweep(context: ServiceContext): { stop: () => Promise<void>
   const tasks: Record<string, SweepTask> = {
     applyDogDeadlines: createDogDeadlineTask(),
     expireCommands,
+    expireInvites,
     resendDueConfigs,
     runDueHealthJobs,
+    sendDueMagicLinks,
   };
   const controller = new AbortController();
   const { signal } = controller;

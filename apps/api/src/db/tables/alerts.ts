@@ -8,7 +8,9 @@ export type AlertTables = {
     id: string;
     sequenceNumber: Generated<number>;
     householdId: string;
-    dogId: string;
+    dogId: string | null;
+    /** Set on a test alert, which only this user sees. */
+    recipientId: string | null;
     kind: Alert['kind'];
     ts: Date;
     title: string;

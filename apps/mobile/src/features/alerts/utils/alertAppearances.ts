@@ -13,4 +13,5 @@ export const ALERT_APPEARANCES: Record<AlertKind, AlertAppearance> = {
   lowBattery: { icon: 'battery-dead-outline', tone: 'accent', priority: 0 },
   health: { icon: 'pulse-outline', tone: 'rest', priority: 0 },
   offline: { icon: 'cloud-offline-outline', tone: 'neutral', priority: 0 },
+  test: { icon: 'notifications-outline', tone: 'primary', priority: 0 },
 };
