@@ -13,7 +13,9 @@ type HouseholdRecord = Omit<Household, 'people' | 'role'>;
 
 /** Rows are the API's own records, oldest first. Tests edit them to stand in for collars. */
 export class Tables {
-  users: { user: User; password: string }[] = [];
+  users: { user: User; password: string | null; isEmailVerified: boolean }[] = [];
+  /** Stands in for the mailbox: unused links, as their e-mail would carry them. */
+  magicLinks: { email: string; token: string }[] = [];
   userIdsByToken = new Map<string, string>();
   households: HouseholdRecord[] = [];
   dogs: Dog[] = [];

@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 
 import { insertMembership } from '@roamwell/api/repositories/households';
+import { sendDueMagicLinks } from '@roamwell/api/services/magicLinks';
 import { accountEndpoints, type SignUpRequest } from '@roamwell/contracts/accounts';
+import { inviteEndpoints } from '@roamwell/contracts/invites';
 import { createApiClient } from '@roamwell/dev/apiClient';
 
 import type { TestServer } from './testServer';
@@ -30,4 +33,26 @@ export async function createMember(server: TestServer, owner: TestAccount): Prom
   const member = await createOwner(server, { displayName: 'Test Member' });
   await insertMembership(server.context.db, owner.householdId, member.user.id);
   return { ...member, householdId: owner.householdId };
+}
+
+export function createInvite(owner: TestAccount, email = `${randomUUID()}@roamwell.test`) {
+  return owner.call(inviteEndpoints.createInvite, {
+    body: { email, householdId: owner.householdId },
+  });
+}
+
+/** Requests a magic link, and returns the token from its e-mail. */
+export async function requestMagicToken({ baseUrl, context, sentMail }: TestServer, email: string) {
+  const startIndex = sentMail.length;
+  await createApiClient(baseUrl).call(accountEndpoints.requestMagicLink, { body: { email } });
+  await sendDueMagicLinks(context);
+  // The server's own sweep may hold the link's lease.
+  for (let attemptCount = 0; attemptCount < 500; attemptCount++) {
+    const [token] = sentMail
+      .slice(startIndex)
+      .flatMap(({ to, text }) => (to === email && /#token=(\S+)/.exec(text)?.[1]) || []);
+    if (token) return token;
+    await setTimeout(10);
+  }
+  throw new Error(`No magic link was sent to email ${email}`);
 }

@@ -8,6 +8,7 @@ import { registerCommandRoutes } from './commands';
 import { registerDogRoutes } from './dogs';
 import { registerFenceRoutes } from './fences';
 import { registerHealthRoutes } from './health';
+import { registerHouseholdRoutes } from './households';
 import { registerIncidentRoutes } from './incidents';
 import { registerServiceRoutes } from './service';
 import { registerTrackingRoutes } from './tracking';
@@ -15,6 +16,7 @@ import { registerTrackingRoutes } from './tracking';
 export function registerRoutes(app: FastifyInstance, context: ServiceContext): void {
   registerServiceRoutes(app, context);
   registerAccountRoutes(app, context);
+  registerHouseholdRoutes(app, context);
   registerDogRoutes(app, context);
   registerCollarRoutes(app, context);
   registerFenceRoutes(app, context);

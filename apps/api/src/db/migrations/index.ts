@@ -5,6 +5,7 @@ import { alertsMigration } from './0004-alerts';
 import { commandsMigration } from './0005-commands';
 import { incidentsMigration } from './0006-incidents';
 import { healthMigration } from './0007-health';
+import { accessMigration } from './0008-access';
 
 /** Applied in name order. A released migration never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -15,4 +16,5 @@ export const migrationScripts: Record<string, string> = {
   '0005-commands': commandsMigration,
   '0006-incidents': incidentsMigration,
   '0007-health': healthMigration,
+  '0008-access': accessMigration,
 };
