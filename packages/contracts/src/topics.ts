@@ -15,6 +15,7 @@ export type Resource =
   | 'account'
   | 'activity'
   | 'alerts'
+  | 'beacons'
   | 'dogs'
   | 'feedback'
   | 'fences'

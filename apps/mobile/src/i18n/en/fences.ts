@@ -73,6 +73,7 @@ export const fences = {
     noSafeFence: 'Needs a Safe fence around it first',
     enabled: 'Enabled',
     beaconSuggestion: 'To keep your dog away from something smaller, use a beacon.',
+    openBeacons: 'Open Beacons',
     hints: {
       firstCorner: 'Tap the map to place the first corner',
       moreCorners: 'Keep tapping along the boundary',

@@ -1,5 +1,6 @@
 import { alerts } from './alerts';
 import { auth } from './auth';
+import { beacons } from './beacons';
 import { charts } from './charts';
 import { commands } from './commands';
 import { common } from './common';
@@ -20,6 +21,7 @@ import { vet } from './vet';
 export const en = {
   alerts,
   auth,
+  beacons,
   charts,
   commands,
   common,

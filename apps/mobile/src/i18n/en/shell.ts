@@ -7,6 +7,7 @@ export const shell = {
   tiles: {
     title: 'Manage',
     fences: { title: 'Fences', subtitle: 'Safe and restricted areas' },
+    beacons: { title: 'Beacons', subtitle: 'Indoors and small areas' },
     settings: { title: 'Settings', subtitle: 'Account, units and alerts' },
   },
   notFound: {

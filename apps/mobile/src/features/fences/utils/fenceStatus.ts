@@ -20,7 +20,7 @@ type NamedDog = { id: string; name: string };
 const t = i18n.getFixedT(null, 'fences', 'status');
 
 const FAILED = { icon: 'alert-circle-outline', tone: 'error' } as const;
-const SYNCING = { icon: 'sync-outline', tone: 'warning' } as const;
+export const SYNCING = { icon: 'sync-outline', tone: 'warning' } as const;
 const LOCAL = { icon: 'phone-portrait-outline', tone: 'rest' } as const;
 
 function getFailureStatus(failure: EditFailure): FenceStatus {
@@ -35,16 +35,27 @@ function getFailureStatus(failure: EditFailure): FenceStatus {
   };
 }
 
+export function getSyncedStatus(): FenceStatus {
+  return { icon: 'checkmark-circle-outline', tone: 'safe', label: t('synced') };
+}
+
+export function getNoCollarStatus(detail: string): FenceStatus {
+  return { icon: 'radio-outline', tone: 'neutral', label: t('noCollar'), detail };
+}
+
+/** For a change that the collars of `dogNames`, out of `collarCount`, have not confirmed. */
+export function getWaitingStatus(dogNames: string[], collarCount: number): FenceStatus {
+  const syncedCount = collarCount - dogNames.length;
+  return {
+    ...SYNCING,
+    label: syncedCount > 0 ? t('partial', { syncedCount, collarCount }) : t('syncing'),
+    detail: t('waiting', { names: dogNames.join(', ') }),
+  };
+}
+
 function getCollarStatus({ syncState, collars }: Fence, dogs: NamedDog[]): FenceStatus {
-  if (syncState === 'synced')
-    return { icon: 'checkmark-circle-outline', tone: 'safe', label: t('synced') };
-  if (collars.length === 0)
-    return {
-      icon: 'radio-outline',
-      tone: 'neutral',
-      label: t('noCollar'),
-      detail: t('noCollarDetail'),
-    };
+  if (syncState === 'synced') return getSyncedStatus();
+  if (collars.length === 0) return getNoCollarStatus(t('noCollarDetail'));
 
   const getDogName = (dogId: string): string =>
     dogs.find(({ id }) => id === dogId)?.name ?? t('unknownDog');
@@ -59,13 +70,7 @@ function getCollarStatus({ syncState, collars }: Fence, dogs: NamedDog[]): Fence
   const missingNames = collars
     .filter(({ state }) => state !== 'synced')
     .map(({ dogId }) => getDogName(dogId));
-  const syncedCount = collars.length - missingNames.length;
-  return {
-    ...SYNCING,
-    label:
-      syncedCount > 0 ? t('partial', { syncedCount, collarCount: collars.length }) : t('syncing'),
-    detail: t('waiting', { names: missingNames.join(', ') }),
-  };
+  return getWaitingStatus(missingNames, collars.length);
 }
 
 /** The collars' state is shown only for a fence with no local change. */

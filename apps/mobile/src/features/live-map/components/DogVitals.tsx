@@ -26,7 +26,7 @@ const ACTIVITY_ICONS: Record<ActivityState, IconName> = {
   jump: 'trending-up-outline',
 };
 
-function BatteryLevel({
+export function BatteryLevel({
   percent,
   isCharging,
 }: {

@@ -1,10 +1,12 @@
 import { MIN_FENCE_ACRES } from '@roamwell/domain/fences';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Banner } from '@/src/components/feedback/Banner';
+import { Button } from '@/src/components/ui/Button';
 import { Text } from '@/src/components/ui/Text';
 import { createThemedStyles, radius, shadow, spacing } from '@/src/theme';
 
@@ -14,7 +16,7 @@ import type { DraftStore } from '../../stores/draftStore';
 
 type Props = { draft: DraftStore; violation: FenceViolation | undefined };
 
-/** The next step, or why the fence cannot be saved. Touches pass through to the handles and map. */
+/** The next step, or why the fence cannot be saved. Touches on the text pass through to the map. */
 export function EditorNotice({ draft, violation }: Props): ReactElement {
   const { t } = useTranslation('fences', { keyPrefix: 'editor' });
   const styles = useStyles();
@@ -27,31 +29,43 @@ export function EditorNotice({ draft, violation }: Props): ReactElement {
     if (polygon.length === 0) return 'firstCorner';
     return polygon.length < 3 ? 'moreCorners' : 'adjust';
   });
+  const suggestsBeacon = violation?.code === 'invalidSize' && isTooSmall;
   useAnnouncement(violation?.message);
   return (
     <View style={styles.layer}>
-      {violation ? (
-        <Banner
-          icon="alert-circle-outline"
-          message={
-            violation.code === 'invalidSize' && isTooSmall ? t('beaconSuggestion') : undefined
-          }
-          style={shadow.floating}
-          title={violation.message}
-          tone="error"
+      <View style={styles.message}>
+        {violation ? (
+          <Banner
+            icon="alert-circle-outline"
+            message={suggestsBeacon ? t('beaconSuggestion') : undefined}
+            style={shadow.floating}
+            title={violation.message}
+            tone="error"
+          />
+        ) : (
+          <View style={styles.hint}>
+            <Text isCentered variant="label">
+              {t(`hints.${hintKey}`)}
+            </Text>
+          </View>
+        )}
+      </View>
+      {suggestsBeacon && (
+        <Button
+          icon="radio-outline"
+          isCompact
+          label={t('openBeacons')}
+          onPress={() => router.navigate('/beacons')}
+          style={styles.action}
+          variant="secondary"
         />
-      ) : (
-        <View style={styles.hint}>
-          <Text isCentered variant="label">
-            {t(`hints.${hintKey}`)}
-          </Text>
-        </View>
       )}
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  action: { alignSelf: 'flex-start', ...shadow.floating },
   hint: {
     alignSelf: 'center',
     backgroundColor: colors.surface,
@@ -61,10 +75,12 @@ const useStyles = createThemedStyles((colors) => ({
     ...shadow.floating,
   },
   layer: {
+    gap: spacing.sm,
     left: spacing.md,
-    pointerEvents: 'none',
+    pointerEvents: 'box-none',
     position: 'absolute',
     right: spacing.md,
     top: spacing.md,
   },
+  message: { pointerEvents: 'none' },
 }));

@@ -1,0 +1,1 @@
+export { BeaconEditorScreen as default } from '@/src/features/beacons/screens/BeaconEditorScreen';

@@ -1,0 +1,1 @@
+export { BeaconsScreen as default } from '@/src/features/beacons/screens/BeaconsScreen';
