@@ -1,5 +1,6 @@
 import type { AccountTables } from './accounts';
 import type { AlertTables } from './alerts';
+import type { BeaconTables } from './beacons';
 import type { CommandTables } from './commands';
 import type { DogTables } from './dogs';
 import type { HealthTables } from './health';
@@ -12,4 +13,5 @@ export type Tables = AccountTables &
   AlertTables &
   IncidentTables &
   HealthTables &
+  BeaconTables &
   CommandTables;
