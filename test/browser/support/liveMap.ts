@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import type { Position } from '@roamwell/domain/geometry';
 
 import type { TestAccount } from '../../support/accounts';
@@ -30,18 +30,22 @@ export function getDogPin(page: Page, name: string) {
 }
 
 /** The page coordinates of the pin's tip, once it has stopped moving. */
-export async function getPinPoint(page: Page, name: string): Promise<Point> {
-  const pin = (await getDogPin(page, name).elementHandle())!;
+export async function getPinTip(locator: Locator): Promise<Point> {
+  const pin = (await locator.elementHandle())!;
   await pin.waitForElementState('stable');
   const { x, y, width, height } = (await pin.boundingBox())!;
   return { x: Math.round(x + width / 2), y: Math.round(y + height) };
+}
+
+export function getPinPoint(page: Page, name: string): Promise<Point> {
+  return getPinTip(getDogPin(page, name));
 }
 
 /** True when the trail's orange is drawn within 3 px of `point`. */
 export function isTrailAt(page: Page, point: Point): Promise<boolean> {
   return page
     .getByRole('region', { name: 'Map' })
-    .locator('canvas')
+    .locator('.leaflet-overlay-pane canvas')
     .evaluate((canvas: HTMLCanvasElement, { x, y }) => {
       const { left, top } = canvas.getBoundingClientRect();
       // Chromium logs a warning after repeated reads from the map's own context.

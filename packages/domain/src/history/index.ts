@@ -1,2 +1,2 @@
 export { computeHeatCells, type HeatCell } from './heatCells';
-export { convertToTrack, MAX_TRACK_GAP_MS, splitTrack, type TrackPoint } from './track';
+export { MAX_TRACK_GAP_MS, splitTrack, type TrackPoint } from './track';

@@ -1,14 +1,9 @@
 import type { Vertex } from '@roamwell/contracts/fences';
-import type { PositionFix } from '@roamwell/contracts/tracking';
 
 /** A line across a longer gap would show a path that the dog may not have taken. */
 export const MAX_TRACK_GAP_MS = 60_000;
 
 export type TrackPoint = { timeMs: number; vertex: Vertex };
-
-export function convertToTrack(fixes: Pick<PositionFix, 'ts' | 'lat' | 'lng'>[]): TrackPoint[] {
-  return fixes.map(({ ts, lat, lng }) => ({ timeMs: Date.parse(ts), vertex: [lat, lng] }));
-}
 
 /** Splits the points after `startMs` at each gap, into lines of at least two vertices. */
 export function splitTrack(track: TrackPoint[], startMs = -Infinity): Vertex[][] {

@@ -7,12 +7,27 @@ import { useLeaflet } from './leafletContext';
 import type { MapCircle, MapPolyline, MapShape, MapShapesProps } from './MapView.types';
 
 type ShapeAdapter<Shape, Layer> = {
-  addLayer: (map: Leaflet.Map) => Layer;
+  addLayer: (map: Leaflet.Map, options: Leaflet.PathOptions) => Layer;
   setGeometry: (layer: Layer, shape: Shape, referenceLng: number) => void;
 };
 type DrawnShape<Shape, Layer> = { shape: Shape; layer: Layer; referenceLng: number };
 
-const LAYER_OPTIONS = { interactive: false };
+const BACKGROUND_PANE = 'background';
+/** Between Leaflet's tile pane and its overlay pane. */
+const BACKGROUND_Z_INDEX = '300';
+
+const backgroundRenderers = new WeakMap<Leaflet.Map, Leaflet.Renderer>();
+
+/** A change to one shape redraws every shape that overlaps it on the same canvas. */
+function getBackgroundRenderer(map: Leaflet.Map): Leaflet.Renderer {
+  let renderer = backgroundRenderers.get(map);
+  if (!renderer) {
+    map.createPane(BACKGROUND_PANE).style.zIndex = BACKGROUND_Z_INDEX;
+    renderer = Leaflet.canvas({ ...map.options.renderer?.options, pane: BACKGROUND_PANE });
+    backgroundRenderers.set(map, renderer);
+  }
+  return renderer;
+}
 
 function alignVertices(vertices: Vertex[], referenceLng: number): Leaflet.LatLng[] {
   let previousLng = referenceLng;
@@ -23,18 +38,18 @@ function alignVertices(vertices: Vertex[], referenceLng: number): Leaflet.LatLng
 }
 
 const polylineAdapter: ShapeAdapter<MapPolyline, Leaflet.Polyline | Leaflet.Polygon> = {
-  addLayer: (map) => Leaflet.polyline([], LAYER_OPTIONS).addTo(map),
+  addLayer: (map, options) => Leaflet.polyline([], options).addTo(map),
   setGeometry: (layer, { vertices }, referenceLng) =>
     layer.setLatLngs(alignVertices(vertices, referenceLng)),
 };
 
 const polygonAdapter: typeof polylineAdapter = {
   ...polylineAdapter,
-  addLayer: (map) => Leaflet.polygon([], LAYER_OPTIONS).addTo(map).bringToBack(),
+  addLayer: (map, options) => Leaflet.polygon([], options).addTo(map).bringToBack(),
 };
 
 const circleAdapter: ShapeAdapter<MapCircle, Leaflet.Circle> = {
-  addLayer: (map) => Leaflet.circle(map.getCenter(), { ...LAYER_OPTIONS, radius: 0 }).addTo(map),
+  addLayer: (map, options) => Leaflet.circle(map.getCenter(), { ...options, radius: 0 }).addTo(map),
   setGeometry: (layer, { center, radiusM }, referenceLng) =>
     layer.setLatLng([center.lat, alignLongitude(center.lng, referenceLng)]).setRadius(radiusM),
 };
@@ -48,6 +63,7 @@ function getPathStyle(shape: MapShape): Leaflet.PathOptions {
 function useShapeLayers<Shape extends MapShape, Layer extends Leaflet.Path>(
   shapes: Shape[] | undefined,
   adapter: ShapeAdapter<Shape, Layer>,
+  isBackground: boolean,
 ): void {
   const { map, referenceLng } = useLeaflet();
   const drawnShapesRef = useRef(new Map<string, DrawnShape<Shape, Layer>>());
@@ -63,9 +79,10 @@ function useShapeLayers<Shape extends MapShape, Layer extends Leaflet.Path>(
   useLayoutEffect(() => {
     const previousShapes = drawnShapesRef.current;
     drawnShapesRef.current = new Map();
+    const renderer = isBackground ? getBackgroundRenderer(map) : undefined;
     for (const shape of shapes ?? []) {
       const previous = previousShapes.get(shape.id);
-      const layer = previous?.layer ?? adapter.addLayer(map);
+      const layer = previous?.layer ?? adapter.addLayer(map, { interactive: false, renderer });
       if (previous?.shape !== shape || previous.referenceLng !== referenceLng) {
         adapter.setGeometry(layer, shape, referenceLng);
         layer.setStyle(getPathStyle(shape));
@@ -74,12 +91,17 @@ function useShapeLayers<Shape extends MapShape, Layer extends Leaflet.Path>(
       drawnShapesRef.current.set(shape.id, { shape, layer, referenceLng });
     }
     previousShapes.forEach(({ layer }) => layer.remove());
-  }, [map, referenceLng, shapes, adapter]);
+  }, [map, referenceLng, shapes, adapter, isBackground]);
 }
 
-export function MapShapes({ polygons, polylines, circles }: MapShapesProps): null {
-  useShapeLayers(polygons, polygonAdapter);
-  useShapeLayers(circles, circleAdapter);
-  useShapeLayers(polylines, polylineAdapter);
+export function MapShapes({
+  polygons,
+  polylines,
+  circles,
+  isBackground = false,
+}: MapShapesProps): null {
+  useShapeLayers(polygons, polygonAdapter, isBackground);
+  useShapeLayers(circles, circleAdapter, isBackground);
+  useShapeLayers(polylines, polylineAdapter, isBackground);
   return null;
 }

@@ -26,6 +26,8 @@ export type MapShapesProps = {
   polygons?: MapPolygon[];
   polylines?: MapPolyline[];
   circles?: MapCircle[];
+  /** For large shapes that rarely change. A browser draws them below the others, on their own canvas. */
+  isBackground?: boolean;
 };
 
 export type MapPinProps = {
@@ -49,7 +51,7 @@ export type MapViewHandle = {
 };
 
 /** The map fills its parent. North is always up. */
-export type MapViewProps = MapShapesProps & {
+export type MapViewProps = Omit<MapShapesProps, 'isBackground'> & {
   ref?: Ref<MapViewHandle>;
   initialCamera: MapCamera;
   /** The edges that overlays cover. Map credits stay inside it; the camera ignores it. */

@@ -10,6 +10,7 @@ import { Button } from '@/src/components/ui/Button';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { DogDangerModeSection } from '@/src/features/danger/components/settings/DangerModeSections';
 import { TodayTotals } from '@/src/features/health/components/TodayTotals';
+import { HistoryLink } from '@/src/features/history/components/HistoryLink';
 import { useHousehold } from '@/src/features/household/hooks/useAccount';
 
 import { CollarSection } from '../components/detail/CollarSection';
@@ -49,6 +50,7 @@ function DogDetail({ dog }: Props): ReactElement {
       <OfflineBanner />
       <ProfileSection dog={dog} />
       {dog.collarId ? <LiveStateSection dog={dog} /> : <NoCollarSection />}
+      <HistoryLink dogId={dog.id} />
       {dog.collarId && <TodayTotals dog={dog} />}
       <FenceFeedbackSection dog={dog} />
       <FeedbackLogSection dog={dog} />

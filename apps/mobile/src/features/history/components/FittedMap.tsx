@@ -15,7 +15,8 @@ type Props = Pick<MapViewProps, 'areGesturesEnabled' | 'children' | 'circles'> &
   /** Must not be empty. */
   vertices: Vertex[];
   margin: MapPadding;
-  height: number;
+  /** Without it, the map takes the room that its siblings leave. */
+  height?: number;
 };
 
 /** A map with the household's fences that opens with `vertices` in view. */
@@ -26,7 +27,7 @@ export function FittedMap({ vertices, margin, height, ...props }: Props): ReactE
   const [size, handleLayout] = useLayoutSize();
   const bounds = useMemo(() => computeBounds(vertices), [vertices]);
   return (
-    <View onLayout={handleLayout} style={{ height }}>
+    <View onLayout={handleLayout} style={height ? { height } : { flex: 1 }} testID="fitted-map">
       {size && (
         <MapView
           {...props}

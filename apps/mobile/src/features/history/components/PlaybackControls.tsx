@@ -9,12 +9,17 @@ import { formatTimeWithSeconds } from '@/src/utils/formatTime';
 
 import type { Playback } from '../hooks/usePlayback';
 
+/** Beyond this, a key press or a screen reader's swipe moves the slider by a minute. */
+const MAX_FINE_STEP_DURATION_MS = 3_600_000;
+
 type Props = { playback: Playback; timeZone: string };
 
 /** The slider counts seconds from the start, since a native float cannot hold an epoch time. */
 export function PlaybackControls({ playback, timeZone }: Props): ReactElement {
   const { t } = useTranslation('history');
   const { startMs, endMs, timeMs, isPlaying, setTimeMs, togglePlaying } = playback;
+  const stepS = endMs - startMs > MAX_FINE_STEP_DURATION_MS ? 60 : 1;
+  const getOffsetS = (ms: number): number => Math.ceil((ms - startMs) / 1000 / stepS) * stepS;
   return (
     <View style={styles.row}>
       <IconButton
@@ -26,10 +31,11 @@ export function PlaybackControls({ playback, timeZone }: Props): ReactElement {
       <View style={styles.slider}>
         <Slider
           label={t('playback.time')}
-          max={Math.ceil((endMs - startMs) / 1000)}
+          max={getOffsetS(endMs)}
           min={0}
           onChange={(offsetS) => setTimeMs(startMs + offsetS * 1000)}
-          value={Math.ceil((timeMs - startMs) / 1000)}
+          step={stepS}
+          value={getOffsetS(timeMs)}
           valueText={formatTimeWithSeconds(timeMs, timeZone)}
         />
       </View>

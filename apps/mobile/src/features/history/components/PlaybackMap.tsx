@@ -1,10 +1,10 @@
 import type { Dog } from '@roamwell/contracts/dogs';
+import type { TrackPoint } from '@roamwell/domain/history';
 import { type PropsWithChildren, type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MapPin } from '@/src/components/map/MapPin';
 import { DogPinBadge } from '@/src/features/live-map/components/DogPinBadge';
-import type { TrailPoint } from '@/src/features/live-map/utils/trail';
 import { lightColors } from '@/src/theme';
 
 import { findIndexAtTime, isPointCurrent } from '../utils/playbackTrack';
@@ -16,9 +16,9 @@ const PIN_MARGIN = { top: 88, right: 52, bottom: 28, left: 52 };
 type Props = PropsWithChildren<{
   dog: Pick<Dog, 'id' | 'name' | 'photoUrl'>;
   /** Must not be empty, and needs a stable identity. */
-  track: TrailPoint[];
+  track: TrackPoint[];
   timeMs: number;
-  height: number;
+  height?: number;
 }>;
 
 /** A recorded track with the dog's pin at `timeMs`. The pin is gray within a gap. */

@@ -1,50 +1,39 @@
-import type { Vertex } from '@roamwell/contracts/fences';
+import type { TrackPoint } from '@roamwell/domain/history';
 import { type ReactElement, useMemo } from 'react';
 
 import { MapShapes } from '@/src/components/map/MapShapes';
 import type { MapPolyline } from '@/src/components/map/MapView.types';
-import type { TrailPoint } from '@/src/features/live-map/utils/trail';
 import { lightColors } from '@/src/theme';
 
-import { buildChunkLines, CHUNK_POINT_COUNT } from '../utils/playbackTrack';
+import { buildTrackLines, findIndexAtTime } from '../utils/playbackTrack';
 
-const UNPLAYED_OPACITY = 0.35;
+/** Covers a typical incident. A whole day in bold would hide the map and the heat cells. */
+const HIGHLIGHT_DURATION_MS = 20 * 60_000;
+const HIGHLIGHT_STROKE = { strokeWidth: 4, strokeOpacity: 1 };
+const BACKGROUND_STROKE = { strokeWidth: 1.5, strokeOpacity: 0.45 };
 
-function createPolylines(lines: Vertex[][], chunkIndex: number): MapPolyline[] {
-  return lines.map((vertices, lineIndex) => ({
-    id: `${chunkIndex}:${lineIndex}`,
+function createPolylines(track: TrackPoint[], stroke: typeof HIGHLIGHT_STROKE): MapPolyline[] {
+  return buildTrackLines(track).map((vertices, index) => ({
+    id: String(index),
     vertices,
     color: lightColors.accent,
-    strokeWidth: 4,
+    ...stroke,
   }));
 }
 
-type Props = { track: TrailPoint[]; pointIndex: number };
+type Props = { track: TrackPoint[]; pointIndex: number };
 
-/** A `MapView` child: the whole track, translucent after `pointIndex`. */
+/** A `MapView` child: the whole track as a thin line, bold for the minutes up to `pointIndex`. */
 export function PlaybackTrack({ track, pointIndex }: Props): ReactElement {
-  const chunks = useMemo(
-    () =>
-      Array.from({ length: Math.ceil(track.length / CHUNK_POINT_COUNT) }, (_, index) =>
-        createPolylines(buildChunkLines(track, index), index),
-      ),
-    [track],
-  );
-  const allLines = useMemo(
-    () => chunks.flat().map((line) => ({ ...line, strokeOpacity: UNPLAYED_OPACITY })),
-    [chunks],
-  );
-  const chunkIndex = Math.floor(pointIndex / CHUNK_POINT_COUNT);
-  const playedLines = useMemo(() => chunks.slice(0, chunkIndex).flat(), [chunks, chunkIndex]);
-  const currentLines = useMemo(
-    () => createPolylines(buildChunkLines(track, chunkIndex, pointIndex), chunkIndex),
-    [track, chunkIndex, pointIndex],
-  );
+  const backgroundLines = useMemo(() => createPolylines(track, BACKGROUND_STROKE), [track]);
+  const highlightedLines = useMemo(() => {
+    const startIndex = findIndexAtTime(track, track[pointIndex].timeMs - HIGHLIGHT_DURATION_MS) + 1;
+    return createPolylines(track.slice(startIndex, pointIndex + 1), HIGHLIGHT_STROKE);
+  }, [track, pointIndex]);
   return (
     <>
-      <MapShapes polylines={allLines} />
-      <MapShapes polylines={playedLines} />
-      <MapShapes polylines={currentLines} />
+      <MapShapes isBackground polylines={backgroundLines} />
+      <MapShapes polylines={highlightedLines} />
     </>
   );
 }

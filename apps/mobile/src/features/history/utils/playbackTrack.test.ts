@@ -1,13 +1,8 @@
-import type { TrailPoint } from '@/src/features/live-map/utils/trail';
+import type { TrackPoint } from '@roamwell/domain/history';
 
-import {
-  buildChunkLines,
-  CHUNK_POINT_COUNT,
-  findIndexAtTime,
-  isPointCurrent,
-} from './playbackTrack';
+import { buildTrackLines, findIndexAtTime, isPointCurrent } from './playbackTrack';
 
-function createTrack(timesS: number[], stepDeg = 0.0001): TrailPoint[] {
+function createTrack(timesS: number[], stepDeg = 0.0001): TrackPoint[] {
   return timesS.map((timeS, index) => ({ timeMs: timeS * 1000, vertex: [10, index * stepDeg] }));
 }
 
@@ -21,21 +16,20 @@ test('finds the last point at or before a time in a whole day of fixes', () => {
   expect(indexes).toEqual([-1, 0, 0, 43_200, 86_399]);
 });
 
-test('joins adjacent chunks, and ends a partial chunk at the given point', () => {
-  const track = createTrack(DAY_TIMES_S);
-  const [firstLine] = buildChunkLines(track, 0);
-  const [secondLine] = buildChunkLines(track, 1, CHUNK_POINT_COUNT + 7);
+test('joins adjacent chunks, and ends at the last point', () => {
+  const track = createTrack(DAY_TIMES_S.slice(0, 507));
+  const [firstLine, secondLine] = buildTrackLines(track);
   expect(secondLine[0]).toBe(firstLine.at(-1));
-  expect(secondLine.at(-1)).toBe(track[CHUNK_POINT_COUNT + 7].vertex);
+  expect(secondLine.at(-1)).toBe(track[506].vertex);
 });
 
 test('reduces a resting dog to the endpoints of its line', () => {
-  expect(buildChunkLines(createTrack(DAY_TIMES_S, 0), 0)[0]).toHaveLength(2);
+  expect(buildTrackLines(createTrack(DAY_TIMES_S, 0))[0]).toHaveLength(2);
 });
 
 test('has no line and no current point across a gap', () => {
   const track = createTrack([0, 1, 300, 301]);
-  expect(buildChunkLines(track, 0)).toHaveLength(2);
+  expect(buildTrackLines(track)).toHaveLength(2);
   const results = [0, 30_000, 200_000].map((timeMs) => isPointCurrent(track[1], timeMs));
   expect(results).toEqual([false, true, false]);
 });

@@ -1,15 +1,14 @@
 import type { Vertex } from '@roamwell/contracts/fences';
+import { MAX_TRACK_GAP_MS, splitTrack, type TrackPoint } from '@roamwell/domain/history';
 
-import { MAX_TRAIL_GAP_MS, splitTrail, type TrailPoint } from '@/src/features/live-map/utils/trail';
-
-/** Playback redraws only the chunk that holds the current time, however long the track is. */
-export const CHUNK_POINT_COUNT = 500;
+/** The cost of stroking one line grows faster than its length when it often crosses itself. */
+const CHUNK_POINT_COUNT = 500;
 /** About 2 m. Dropping shorter steps removes most vertices of a resting dog. */
 const MIN_STEP_DEG = 0.00002;
 /** The slider's step. */
 const TIME_RESOLUTION_MS = 1000;
 
-export function convertToTrack(fixes: { ts: string; lat: number; lng: number }[]): TrailPoint[] {
+export function convertToTrack(fixes: { ts: string; lat: number; lng: number }[]): TrackPoint[] {
   return fixes.map(({ ts, lat, lng }) => ({ timeMs: Date.parse(ts), vertex: [lat, lng] }));
 }
 
@@ -26,8 +25,8 @@ export function findIndexAtTime(items: { timeMs: number }[], timeMs: number): nu
 }
 
 /** False when `point` is later than `timeMs`, or too old to say where the dog was by then. */
-export function isPointCurrent(point: TrailPoint, timeMs: number): boolean {
-  return point.timeMs < timeMs + TIME_RESOLUTION_MS && timeMs - point.timeMs <= MAX_TRAIL_GAP_MS;
+export function isPointCurrent(point: TrackPoint, timeMs: number): boolean {
+  return point.timeMs < timeMs + TIME_RESOLUTION_MS && timeMs - point.timeMs <= MAX_TRACK_GAP_MS;
 }
 
 function simplifyLine(vertices: Vertex[]): Vertex[] {
@@ -41,13 +40,9 @@ function simplifyLine(vertices: Vertex[]): Vertex[] {
   });
 }
 
-/** One chunk's lines up to `maxPointIndex`. Adjacent chunks share a point, so their lines join. */
-export function buildChunkLines(
-  track: TrailPoint[],
-  chunkIndex: number,
-  maxPointIndex = Infinity,
-): Vertex[][] {
-  const startIndex = chunkIndex * CHUNK_POINT_COUNT;
-  const endIndex = Math.min(maxPointIndex, startIndex + CHUNK_POINT_COUNT);
-  return splitTrail(track.slice(startIndex, endIndex + 1), -Infinity).map(simplifyLine);
+/** Simplified lines that break at gaps. Adjacent chunks share a point, so their lines join. */
+export function buildTrackLines(track: TrackPoint[]): Vertex[][] {
+  return Array.from({ length: Math.ceil(track.length / CHUNK_POINT_COUNT) }, (_, index) =>
+    splitTrack(track.slice(index * CHUNK_POINT_COUNT, (index + 1) * CHUNK_POINT_COUNT + 1)),
+  ).flatMap((lines) => lines.map(simplifyLine));
 }

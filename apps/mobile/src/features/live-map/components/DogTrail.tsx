@@ -1,3 +1,4 @@
+import { splitTrack } from '@roamwell/domain/history';
 import { type ReactElement, useMemo } from 'react';
 
 import { MapShapes } from '@/src/components/map/MapShapes';
@@ -5,7 +6,7 @@ import { useServerNow } from '@/src/hooks/useServerNow';
 import { lightColors } from '@/src/theme';
 
 import { useTrailPoints } from '../hooks/useTrailPoints';
-import { splitTrail, TRAIL_DURATION_MS } from '../utils/trail';
+import { TRAIL_DURATION_MS } from '../utils/trail';
 
 const EXPIRY_INTERVAL_MS = 10_000;
 
@@ -17,7 +18,7 @@ export function DogTrail({ dogId }: Props): ReactElement {
   const startMs = useServerNow(EXPIRY_INTERVAL_MS) - TRAIL_DURATION_MS;
   const polylines = useMemo(
     () =>
-      splitTrail(points, startMs).map((vertices, index) => ({
+      splitTrack(points, startMs).map((vertices, index) => ({
         id: String(index),
         vertices,
         color: lightColors.accent,

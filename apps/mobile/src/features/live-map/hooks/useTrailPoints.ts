@@ -1,4 +1,5 @@
 import { type PositionFix, trackingEndpoints } from '@roamwell/contracts/tracking';
+import type { TrackPoint } from '@roamwell/domain/history';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
@@ -8,10 +9,10 @@ import { useConnectivityStore } from '@/src/services/connectivity';
 import { queryClient } from '@/src/services/queryClient';
 import { getServerNowMs } from '@/src/services/serverClock';
 
-import { mergeTrailPoints, TRAIL_DURATION_MS, type TrailPoint } from '../utils/trail';
+import { mergeTrailPoints, TRAIL_DURATION_MS } from '../utils/trail';
 
 /** `fetchedUntilMs` is the time of the newest fix that came over HTTP. */
-type Trail = { points: TrailPoint[]; fetchedUntilMs: number };
+type Trail = { points: TrackPoint[]; fetchedUntilMs: number };
 
 const EMPTY_TRAIL: Trail = { points: [], fetchedUntilMs: 0 };
 
@@ -45,7 +46,7 @@ async function fetchTrail(dogId: string): Promise<Trail> {
 }
 
 /** A dog's recent usable positions, extended by each live fix. */
-export function useTrailPoints(dogId: string): TrailPoint[] {
+export function useTrailPoints(dogId: string): TrackPoint[] {
   const { data: trail = EMPTY_TRAIL } = useQuery({
     queryKey: getTrailKey(dogId),
     queryFn: () => fetchTrail(dogId),

@@ -10,6 +10,7 @@ import { Screen } from '@/src/components/layout/Screen';
 import { TitleBar } from '@/src/components/layout/TitleBar';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { useHousehold } from '@/src/features/household/hooks/useAccount';
+import { PlaceSearch } from '@/src/features/places/components/PlaceSearch';
 import { useDiscardGuard } from '@/src/hooks/useDiscardGuard';
 import { lightColors } from '@/src/theme';
 
@@ -106,6 +107,11 @@ export function FenceEditor({ originalFence, fences }: Props): ReactElement {
   );
   const mapButtons = (
     <>
+      <PlaceSearch
+        getCamera={() => camera.viewportStore.getState().camera}
+        isCompact
+        onSelect={({ position, zoom }) => camera.mapRef.current?.setCamera({ ...position, zoom })}
+      />
       <IconButton
         icon="scan-outline"
         isFloating
