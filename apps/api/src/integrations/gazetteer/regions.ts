@@ -35,10 +35,14 @@ export function createRegion(countryCode: string, regionCode: string, name: stri
 
 /** `qualifier` is the key of the text after a name: a region, a country, or both in that order. */
 export function matchRegion(region: Region, qualifier: string): 'exact' | 'prefix' | 'none' {
-  const matchingKeys = ['', ...region.keys]
-    .filter((key) => key.startsWith(qualifier) || qualifier.startsWith(key))
-    .flatMap((key) => [key, ...region.countryKeys.map((countryKey) => key + countryKey)])
-    .filter((key) => key.startsWith(qualifier));
-  if (matchingKeys.length === 0) return 'none';
-  return matchingKeys.includes(qualifier) ? 'exact' : 'prefix';
+  let isPrefix = false;
+  for (const key of ['', ...region.keys]) {
+    if (key === qualifier) return 'exact';
+    isPrefix ||= key.startsWith(qualifier);
+    if (!qualifier.startsWith(key)) continue;
+    const remainder = qualifier.slice(key.length);
+    if (region.countryKeys.includes(remainder)) return 'exact';
+    isPrefix ||= region.countryKeys.some((countryKey) => countryKey.startsWith(remainder));
+  }
+  return isPrefix ? 'prefix' : 'none';
 }
