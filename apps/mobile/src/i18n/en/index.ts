@@ -12,6 +12,7 @@ import { health } from './health';
 import { history } from './history';
 import { liveMap } from './liveMap';
 import { map } from './map';
+import { places } from './places';
 import { settings } from './settings';
 import { shell } from './shell';
 import { trainer } from './trainer';
@@ -33,6 +34,7 @@ export const en = {
   history,
   liveMap,
   map,
+  places,
   settings,
   shell,
   trainer,
