@@ -55,6 +55,12 @@ export function runDangerScenario(scenario: Scenario) {
     server.advanceClock((collar.getNowMs() - getTimeMs(0)) / 1000);
   }
 
+  function takeFix(fields, stress) {
+    collar.takeFix(eastM, 50, fields, stress);
+    if (!isInDanger() && eastM < 100 && fields.accuracyM <= 25) model.isAwaitingReturn = false;
+    recordEvents();
+  }
+
   function changeConfig(changes) {
     config = { ...config, ...changes, configVersion: config.configVersion + 1 };
     downlinks.push(config);
@@ -86,12 +92,14 @@ export function runDangerScenario(scenario: Scenario) {
       for (let index = 0; index < input.stepCount; index++) {
         eastM = Math.max(70.5, Math.min(130.5, eastM + input.stepM));
         const stress = { ...NO_STRESS, motionStress: isFleeing };
-        collar.takeFix(eastM, 50, { accuracyM, speedMps: 9 }, stress);
-        if (!isInDanger() && eastM < 100 && accuracyM <= 25) model.isAwaitingReturn = false;
-        recordEvents();
+        takeFix({ accuracyM, speedMps: 9 }, stress);
       }
     } else if (input.type === 'wait') {
-      collar.advanceTime(input.durationS * 1000);
+      // A gap of more than 10 s between fixes would disarm the fences.
+      for (let remainingS = input.durationS; remainingS > 0; remainingS -= 10) {
+        collar.advanceTime((Math.min(remainingS, 10) - 1) * 1000);
+        takeFix({ accuracyM: 3, speedMps: 0, activityState: 'rest' }, NO_STRESS);
+      }
     } else if (input.type === 'resume' && server.status.danger) {
       const eventId = server.alerts
         .filter(({ kind }) => kind === 'danger')
