@@ -1,4 +1,5 @@
 import { systemClock } from '@roamwell/api/core/clock';
+import { createAdviceModel } from '@roamwell/api/integrations/advice/createAdviceModel';
 import { createSmtpMailer } from '@roamwell/api/integrations/mailer';
 import { createServer } from '@roamwell/api/server';
 
@@ -50,6 +51,7 @@ export async function startDevStack(settings: DevSettings): Promise<DevStack> {
         {
           clock,
           mailer: createSmtpMailer(smtpUrl, mailFrom),
+          adviceModel: createAdviceModel(settings),
           createPushGateway: () => pushGateway,
         },
       ),

@@ -1,4 +1,4 @@
-import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
+import { cp, mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -48,6 +48,11 @@ for (const { path, contents } of outputFiles) {
   await mkdir(dirname(path), { recursive: true });
   await writeFile(path, contents);
 }
+await cp(
+  new URL('src/integrations/library/articles', import.meta.url),
+  new URL('dist/articles', import.meta.url),
+  { recursive: true },
+);
 console.log(
   `Built ${Object.keys(metafile.outputs)
     .filter((path) => path.endsWith('.js'))

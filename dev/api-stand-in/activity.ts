@@ -30,7 +30,7 @@ import { requireRecord, type Tables } from './tables';
 
 type DogSamples = { samples: Tables['activitySamples']; timeZone: string; today: string };
 
-function summarizeDays(
+export function summarizeDays(
   { samples, timeZone }: DogSamples,
   endDate: string,
   dayCount: number,
@@ -46,17 +46,17 @@ function summarizeDays(
   return { series, days: localDays.map((day) => summarizeDay(series, day, Date.now())) };
 }
 
+export function requireDogSamples(tables: Tables, userId: string, dogId: string): DogSamples {
+  const { householdId } = requireRecord(tables, 'dogs', userId, dogId, 'member');
+  const { timeZone } = tables.households.find(({ id }) => id === householdId)!;
+  const samples = tables.activitySamples.filter((sample) => sample.dogId === dogId);
+  return { samples, timeZone, today: getLocalDate(new Date(), timeZone) };
+}
+
 /** There is no daily job here, so there are no reminders or markers. */
 export function addActivityHandlers({ setHandler }: Router, tables: Tables): void {
-  function requireDogSamples(userId: string, dogId: string): DogSamples {
-    const { householdId } = requireRecord(tables, 'dogs', userId, dogId, 'member');
-    const { timeZone } = tables.households.find(({ id }) => id === householdId)!;
-    const samples = tables.activitySamples.filter((sample) => sample.dogId === dogId);
-    return { samples, timeZone, today: getLocalDate(new Date(), timeZone) };
-  }
-
   setHandler(activityEndpoints.getActivity, ({ userId, params, query: { range, date } }) => {
-    const dogSamples = requireDogSamples(userId, params.id);
+    const dogSamples = requireDogSamples(tables, userId, params.id);
     const { samples, timeZone, today } = dogSamples;
     const dayCount = RANGE_DAY_COUNTS[range];
     const endDay = getLocalDay(date ?? today, timeZone);
@@ -90,7 +90,7 @@ export function addActivityHandlers({ setHandler }: Router, tables: Tables): voi
   });
 
   setHandler(activityEndpoints.getHealthOverview, ({ userId, params }) => {
-    const dogSamples = requireDogSamples(userId, params.id);
+    const dogSamples = requireDogSamples(tables, userId, params.id);
     const { timeZone } = dogSamples;
     const { series, days } = summarizeDays(dogSamples, dogSamples.today, WINDOW_DAY_COUNT + 1);
     const [{ date: lastDate }, today] = days.slice(-2);

@@ -21,6 +21,7 @@ export function addDogHandlers({ setHandler }: Router, tables: Tables): void {
       ...body,
       id: body.id ?? randomUUID(),
       householdId: requireHouseholdId(tables, userId, body.householdId, 'owner'),
+      neutered: body.neutered ?? null,
       photoUrl: null,
       collarId: null,
       collar: null,

@@ -8,6 +8,7 @@ import { formatSerial, SERIAL_SYMBOL_COUNT } from '@roamwell/contracts/collarSer
 
 import { addAccountHandlers } from './accounts';
 import { addActivityHandlers } from './activity';
+import { addAdviceHandlers } from './advice';
 import { addAlertHandlers } from './alerts';
 import { addCommandHandlers } from './commands';
 import { addDogHandlers } from './dogs';
@@ -33,6 +34,7 @@ export async function startApiStandIn(): Promise<ApiStandIn> {
   addCommandHandlers(router, tables);
   addAlertHandlers(router, tables);
   addActivityHandlers(router, tables);
+  addAdviceHandlers(router, tables);
 
   const server = createServer(router.handleRequest).listen(0, '127.0.0.1');
   await once(server, 'listening');

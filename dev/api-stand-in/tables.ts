@@ -1,5 +1,6 @@
 import { ForbiddenError, NotFoundError } from '@roamwell/api/core/errors';
 import type { User } from '@roamwell/contracts/accounts';
+import type { AiMessage } from '@roamwell/contracts/advice';
 import type { Alert } from '@roamwell/contracts/alerts';
 import type { Collar } from '@roamwell/contracts/collars';
 import type { Command } from '@roamwell/contracts/commands';
@@ -24,6 +25,7 @@ export class Tables {
   fixes: PositionFix[] = [];
   commands: Command[] = [];
   alerts: Alert[] = [];
+  aiMessages: AiMessage[] = [];
   activitySamples: (ActivitySample & { dogId: string })[] = [];
 }
 

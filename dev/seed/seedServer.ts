@@ -1,6 +1,7 @@
 import type { Clock } from '@roamwell/api/core/clock';
 import type { ServiceContext } from '@roamwell/api/core/context';
 import type { Settings } from '@roamwell/api/core/settings';
+import { createAdviceModel } from '@roamwell/api/integrations/advice/createAdviceModel';
 import { createServer } from '@roamwell/api/server';
 
 const HOST = '127.0.0.1';
@@ -28,6 +29,7 @@ export async function runSeedServer<Result>(
     {
       clock,
       mailer: { sendMail: () => Promise.resolve() },
+      adviceModel: createAdviceModel(settings),
       createPushGateway: () => ({ send: () => Promise.resolve() }),
     },
   );

@@ -1,4 +1,5 @@
 import { type Settings, settingsSchema } from '@roamwell/api/core/settings';
+import { createAdviceModel } from '@roamwell/api/integrations/advice/createAdviceModel';
 import type { MailMessage } from '@roamwell/api/integrations/mailer';
 import { createMqttPushGateway } from '@roamwell/api/integrations/mqttPushGateway';
 import { createServer, type Integrations } from '@roamwell/api/server';
@@ -33,6 +34,7 @@ export async function startTestServer(
   const integrations: Integrations = {
     clock,
     mailer: { sendMail: async (message) => void sentMail.push(message) },
+    adviceModel: createAdviceModel(settings),
     createPushGateway: (broker) => ({
       send(userId, alert) {
         sentPushes.push({ userId, alert });

@@ -1,6 +1,7 @@
 import { systemClock } from './core/clock';
 import { readSettings, settingsSchema } from './core/settings';
 import { runEntryPoint } from './core/startupError';
+import { createAdviceModel } from './integrations/advice/createAdviceModel';
 import { loadGazetteer } from './integrations/gazetteer/loadGazetteer';
 import { createSmtpMailer } from './integrations/mailer';
 import { createMqttPushGateway } from './integrations/mqttPushGateway';
@@ -11,6 +12,7 @@ await runEntryPoint(async () => {
   const server = await createServer(settings, {
     clock: systemClock,
     mailer: createSmtpMailer(settings.smtpUrl, settings.mailFrom),
+    adviceModel: createAdviceModel(settings),
     createPushGateway: createMqttPushGateway,
   });
   // Otherwise the first place search would wait for the index.

@@ -11,6 +11,7 @@ import { waitForListener } from './core/startupError';
 import { connectDatabase } from './db/database';
 import { migrateDatabase } from './db/migrate';
 import { createIngestPipeline, type IngestCounters } from './ingest/pipeline';
+import type { AdviceModel } from './integrations/advice/adviceModel';
 import type { Mailer } from './integrations/mailer';
 import { createEmbeddedBroker } from './mqtt/embeddedBroker';
 import { createHttpServer } from './routes/httpServer';
@@ -20,6 +21,7 @@ import { startSweep } from './workers/sweep';
 export type Integrations = {
   clock: Clock;
   mailer: Mailer;
+  adviceModel: AdviceModel;
   createPushGateway: (broker: Broker) => PushSender;
 };
 

@@ -21,7 +21,9 @@ export type Resource =
   | 'fences'
   | 'fixes'
   | 'health'
-  | 'incidents';
+  | 'incidents'
+  | 'messages'
+  | 'plans';
 
 export type HouseholdEvent =
   | { type: 'dogStatus'; dogId: string; status: DogStatus }

@@ -5,6 +5,7 @@ import type { Topic } from '@roamwell/contracts/topics';
 import type { Logger } from 'pino';
 
 import type { Database } from '../db/database';
+import type { AdviceModel } from '../integrations/advice/adviceModel';
 import type { Mailer } from '../integrations/mailer';
 import type { Clock } from './clock';
 import type { Settings } from './settings';
@@ -28,10 +29,14 @@ export type ServiceContext = {
   settings: Settings;
   broker: Broker;
   mailer: Mailer;
+  adviceModel: AdviceModel;
   pushGateway: PushSender;
   /** Wakes this process's workers before their next scheduled run. */
   signals: EventEmitter<{ notificationsDue: [] }>;
 };
 
 /** The part that an operator command can build from a database address alone. */
-export type JobContext = Omit<ServiceContext, 'settings' | 'mailer' | 'pushGateway'>;
+export type JobContext = Omit<
+  ServiceContext,
+  'settings' | 'mailer' | 'adviceModel' | 'pushGateway'
+>;

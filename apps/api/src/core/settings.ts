@@ -27,6 +27,11 @@ export const settingsSchema = z.object({
   ingestBatchSize: z.coerce.number('a positive number of messages').int().min(1).default(500),
   ingestConcurrency: z.coerce.number('a number from 1 to 10').int().min(1).max(10).default(2),
   webRoot: z.string().optional(),
+  adviceModelUrl: z
+    .url({ protocol: /^https?$/, error: 'an address such as http://127.0.0.1:11434/v1' })
+    .optional(),
+  adviceModelName: z.string().default('default'),
+  adviceModelApiKey: z.string().optional(),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 

@@ -12,6 +12,7 @@ type NewDog = DogProfile & {
   createdAt: Date;
 };
 export type DogRow = NewDog & {
+  neutered: boolean | null;
   dangerModeEnabled: boolean;
   vetPhone: string | null;
   photoHash: string | null;

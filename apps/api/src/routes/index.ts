@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 
 import type { ServiceContext } from '../core/context';
 import { registerAccountRoutes } from './accounts';
+import { registerAdviceRoutes } from './advice';
 import { registerAlertRoutes } from './alerts';
 import { registerCollarRoutes } from './collars';
 import { registerCommandRoutes } from './commands';
@@ -10,6 +11,7 @@ import { registerFenceRoutes } from './fences';
 import { registerHealthRoutes } from './health';
 import { registerHouseholdRoutes } from './households';
 import { registerIncidentRoutes } from './incidents';
+import { registerPlaceRoutes } from './places';
 import { registerServiceRoutes } from './service';
 import { registerTrackingRoutes } from './tracking';
 
@@ -25,4 +27,6 @@ export function registerRoutes(app: FastifyInstance, context: ServiceContext): v
   registerCommandRoutes(app, context);
   registerHealthRoutes(app, context);
   registerIncidentRoutes(app, context);
+  registerAdviceRoutes(app, context);
+  registerPlaceRoutes(app);
 }

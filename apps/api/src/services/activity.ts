@@ -56,9 +56,9 @@ async function requireSubject(
   return { ...profile, dogId, timeZone, now, today: getLocalDate(now, timeZone) };
 }
 
-async function loadDays(
+export async function loadDays(
   context: ServiceContext,
-  { dogId, timeZone, now }: Subject,
+  { dogId, timeZone, now }: Pick<Subject, 'dogId' | 'timeZone' | 'now'>,
   endDate: string,
   dayCount: number,
 ): Promise<{ series: MinuteSeries; days: DaySummary[] }> {

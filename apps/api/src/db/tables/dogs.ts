@@ -13,6 +13,7 @@ export type DogTables = {
     birthDate: string;
     sex: Dog['sex'];
     weightKg: number;
+    neutered: boolean | null;
     fenceFeedback: JSONColumnType<FenceFeedback>;
     dangerModeEnabled: Generated<boolean>;
     vetPhone: string | null;

@@ -1,4 +1,5 @@
 import type { AccountTables } from './accounts';
+import type { AdviceTables } from './advice';
 import type { AlertTables } from './alerts';
 import type { BeaconTables } from './beacons';
 import type { CommandTables } from './commands';
@@ -13,5 +14,6 @@ export type Tables = AccountTables &
   AlertTables &
   IncidentTables &
   HealthTables &
+  AdviceTables &
   BeaconTables &
   CommandTables;

@@ -1,0 +1,90 @@
+import type { Units } from '@roamwell/contracts/accounts';
+import type { AiMessage, PlanKind } from '@roamwell/contracts/advice';
+import type { Article } from '@roamwell/contracts/articles';
+
+import { findRelatedArticles } from './articleSearch';
+import { buildConditionCheck } from './conditionCheck';
+import type { DogData } from './dogData';
+import { formatArticleLink, formatList, joinBlocks } from './formatting';
+import { buildNutritionPlan } from './nutritionPlan';
+import { classifyQuestion } from './questions';
+import { buildTrainingPlan } from './trainingPlan';
+import { splitWords } from './words';
+
+const MAX_LINKED_ARTICLE_COUNT = 3;
+
+const VET_NOTE = "This isn't veterinary advice. See a vet right away for urgent symptoms.";
+const EMERGENCY_ANSWER = joinBlocks(
+  "**This could be an emergency.** Phone your vet or an emergency clinic, and don't wait for signs to show.",
+  formatList(
+    "Tell them your dog's weight, what happened and when.",
+    'Bring the packaging of anything that was swallowed.',
+    "Don't make your dog vomit or give any medicine unless the vet tells you to.",
+  ),
+  `More in ${formatArticleLink({ id: 'emergencies', title: 'the emergency guide' })}.`,
+);
+const MEDICATION_ANSWER =
+  "I can't advise on medicines or doses. Ask your vet before you give anything, since many medicines for people are poisonous to dogs.";
+const SYMPTOM_INTRODUCTION =
+  "I can't tell what causes a symptom or advise on a medical condition, so please talk to your vet. Here is what the collar recorded, which may help them.";
+const NO_ANSWER =
+  "I don't have an answer to that. I can work out a training plan, a nutrition plan or a condition check, and find articles on boundaries, recall, collar fit, fear, exercise and rest.";
+
+/** The whole input of an `AdviceModel`. */
+export type AdviceRequest = {
+  dog: DogData;
+  units: Units;
+  /** For a plan request, the plan's name. */
+  question: string;
+  /** Oldest first. */
+  recentMessages: Pick<AiMessage, 'role' | 'text'>[];
+};
+
+export const PLAN_BUILDERS: Record<PlanKind, (dog: DogData, units: Units) => string> = {
+  training: buildTrainingPlan,
+  nutrition: buildNutritionPlan,
+  condition: buildConditionCheck,
+};
+
+function recommendArticles({ dog, question }: AdviceRequest, articles: Article[]): string {
+  // A dog named Storm or Walker must not select an article.
+  const nameWords = splitWords(dog.profile.name);
+  const topicWords = splitWords(question).filter((word) => !nameWords.includes(word));
+  const links = findRelatedArticles(articles, topicWords.join(' '))
+    .slice(0, MAX_LINKED_ARTICLE_COUNT)
+    .map((article) => `${formatArticleLink(article)}: ${article.summary}`);
+  return links.length > 0
+    ? joinBlocks('This may help, from the Library:', formatList(...links))
+    : '';
+}
+
+/** Returns markdown: the matching plan, library articles, or a statement that there is neither. */
+export function calculateAnswer(request: AdviceRequest, articles: Article[]): string {
+  const { dog, units, question } = request;
+  const topic = classifyQuestion(question);
+  switch (topic) {
+    case 'emergency':
+      return EMERGENCY_ANSWER;
+    case 'medication':
+      return MEDICATION_ANSWER;
+    case 'symptom':
+      return joinBlocks(SYMPTOM_INTRODUCTION, buildConditionCheck(dog));
+    case 'training': {
+      // "How do I train her to stay?" names a subject that an article covers better than the plan.
+      const subject = question.replace(/\btrain\w*/gi, '');
+      return joinBlocks(
+        recommendArticles({ ...request, question: subject }, articles),
+        buildTrainingPlan(dog),
+      );
+    }
+    case undefined:
+      return recommendArticles(request, articles) || NO_ANSWER;
+    default:
+      return PLAN_BUILDERS[topic](dog, units);
+  }
+}
+
+/** The note is part of the text, so that a saved plan and every API client carry it. */
+export function appendVetNote(answer: string): string {
+  return joinBlocks(answer, `> ${VET_NOTE}`);
+}

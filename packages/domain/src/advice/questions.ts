@@ -1,0 +1,74 @@
+import type { AskRequest, PlanKind } from '@roamwell/contracts/advice';
+
+import { isUrgentQuestion } from './urgency';
+import { correctSpelling, createWordPattern, splitWords } from './words';
+
+type QuestionTopic = PlanKind | 'emergency' | 'medication' | 'symptom';
+
+const PLAN_QUESTIONS: Record<PlanKind, string> = {
+  training: 'Training plan',
+  nutrition: 'Nutrition plan',
+  condition: 'Condition check',
+};
+
+const TOPIC_TERMS = splitWords(`
+  medicine medication ibuprofen benadryl vomiting diarrhea lethargic nutrition calories portion
+  kibble overweight condition healthy training
+`);
+
+/** The first match wins, so that "won't eat her food" is a symptom and gets no feeding plan. */
+const TOPIC_PATTERNS: [QuestionTopic, RegExp][] = [
+  [
+    'medication',
+    createWordPattern(
+      'dos(e|es|age|ing)|mg|medic(ine|ation)s?|meds|drugs?|pills?|painkillers?|antibiotics?|sedat\\w+',
+      'aspirin|ibuprofen|advil|tylenol|paracetamol|acetaminophen|benadryl|melatonin|cbd',
+    ),
+  ],
+  [
+    'symptom',
+    createWordPattern(
+      'vomit\\w*|puk\\w+|(threw|throw\\w*) up|diarrhea|limp\\w*|cough\\w*|itch\\w*|lumps?|rash|fever',
+      'pain|hurts?|injur\\w+|sick|ill|unwell|lethargic|allerg\\w+|infect\\w+|diabet\\w+|kidneys?|pregnant',
+      '(not|isnt|wont|doesnt|hasnt|stopped|refus\\w+)( \\w+)? (eat\\w*|drink\\w*|food)|off (his|her) food',
+      '(losing|lost) weight',
+    ),
+  ],
+  [
+    'nutrition',
+    createWordPattern(
+      'nutrition\\w*|feeding|calories?|kcal|diet|portions?|meals?|kibble|(over|under)weight|fat|skinny',
+      '(much|many|often|what)( \\w+){0,5} (feed|fed|food|eat|treats)|(lose|gain) weight|food plan',
+    ),
+  ],
+  [
+    'condition',
+    createWordPattern(
+      'condition|health|healthy|tired|lazy|sluggish|than (usual|normal)|(less|more) active',
+      '(sleep|rest)\\w* (a lot|so much|too much|more|less|all day)|active enough',
+      '(how is|hows|how has)( \\w+){1,3} (doing|been)',
+    ),
+  ],
+  ['training', createWordPattern('train|training|obedience')],
+];
+
+export function classifyQuestion(question: string): QuestionTopic | undefined {
+  if (isUrgentQuestion(question)) return 'emergency';
+  const text = splitWords(question)
+    .map((word) => correctSpelling(word, TOPIC_TERMS))
+    .join(' ');
+  return TOPIC_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0];
+}
+
+/** Returns the text of the user's message, and the kind that its answer is saved as. */
+export function resolveQuestion({ question = '', planKind }: AskRequest): {
+  question: string;
+  planKind: PlanKind;
+} {
+  if (planKind) return { question: PLAN_QUESTIONS[planKind], planKind };
+  const topic = classifyQuestion(question) ?? 'training';
+  return {
+    question,
+    planKind: topic === 'training' || topic === 'nutrition' ? topic : 'condition',
+  };
+}

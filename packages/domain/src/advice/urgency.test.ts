@@ -1,0 +1,122 @@
+import { expect, test } from 'vitest';
+
+import { isUrgentQuestion } from './urgency';
+
+const URGENT_QUESTIONS = {
+  breathing: [
+    'he can’t breathe',
+    'HE CANT BREATH HELP',
+    'trouble breathign',
+    'shes breething really fast',
+    'brething wierd',
+    'not breathing',
+    'i think hes chocking',
+    'gasping for air',
+    'her gums look kind of blue',
+    'strugling to breath',
+  ],
+  collapse: [
+    'she just colapsed',
+    'collasped in the yard',
+    'he passed out',
+    'wont wake up',
+    "can't stand up",
+    'unconcious!!!',
+    'fell over and isnt moving',
+  ],
+  seizure: [
+    'having a siezure',
+    'seisure what do i do',
+    'he had a seezure',
+    'sezure',
+    'she is siezing',
+    'convulsing',
+    'had a fit',
+    'shaking uncontrolably',
+    'seziure',
+  ],
+  abdomen: [
+    'swollen abdomen',
+    'her tummy is swolen',
+    'stomache is rock hard',
+    'his belly looks huge',
+    'bloted',
+    'keeps retching and nothing comes up',
+  ],
+  heat: [
+    'heatstroke?',
+    'heat-stroke',
+    'heat strok',
+    'i think he overheeted',
+    'was left in a hot car',
+  ],
+  bleeding: ['bleeding alot', 'paw wont stop bleding', 'theres blood everywhere', 'bleeeeeding'],
+  vehicle: [
+    'hit by a car',
+    'a truck just hit her',
+    'got ran over',
+    'clipped by a van but seems ok',
+    'hit by a cra',
+  ],
+  poison: [
+    'ate choclate',
+    'CHOCOLATE!!',
+    'chcolate cake',
+    'stole some choccy',
+    'xylitol',
+    'zylitol gum',
+    'xilatol',
+    'ate sugar-free gum',
+    '3grapes',
+    'ate a garpe',
+    'ate some graps',
+    'raisens',
+    'rasins',
+    'ate an oinon',
+    'onoins',
+    'licked anti-freeze',
+    'antifreze',
+    'rat posion',
+    'got into the mouse bait',
+    'rodent bait',
+    'swalowed my ibuprofin',
+  ],
+};
+
+test.each(Object.entries(URGENT_QUESTIONS))('flags %s questions', (_category, questions) => {
+  expect(questions.filter((question) => !isUrgentQuestion(question))).toEqual([]);
+});
+
+test('does not flag ordinary questions with similar words', () => {
+  const questions = [
+    '',
+    'Nutrition plan',
+    'How should the collar fit?',
+    'Are collars waterproof?',
+    'Tips for raising a puppy',
+    'What is your opinion on breeding?',
+    'Feeding twice a day?',
+    'She has bad breath',
+    'He begs while I am cooking',
+    'Can he come on the boat?',
+    'He chases cars',
+    'What do the graphs show?',
+    'She loves belly rubs',
+    'He keeps sneezing',
+    'He is overeating',
+    "She won't stand still",
+    'Teaching her fetching',
+    'The positioning is off',
+    'He is not responding to recall',
+    'How do I teach an emergency recall?',
+    'Collar sizing',
+    'Is he a good boy?',
+    'It is hard breaking this habit',
+    'How much should my chocolate lab eat?',
+  ];
+  expect(questions.filter(isUrgentQuestion)).toEqual([]);
+});
+
+test('flags a poison beside a breed that is named after it', () => {
+  expect(isUrgentQuestion('my chocolate lab ate chocolate')).toBe(true);
+});
