@@ -14,6 +14,7 @@ const TRANSFORMED_PACKAGES = [
   'flatqueue',
   'robust-predicates',
   'marked',
+  '@jsamr',
   'github-slugger',
 ];
 

@@ -34,6 +34,13 @@ export const dogs = {
     birthDateHint: 'Your best guess is fine.',
     birthDateInFuture: "The birth date can't be in the future",
     sex: 'Sex',
+    neutered: {
+      label: 'Neutered or spayed (optional)',
+      hint: 'Used for feeding advice.',
+      yes: 'Yes',
+      no: 'No',
+      unknown: 'Not sure',
+    },
     weight: { metric: 'Weight (kg)', imperial: 'Weight (lb)' },
     weightInvalid: { metric: 'Enter a weight like 12.5 kg', imperial: 'Enter a weight like 28 lb' },
     weightOutOfRange: 'Enter a weight between {{min}} and {{max}}',

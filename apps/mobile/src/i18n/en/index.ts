@@ -1,3 +1,4 @@
+import { advice } from './advice';
 import { alerts } from './alerts';
 import { auth } from './auth';
 import { beacons } from './beacons';
@@ -10,6 +11,7 @@ import { dogSelection } from './dogSelection';
 import { fences } from './fences';
 import { health } from './health';
 import { history } from './history';
+import { library } from './library';
 import { liveMap } from './liveMap';
 import { map } from './map';
 import { places } from './places';
@@ -20,6 +22,7 @@ import { vet } from './vet';
 
 /** One namespace per feature. */
 export const en = {
+  advice,
   alerts,
   auth,
   beacons,
@@ -32,6 +35,7 @@ export const en = {
   fences,
   health,
   history,
+  library,
   liveMap,
   map,
   places,

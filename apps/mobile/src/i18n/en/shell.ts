@@ -1,5 +1,5 @@
 export const shell = {
-  tabs: { map: 'Map', health: 'Health', trainer: 'Trainer', more: 'More' },
+  tabs: { map: 'Map', health: 'Health', trainer: 'Trainer', advice: 'Advice', more: 'More' },
   openProfile: 'Your profile',
   chooseDate: 'Choose a date',
   pageTitle: '{{title}} · Roamwell',
@@ -8,6 +8,7 @@ export const shell = {
     title: 'Manage',
     fences: { title: 'Fences', subtitle: 'Safe and restricted areas' },
     beacons: { title: 'Beacons', subtitle: 'Indoors and small areas' },
+    library: { title: 'Library', subtitle: 'Training guides' },
     settings: { title: 'Settings', subtitle: 'Account, units and alerts' },
   },
   notFound: {

@@ -18,9 +18,9 @@ export type DogFormValues = Omit<DogProfile, 'weightKg'> & { weightKg: string };
 type FormContext = { units: Units; today: string; initialProfile?: DogProfile };
 
 export function getDefaultValues({ units, initialProfile }: FormContext): Partial<DogFormValues> {
-  if (!initialProfile) return { name: '', breed: '', birthDate: '', weightKg: '' };
-  const { name, breed, birthDate, sex, weightKg } = initialProfile;
-  return { name, breed, birthDate, sex, weightKg: formatWeightInput(weightKg, units) };
+  if (!initialProfile) return { name: '', breed: '', birthDate: '', weightKg: '', neutered: null };
+  const { name, breed, birthDate, sex, neutered, weightKg } = initialProfile;
+  return { name, breed, birthDate, sex, neutered, weightKg: formatWeightInput(weightKg, units) };
 }
 
 /** Parses a typed weight into kilograms. */

@@ -13,6 +13,7 @@ const TABS = [
   { route: 'index', titleKey: 'tabs.map', icon: 'map' },
   { route: 'health', titleKey: 'tabs.health', icon: 'heart' },
   { route: 'trainer', titleKey: 'tabs.trainer', icon: 'megaphone' },
+  { route: 'advice', titleKey: 'tabs.advice', icon: 'chatbubble-ellipses' },
   { route: 'more', titleKey: 'tabs.more', icon: 'grid' },
 ] as const;
 

@@ -18,6 +18,7 @@ import { AppHeader } from '../components/AppHeader';
 const TILES = [
   { name: 'fences', href: '/fences', icon: 'shield-checkmark-outline', tone: 'safe' },
   { name: 'beacons', href: '/beacons', icon: 'radio-outline', tone: 'restricted' },
+  { name: 'library', href: '/library', icon: 'book-outline', tone: 'accent' },
   { name: 'settings', href: '/settings', icon: 'settings-outline', tone: 'rest' },
 ] as const;
 

@@ -6,6 +6,7 @@ import { Section } from '@/src/components/layout/Section';
 import { DogSwitcher } from '@/src/features/dogs/selection/DogSwitcher';
 import { NoDogFallback } from '@/src/features/dogs/selection/NoDogFallback';
 import { useSelectedDog } from '@/src/features/dogs/selection/useSelectedDog';
+import { LibrarySection } from '@/src/features/library/components/LibrarySection';
 import { AppHeader } from '@/src/features/shell/components/AppHeader';
 
 import { AvailabilityNotice } from '../components/AvailabilityNotice';
@@ -30,6 +31,7 @@ export function TrainerScreen(): ReactElement {
       ) : (
         <NoDogFallback message={t('noDog')} />
       )}
+      <LibrarySection />
     </Screen>
   );
 }

@@ -10,6 +10,9 @@ import { FormTextField } from '@/src/components/ui/FormTextField';
 
 import type { DogFormValues } from '../../utils/dogForm';
 
+const NEUTERED_VALUES = { yes: true, no: false, unknown: null };
+const NEUTERED_KEYS = ['yes', 'no', 'unknown'] as const;
+
 type Props = {
   form: UseFormReturn<DogFormValues, unknown, DogProfile>;
   units: Units;
@@ -81,6 +84,19 @@ export function ProfileFields({ form: { control, setFocus }, units, today }: Pro
         inputMode="decimal"
         label={t(`form.weight.${units}`)}
         name="weightKg"
+      />
+      <Controller
+        control={control}
+        name="neutered"
+        render={({ field }) => (
+          <ChoiceGroup
+            choices={NEUTERED_KEYS.map((value) => ({ value, label: t(`form.neutered.${value}`) }))}
+            hint={t('form.neutered.hint')}
+            label={t('form.neutered.label')}
+            onChange={(key) => field.onChange(NEUTERED_VALUES[key])}
+            value={NEUTERED_KEYS.find((key) => NEUTERED_VALUES[key] === field.value)}
+          />
+        )}
       />
     </>
   );
