@@ -1,11 +1,20 @@
 import type { ConsoleSnapshot } from '../snapshot';
 import { createElement, createTimeElement, renderList } from './dom';
 
+function createLinkedText(text: string): (Node | string)[] {
+  // `split` puts each captured URL at an odd index.
+  return text
+    .split(/(https?:\/\/\S+)/)
+    .map((part, index) =>
+      index % 2 === 1 ? createElement('a', { href: part, target: '_blank' }, part) : part,
+    );
+}
+
 function createMessage(ts: string, recipient: string, title: string, text: string): HTMLElement[] {
   return [
     createElement('strong', {}, title),
     createElement('p', { className: 'note' }, createTimeElement(ts), ` to ${recipient}`),
-    createElement('p', {}, text.trim()),
+    createElement('p', {}, ...createLinkedText(text.trim())),
   ];
 }
 
@@ -24,7 +33,7 @@ export function renderLists({ unclaimedCollars, pushes, mail }: ConsoleSnapshot)
   renderList(
     'mail',
     mail,
-    'No e-mail yet. An alert that no app confirms within 15 s arrives here.',
+    'No e-mail yet. Sign-in links, invites and unconfirmed alerts arrive here.',
     ({ ts, to, subject, text }) => createMessage(ts, to, subject, text),
   );
 }

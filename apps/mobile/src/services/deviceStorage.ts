@@ -55,6 +55,14 @@ async function deleteItem(key: string): Promise<void> {
   await removeReferencedValue(item);
 }
 
+type ItemPredicate = (key: string, value: string) => boolean;
+
+async function deleteMatchingItems(isMatch: ItemPredicate): Promise<void> {
+  for (const key of await AsyncStorage.getAllKeys()) {
+    if (isMatch(key, (await readItem(key)) ?? '')) await deleteItem(key);
+  }
+}
+
 async function deleteAllItems(): Promise<void> {
   await Promise.all([AsyncStorage.clear(), largeValueStorage.removeAllValues()]);
 }
@@ -65,5 +73,7 @@ export const deviceStorage = {
   setItem: (key: string, value: string): Promise<void> =>
     enqueueOperation(() => writeItem(key, value)),
   removeItem: (key: string): Promise<void> => enqueueOperation(() => deleteItem(key)),
+  removeMatchingItems: (isMatch: ItemPredicate): Promise<void> =>
+    enqueueOperation(() => deleteMatchingItems(isMatch)),
   removeAllItems: (): Promise<void> => enqueueOperation(deleteAllItems),
 };

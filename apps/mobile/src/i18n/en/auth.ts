@@ -2,10 +2,13 @@ export const auth = {
   name: 'Your name',
   email: 'E-mail',
   password: 'Password',
+  currentPassword: 'Current password',
+  openInApp: 'Open in the Roamwell app',
   signIn: {
     title: 'Room to roam',
     message: 'Know where your dog is, wherever you are.',
     action: 'Sign in',
+    useLink: 'No password? E-mail me a link',
     createAccount: 'Create an account',
   },
   signUp: {
@@ -14,7 +17,60 @@ export const auth = {
     message: 'Then add your dog and pair the collar.',
     passwordHint: 'At least {{minLength}} characters',
     action: 'Create account',
+    useLink: 'E-mail me a link instead',
     haveAccount: 'I already have an account',
+  },
+  invite: { title: "You've been invited", message: 'Sign in or sign up to join the household.' },
+  link: {
+    screenTitle: 'Sign-in link',
+    requestTitle: 'No password needed',
+    requestMessage:
+      "We'll e-mail you a link that signs you in. If you forgot your password, you can then set a new one.",
+    send: 'Send link',
+    sentTitle: 'Check your e-mail',
+    sentMessage:
+      "A link is on its way to {{email}}. It works once, for {{minutes}} minutes. If you don't see it, look in your spam folder.",
+    sendAgain: 'Send another link',
+    readyTitle: 'Welcome to Roamwell',
+    readyMessage: "One more tap and you're in.",
+    replaceMessage:
+      "You're already signed in here. This link switches to the account that it was sent to.",
+    invalidTitle: "That link doesn't work",
+    incomplete:
+      'Part of the link is missing. Open it from your e-mail again, or ask for a new one.',
+    requestNew: 'Get a new link',
+    openMap: 'Go to the map',
+    signedIn: "You're signed in",
+    forgotPassword: 'Forgot your password?',
+    setPassword: 'Set a new one',
+  },
+  newPassword: {
+    screenTitle: 'Set a new password',
+    message: "Your other devices will be signed out. You'll stay signed in here.",
+    firstTitle: 'Choose a password',
+    firstMessage:
+      "You're signed in. Any password from before you confirmed your e-mail address no longer works.",
+    membersTitle: 'Your dogs are shared with {{names}}',
+    membersMessage: "If you didn't invite them, remove them under More, Household.",
+    label: 'New password',
+    save: 'Save password',
+    saved: 'Password saved',
+    skip: "Not now, I'll use links",
+  },
+  deleteAccount: {
+    title: 'Delete account',
+    message: "This can't be undone. Here is what you would lose.",
+    account: 'Your account, fences and beacons',
+    dogsMessage:
+      'Their positions, health records and plans are deleted. Their collars are unpaired, and stop tracking and enforcing fences.',
+    households: 'Sharing',
+    householdsMessage:
+      "Your own household's members lose access to it, and you leave any household that you joined.",
+    action: 'Delete my account',
+    confirmTitle: 'Delete your account?',
+    confirmMessage: '{{email}} and everything in your own household will be deleted for good.',
+    confirm: 'Delete for good',
+    deleted: 'Your account is deleted',
   },
   signOut: {
     action: 'Sign out',

@@ -27,7 +27,7 @@ function omitSupersededAlerts(alerts: Alert[]): Alert[] {
 
 /** Presents alerts whose push was missed, when polling or a refetch first lists them. */
 function useMissedAlerts(openAlert: AlertHandler): void {
-  const userId = useAccount().user.id;
+  const { id: userId, mutedAlertKinds } = useAccount().user;
   const alerts = useAlerts().data?.pages[0].items;
   const previousAlertsRef = useRef<Alert[]>(undefined);
 
@@ -38,7 +38,10 @@ function useMissedAlerts(openAlert: AlertHandler): void {
     if (!alerts || !previousAlerts) return;
     const previousIds = new Set(previousAlerts.map(({ id }) => id));
     const missedAlerts = omitSupersededAlerts(alerts).filter(
-      ({ id, readBy, ts }) =>
+      ({ id, kind, readBy, ts }) =>
+        // Presenting a test alert from the list would hide that its push failed.
+        kind !== 'test' &&
+        !mutedAlertKinds.includes(kind) &&
         getServerNowMs() - Date.parse(ts) < MAX_MISSED_ALERT_AGE_MS &&
         !previousIds.has(id) &&
         !readBy.includes(userId) &&
@@ -46,7 +49,7 @@ function useMissedAlerts(openAlert: AlertHandler): void {
     );
     // Oldest first, which leaves the newest in the toast.
     for (const alert of missedAlerts.reverse()) void presentAlert(alert, openAlert);
-  }, [alerts, openAlert, userId]);
+  }, [alerts, mutedAlertKinds, openAlert, userId]);
 }
 
 /** Receives, presents and confirms alerts for as long as a user is signed in. */

@@ -6,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { FormErrorBanner } from '@/src/components/feedback/FormErrorBanner';
 import { FormTextField } from '@/src/components/ui/FormTextField';
 
+import { EmailField } from './EmailField';
+
 type Props = { isNewAccount?: boolean; onSubmit: () => void };
 
 /** The `email` and `password` fields of the enclosing `FormProvider`, with its error banner. */
@@ -14,16 +16,8 @@ export function CredentialFields({ isNewAccount, onSubmit }: Props): ReactElemen
   const { control, setFocus } = useFormContext<SignInRequest>();
   return (
     <>
-      <FormTextField
-        autoCapitalize="none"
-        autoComplete="email"
-        autoCorrect={false}
-        control={control}
+      <EmailField
         enterKeyHint="next"
-        icon="mail-outline"
-        inputMode="email"
-        label={t('email')}
-        name="email"
         onSubmitEditing={() => setFocus('password')}
         submitBehavior="submit"
         // iOS offers saved passwords only beside a `username` field.

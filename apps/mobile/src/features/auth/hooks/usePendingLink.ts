@@ -1,15 +1,20 @@
 import { useLinkingURL } from 'expo-linking';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
+import { create } from 'zustand';
 
 import { useSessionStore } from '@/src/services/session';
 
 import { parseLinkHref } from '../utils/parseLinkHref';
 
-let pendingHref: string | null = null;
+const usePendingLinkStore = create<{ href: string | null }>(() => ({ href: null }));
+
+export function usePendingHref(): string | null {
+  return usePendingLinkStore().href;
+}
 
 export function clearPendingLink(): void {
-  pendingHref = null;
+  usePendingLinkStore.setState({ href: null });
 }
 
 /** Remembers a link that is opened while signed out, since the route guard drops it. */
@@ -17,7 +22,7 @@ export function useLinkCapture(isSessionRestored: boolean): void {
   const url = useLinkingURL();
   useEffect(() => {
     if (url && isSessionRestored && !useSessionStore.getState().credentials) {
-      pendingHref = parseLinkHref(url) ?? pendingHref;
+      usePendingLinkStore.setState(({ href }) => ({ href: parseLinkHref(url) ?? href }));
     }
   }, [url, isSessionRestored]);
 }
@@ -25,8 +30,9 @@ export function useLinkCapture(isSessionRestored: boolean): void {
 /** Opens the remembered link once the signed-in navigator is mounted. */
 export function usePendingLink(isNavigatorMounted: boolean): void {
   useEffect(() => {
-    if (!isNavigatorMounted || !pendingHref) return;
-    router.navigate(pendingHref);
+    const { href } = usePendingLinkStore.getState();
+    if (!isNavigatorMounted || !href) return;
+    router.navigate(href);
     clearPendingLink();
   }, [isNavigatorMounted]);
 }

@@ -17,6 +17,7 @@ import { spacing } from '@/src/theme';
 
 import { AuthHeading } from '../components/AuthHeading';
 import { CredentialFields } from '../components/CredentialFields';
+import { PendingInviteNotice } from '../components/PendingInviteNotice';
 import { useSignIn } from '../hooks/useAuthentication';
 
 export function SignInScreen(): ReactElement {
@@ -34,8 +35,9 @@ export function SignInScreen(): ReactElement {
         <View style={styles.brand}>
           <Wordmark />
         </View>
+        <PendingInviteNotice />
         <AuthHeading
-          illustration={<DogIllustration scene="welcome" width={isShortWindow ? 120 : 260} />}
+          illustration={<DogIllustration scene="welcome" width={isShortWindow ? 120 : 220} />}
           message={t('signIn.message')}
           title={t('signIn.title')}
         />
@@ -47,6 +49,13 @@ export function SignInScreen(): ReactElement {
             isBusy={form.formState.isSubmitting}
             label={t('signIn.action')}
             onPress={submitForm}
+          />
+          <Button
+            label={t('signIn.useLink')}
+            onPress={() =>
+              router.push({ pathname: '/sign-in-link', params: { email: form.getValues('email') } })
+            }
+            variant="plain"
           />
           <Button
             label={t('signIn.createAccount')}

@@ -62,6 +62,13 @@ export function SignUpScreen(): ReactElement {
             onPress={submitForm}
           />
           <Button
+            label={t('signUp.useLink')}
+            onPress={() =>
+              router.push({ pathname: '/sign-in-link', params: { email: form.getValues('email') } })
+            }
+            variant="plain"
+          />
+          <Button
             label={t('signUp.haveAccount')}
             onPress={() => router.dismissTo('/sign-in')}
             variant="plain"

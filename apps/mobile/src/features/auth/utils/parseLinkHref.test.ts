@@ -8,6 +8,8 @@ test.each([
   ['https://roamwell.test//alerts', '/alerts'],
   ['https://roamwell.test/', null],
   ['https://roamwell.test/sign-up', null],
+  ['https://roamwell.test/join#code=7K3M', '/join#code=7K3M'],
+  ['roamwell://magic-link?token=secret', null],
   ['roamwell://', null],
   ['mailto:owner@roamwell.test', null],
 ])('maps %s to %s', (url, expectedHref) => {

@@ -1,5 +1,5 @@
 const LINK_PATTERN = /^(?:https?:\/\/[^/?#]*|roamwell:)\/*(.*)$/;
-const SIGNED_OUT_ROUTE_PATTERN = /^sign-(in|up)\b/;
+const SIGNED_OUT_ROUTE_PATTERN = /^(sign-in|sign-up|magic-link)\b/;
 
 /** The in-app path and query of `url`, or null when it names no screen behind sign-in. */
 export function parseLinkHref(url: string): string | null {

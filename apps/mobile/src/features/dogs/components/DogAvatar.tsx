@@ -7,13 +7,8 @@ import Svg from 'react-native-svg';
 import { DogHead } from '@/src/components/brand/DogHead';
 import { COATS } from '@/src/components/brand/palette';
 import { resolveApiUrl } from '@/src/services/apiClient';
-import { onSessionEnd, useSessionStore } from '@/src/services/session';
+import { useSessionStore } from '@/src/services/session';
 import { radius, useColors } from '@/src/theme';
-
-onSessionEnd(() => {
-  void Image.clearMemoryCache();
-  void Image.clearDiskCache();
-});
 
 type Props = {
   dog: Pick<Dog, 'id' | 'photoUrl'>;

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -22,6 +23,12 @@ export function AccountSection(): ReactElement {
           title={t('account.name')}
         />
         <ListRow icon="at-outline" subtitle={user.email} title={t('account.email')} />
+        <ListRow
+          icon="key-outline"
+          onPress={() => router.push('/account/password')}
+          subtitle={t(user.hasPassword ? 'account.changePassword' : 'account.noPassword')}
+          title={t('account.password')}
+        />
       </ListCard>
       {isEditing && <NameSheet onClose={() => setIsEditing(false)} />}
     </Section>

@@ -1,16 +1,22 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '@/src/components/feedback/Banner';
+import { ErrorBanner } from '@/src/components/feedback/ErrorBanner';
 import { Section } from '@/src/components/layout/Section';
+import { Button } from '@/src/components/ui/Button';
 import { ListCard } from '@/src/components/ui/Card';
 import { ListRow } from '@/src/components/ui/ListRow';
-import { NotificationBanner } from '@/src/features/alerts/components/NotificationBanner';
+import { useAccount } from '@/src/features/household/hooks/useAccount';
+
+import { useSendTestAlert } from '../hooks/useSendTestAlert';
 
 export function AlertDeliverySection(): ReactElement {
   const { t } = useTranslation('settings');
+  const { email } = useAccount().user;
+  const testAlert = useSendTestAlert();
   return (
     <Section title={t('alerts.title')}>
-      <NotificationBanner />
       <ListCard>
         <ListRow
           icon="notifications-outline"
@@ -25,6 +31,21 @@ export function AlertDeliverySection(): ReactElement {
           tone="warning"
         />
       </ListCard>
+      <Button
+        icon="paper-plane-outline"
+        isBusy={testAlert.isPending}
+        label={t('alerts.sendTest')}
+        onPress={testAlert.mutate}
+        variant="secondary"
+      />
+      {testAlert.isSuccess && (
+        <Banner
+          icon="checkmark-circle-outline"
+          message={t('alerts.testSent', { email })}
+          tone="safe"
+        />
+      )}
+      <ErrorBanner error={testAlert.error} />
     </Section>
   );
 }

@@ -4,17 +4,36 @@ import {
   type User,
   type UserUpdate,
 } from '@roamwell/contracts/accounts';
+import type { DogAlertKind } from '@roamwell/contracts/alerts';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
+import { showErrorToast } from '@/src/components/feedback/Toasts';
+import { patchAccount } from '@/src/features/household/api/accountCache';
 import { callApi } from '@/src/services/apiClient';
 import { queryClient } from '@/src/services/queryClient';
 
+/** Updates run one at a time, so each starts from the result of the one before. */
+const USER_MUTATION_OPTIONS = {
+  scope: { id: 'user' },
+  onSuccess: (user: User): Promise<void> => patchAccount(() => ({ user })),
+};
+
 export function useUpdateUser(): UseMutationResult<User, Error, UserUpdate> {
   return useMutation({
+    ...USER_MUTATION_OPTIONS,
     mutationFn: (body) => callApi(accountEndpoints.updateUser, { body }),
-    async onSuccess(user) {
-      await queryClient.cancelQueries({ queryKey: ['account'] });
-      queryClient.setQueryData<Account>(['account'], (account) => account && { ...account, user });
+  });
+}
+
+export function useSetAlertEnabled(kind: DogAlertKind): UseMutationResult<User, Error, boolean> {
+  return useMutation({
+    ...USER_MUTATION_OPTIONS,
+    mutationFn(isEnabled) {
+      const mutedKinds = queryClient.getQueryData<Account>(['account'])?.user.mutedAlertKinds ?? [];
+      const otherKinds = mutedKinds.filter((mutedKind) => mutedKind !== kind);
+      const mutedAlertKinds = isEnabled ? otherKinds : [...otherKinds, kind];
+      return callApi(accountEndpoints.updateUser, { body: { mutedAlertKinds } });
     },
+    onError: (error) => showErrorToast(error),
   });
 }

@@ -3,6 +3,7 @@ import { useCommandUpdates } from '@/src/features/commands/hooks/useCommandUpdat
 import { useDogUpdates } from '@/src/features/dogs/hooks/useDogUpdates';
 import { useFenceUpdates } from '@/src/features/fences/hooks/useFenceUpdates';
 import { useHouseholdEvents } from '@/src/features/household/hooks/useHouseholdEvents';
+import { useHouseholdRemoval } from '@/src/features/household/hooks/useHouseholdRemoval';
 import { invalidateResource } from '@/src/services/queryClient';
 
 /** Runs each feature's background work for as long as a user is signed in. */
@@ -10,6 +11,7 @@ export function LiveUpdates(): null {
   useHouseholdEvents((event) => {
     if (event.type === 'recordsChanged') void invalidateResource(event.resource);
   });
+  useHouseholdRemoval();
   useDogUpdates();
   useFenceUpdates();
   useAlertUpdates();

@@ -1,0 +1,1 @@
+export { TimeZoneScreen as default } from '@/src/features/settings/screens/TimeZoneScreen';

@@ -1,0 +1,1 @@
+export { RequestLinkScreen as default } from '@/src/features/auth/screens/RequestLinkScreen';

@@ -1,0 +1,30 @@
+import type { Account } from '@roamwell/contracts/accounts';
+import type { Household } from '@roamwell/contracts/households';
+
+import { queryClient } from '@/src/services/queryClient';
+
+/** Cancels a fetch in flight first, since its reply may predate the change. */
+export async function patchAccount(
+  getChanges: (account: Account) => Partial<Account>,
+): Promise<void> {
+  await queryClient.cancelQueries({ queryKey: ['account'], exact: true });
+  queryClient.setQueryData<Account>(
+    ['account'],
+    (account) => account && { ...account, ...getChanges(account) },
+  );
+}
+
+/** Replaces a household, or adds it as the newest membership. */
+export function cacheHousehold(household: Household): Promise<void> {
+  return patchAccount(({ households }) => ({
+    households: households.some(({ id }) => id === household.id)
+      ? households.map((cached) => (cached.id === household.id ? household : cached))
+      : [household, ...households],
+  }));
+}
+
+export function removeCachedHousehold(householdId: string): Promise<void> {
+  return patchAccount(({ households }) => ({
+    households: households.filter(({ id }) => id !== householdId),
+  }));
+}
