@@ -11,6 +11,7 @@ import { dogSelection } from './dogSelection';
 import { fences } from './fences';
 import { health } from './health';
 import { history } from './history';
+import { household } from './household';
 import { library } from './library';
 import { liveMap } from './liveMap';
 import { map } from './map';
@@ -35,6 +36,7 @@ export const en = {
   fences,
   health,
   history,
+  household,
   library,
   liveMap,
   map,

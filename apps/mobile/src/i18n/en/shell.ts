@@ -9,6 +9,7 @@ export const shell = {
     fences: { title: 'Fences', subtitle: 'Safe and restricted areas' },
     beacons: { title: 'Beacons', subtitle: 'Indoors and small areas' },
     library: { title: 'Library', subtitle: 'Training guides' },
+    household: { title: 'Household', subtitle: 'People and invites' },
     settings: { title: 'Settings', subtitle: 'Account, units and alerts' },
   },
   notFound: {

@@ -10,6 +10,7 @@ import { InitialAvatar } from '@/src/components/ui/InitialAvatar';
 import { Text } from '@/src/components/ui/Text';
 import { Tile, TileGrid } from '@/src/components/ui/Tile';
 import { DogListSection } from '@/src/features/dogs/components/DogListSection';
+import { HouseholdSwitcher } from '@/src/features/household/components/HouseholdSwitcher';
 import { useAccount, useHousehold } from '@/src/features/household/hooks/useAccount';
 import { spacing } from '@/src/theme';
 
@@ -19,6 +20,7 @@ const TILES = [
   { name: 'fences', href: '/fences', icon: 'shield-checkmark-outline', tone: 'safe' },
   { name: 'beacons', href: '/beacons', icon: 'radio-outline', tone: 'restricted' },
   { name: 'library', href: '/library', icon: 'book-outline', tone: 'accent' },
+  { name: 'household', href: '/household', icon: 'people-outline', tone: 'primary' },
   { name: 'settings', href: '/settings', icon: 'settings-outline', tone: 'rest' },
 ] as const;
 
@@ -43,6 +45,7 @@ export function MoreScreen(): ReactElement {
           </Text>
         </View>
       </View>
+      <HouseholdSwitcher />
       <DogListSection />
       <Section title={t('tiles.title')}>
         <TileGrid>
