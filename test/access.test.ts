@@ -10,6 +10,7 @@ import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { createInvite, createMember, createOwner, requestMagicToken } from './support/accounts';
 import { RAISED_REST_PLANS } from './support/activityPlans';
 import { createAlert } from './support/alerts';
+import { buildBeaconBody, createBeacon } from './support/beacons';
 import { createMonitoredDog } from './support/health';
 import { connectApp, connectClient } from './support/mqttClients';
 import { buildPhotoForm, uploadPhoto } from './support/photos';
@@ -36,6 +37,7 @@ const PAST_DATE = '2025-01-01';
 const NOTE_BODY = { date: PAST_DATE, text: 'Limping' };
 const WEIGHT_BODY = { date: PAST_DATE, weightKg: 11 };
 
+const generateSerial = () => randomUUID().slice(0, 8);
 const generateEmail = () => `${randomUUID()}@roamwell.test`;
 
 /** Makes a set-up call, and returns the body of its reply. */
@@ -48,6 +50,9 @@ function callRoute(account, route, input) {
 const buildHouseholdQuery = ({ householdId }) => ({ query: { householdId } });
 const buildDogParams = ({ dog }) => ({ params: { id: dog.id } });
 const buildFenceParams = ({ fence }) => ({ params: { id: fence.id } });
+const buildBeaconParams = async ({ owner }) => ({
+  params: await createBeacon(owner, { serial: generateSerial() }),
+});
 const buildAlertParams = async ({ dog }) => ({ params: await createAlert(server, dog) });
 const addBody = (buildRequest, body) => async (household) => ({
   ...(await buildRequest(household)),
@@ -162,6 +167,15 @@ const ROUTE_TABLE = [
   ['POST /dogs/:id/pause (2 h)', MEMBER, addBody(buildDogParams, { durationMinutes: 120 })],
   ['POST /dogs/:id/pause (8 h)', OWNER, addBody(buildDogParams, { durationMinutes: 480 })],
   ['DELETE /dogs/:id/pause', MEMBER, buildDogParams],
+
+  ['GET /beacons', MEMBER, buildHouseholdQuery],
+  [
+    'POST /beacons',
+    OWNER,
+    ({ householdId }) => ({ body: buildBeaconBody({ householdId, serial: generateSerial() }) }),
+  ],
+  ['PUT /beacons/:id', OWNER, addBody(buildBeaconParams, buildBeaconBody({ radiusM: 9 }))],
+  ['DELETE /beacons/:id', OWNER, buildBeaconParams],
 
   ['GET /fences', MEMBER, buildHouseholdQuery],
   ['POST /fences', OWNER, ({ householdId }) => ({ body: buildFenceBody({ householdId }) })],

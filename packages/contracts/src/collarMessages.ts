@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { beaconSerialSchema, beaconSettingsSchema } from './beacons';
 import { commandKindSchema } from './commands';
 import {
   idSchema,
@@ -21,6 +22,7 @@ const MAX_COLLAR_TEXT_LENGTH = 200;
 const collarTextSchema = z
   .string()
   .overwrite((text) => normalizeLine(text.slice(0, MAX_COLLAR_TEXT_LENGTH)));
+const batteryPctSchema = z.number().min(0).max(100).overwrite(Math.round);
 const configVersionSchema = z.int().min(0);
 
 const reportedFixSchema = z.object({
@@ -47,7 +49,7 @@ export const uplinkMessageSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('collarStatus'),
     ts: timestampSchema,
-    batteryPct: z.number().min(0).max(100).overwrite(Math.round),
+    batteryPct: batteryPctSchema,
     charging: z.boolean(),
     feedbackMode: feedbackModeSchema.nullish(),
   }),
@@ -80,6 +82,12 @@ export const uplinkMessageSchema = z.discriminatedUnion('type', [
     status: z.enum(['delivered', 'executed', 'failed']),
     reason: collarTextSchema.nullish(),
   }),
+  z.object({
+    type: z.literal('beaconAck'),
+    serial: beaconSerialSchema,
+    version: z.int().min(1),
+    batteryPct: batteryPctSchema,
+  }),
 ]);
 export type UplinkMessage = z.infer<typeof uplinkMessageSchema>;
 export type UplinkOf<Type extends UplinkMessage['type']> = Extract<UplinkMessage, { type: Type }>;
@@ -100,14 +108,7 @@ const configMessageSchema = z.object({
       polygon: polygonSchema.optional(),
     }),
   ),
-  beacons: z.array(
-    z.object({
-      serial: z.string(),
-      version: z.int(),
-      mode: z.enum(['keepAway', 'keepClose']),
-      radiusM: z.int(),
-    }),
-  ),
+  beacons: z.array(beaconSettingsSchema),
   fenceFeedback: fenceFeedbackSchema,
   pausedUntil: timestampSchema.nullable(),
   dangerModeEnabled: z.boolean(),

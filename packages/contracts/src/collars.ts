@@ -8,6 +8,7 @@ export type SyncState = z.infer<typeof syncStateSchema>;
 
 const pendingChangeSchema = z.enum([
   'fences',
+  'beacons',
   'fenceFeedback',
   'pause',
   'dangerMode',

@@ -1,3 +1,4 @@
+import { applyBeaconAcks } from '../services/beacons';
 import { applyCommandAcks, sendOpenCommands } from '../services/commands';
 import { applyConfigReports } from '../services/configSync';
 import { type Batch, selectUplinks } from './batch';
@@ -5,6 +6,13 @@ import { type Batch, selectUplinks } from './batch';
 export async function ingestConfigReports(batch: Batch): Promise<void> {
   const uplinks = selectUplinks(batch, 'sessionStart', 'configAck');
   if (uplinks.length > 0) await applyConfigReports(batch.transaction, uplinks);
+}
+
+export async function ingestBeaconAcks(batch: Batch): Promise<void> {
+  const acks = selectUplinks(batch, 'beaconAck').flatMap(({ dog, message }) =>
+    dog ? { householdId: dog.householdId, message } : [],
+  );
+  if (acks.length > 0) await applyBeaconAcks(batch.transaction, acks);
 }
 
 export async function ingestCommandAcks(batch: Batch): Promise<void> {

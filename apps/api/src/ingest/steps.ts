@@ -3,7 +3,12 @@ import { runTransaction } from '../core/transaction';
 import { lockDogs, saveLockedDogs } from '../services/lockedDogs';
 import type { Batch, Uplink } from './batch';
 import { cancelStaticDuringDanger, ingestDangerReports } from './dangerSteps';
-import { ingestCommandAcks, ingestConfigReports, resendOpenCommands } from './sessionSteps';
+import {
+  ingestBeaconAcks,
+  ingestCommandAcks,
+  ingestConfigReports,
+  resendOpenCommands,
+} from './sessionSteps';
 import {
   ingestActivitySamples,
   ingestCollarStatuses,
@@ -22,6 +27,7 @@ const STEPS: ((batch: Batch) => void | Promise<void>)[] = [
   saveDogs,
   ingestActivitySamples,
   ingestConfigReports,
+  ingestBeaconAcks,
   ingestCommandAcks,
   cancelStaticDuringDanger,
   resendOpenCommands,

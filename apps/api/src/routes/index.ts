@@ -4,6 +4,7 @@ import type { ServiceContext } from '../core/context';
 import { registerAccountRoutes } from './accounts';
 import { registerAdviceRoutes } from './advice';
 import { registerAlertRoutes } from './alerts';
+import { registerBeaconRoutes } from './beacons';
 import { registerCollarRoutes } from './collars';
 import { registerCommandRoutes } from './commands';
 import { registerDogRoutes } from './dogs';
@@ -22,6 +23,7 @@ export function registerRoutes(app: FastifyInstance, context: ServiceContext): v
   registerDogRoutes(app, context);
   registerCollarRoutes(app, context);
   registerFenceRoutes(app, context);
+  registerBeaconRoutes(app, context);
   registerTrackingRoutes(app, context);
   registerAlertRoutes(app, context);
   registerCommandRoutes(app, context);

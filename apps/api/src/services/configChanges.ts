@@ -1,5 +1,6 @@
 import type { Dog } from '@roamwell/contracts/dogs';
 import {
+  changeBeacons,
   changeFences,
   changePairing,
   changeSettings,
@@ -14,7 +15,7 @@ import {
   lockHouseholdDogs,
   updateHouseholdConfigVersion,
 } from '../repositories/configVersions';
-import { saveAndSendConfigs } from './configDelivery';
+import { announceBeaconSync, saveAndSendConfigs } from './configDelivery';
 
 /** Serializes a config change against other changes and against the collars' own reports. */
 export async function lockHouseholdConfig({ db }: Transaction, householdId: string): Promise<void> {
@@ -70,6 +71,18 @@ export async function syncFences(
   );
 }
 
+/** Sends the household's beacons as `version` to all of its collars. */
+export async function syncBeacons(
+  transaction: Transaction,
+  householdId: string,
+  version: number,
+): Promise<void> {
+  const collarIds = (await listHouseholdCollars(transaction.db, householdId)).map(({ id }) => id);
+  await changeConfigs(transaction, householdId, collarIds, (state, nowMs) =>
+    changeBeacons(state, version, nowMs),
+  );
+}
+
 /** Announces a changed `dog`, and sends its collar a config if a collar setting changed. */
 export async function syncDogSettings(
   transaction: Transaction,
@@ -94,4 +107,5 @@ export async function syncPairing(
   await changeConfigs(transaction, householdId, [collarId], (state, nowMs) =>
     changePairing(state, dog ? getCollarSettings(dog) : {}, version, nowMs),
   );
+  await announceBeaconSync(transaction, householdId);
 }

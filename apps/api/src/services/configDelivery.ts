@@ -7,7 +7,8 @@ import {
   markConfigSent,
 } from '@roamwell/domain/sync';
 
-import { publishAfterCommit, type Transaction } from '../core/transaction';
+import { announceChange, publishAfterCommit, type Transaction } from '../core/transaction';
+import { type BeaconRow, listBeaconRows } from '../repositories/beacons';
 import {
   type CollarConfigRow,
   listHouseholdCollars,
@@ -33,6 +34,7 @@ export function getLowestAcceptedVersions(collars: CollarConfigRow[]): Map<strin
 function buildConfigMessage(
   { householdId, configState: state }: CollarConfigRow,
   fences: ConfigFenceRow[],
+  beacons: BeaconRow[],
 ): ConfigMessage {
   return {
     type: 'config',
@@ -42,6 +44,9 @@ function buildConfigMessage(
       polygon && configVersion > state.acceptedVersion ? { ...fence, polygon } : fence,
     ),
     ...getDesiredSettings(state),
+    beacons: beacons
+      .filter((beacon) => beacon.householdId === householdId && !beacon.isDeleted)
+      .map(({ serial, version, mode, radiusM }) => ({ serial, version, mode, radiusM })),
   };
 }
 
@@ -50,8 +55,9 @@ function sendConfig(
   transaction: Transaction,
   collar: CollarConfigRow,
   fences: ConfigFenceRow[],
+  beacons: BeaconRow[],
 ): CollarConfigRow {
-  const message = buildConfigMessage(collar, fences);
+  const message = buildConfigMessage(collar, fences, beacons);
   publishAfterCommit(transaction, getDownlinkTopic(collar.id), message);
   const vertexCount = message.fences.reduce((sum, { polygon = [] }) => sum + polygon.length, 0);
   const configState = markConfigSent(collar.configState, transaction.now.getTime(), vertexCount);
@@ -67,8 +73,10 @@ export async function saveAndSendConfigs(
   const nowMs = transaction.now.getTime();
   const dueCollars = new Set(collars.filter(({ configState }) => isConfigDue(configState, nowMs)));
 
+  const versions = getLowestAcceptedVersions([...dueCollars]);
+  const beacons = await listBeaconRows(transaction.db, [...versions.keys()]);
   const fencesByHousehold = new Map<string | null, ConfigFenceRow[]>();
-  for (const [householdId, version] of getLowestAcceptedVersions([...dueCollars])) {
+  for (const [householdId, version] of versions) {
     fencesByHousehold.set(
       householdId,
       await listConfigFences(transaction.db, householdId, version),
@@ -78,10 +86,22 @@ export async function saveAndSendConfigs(
     transaction.db,
     collars.map((collar) =>
       dueCollars.has(collar)
-        ? sendConfig(transaction, collar, fencesByHousehold.get(collar.householdId) ?? [])
+        ? sendConfig(transaction, collar, fencesByHousehold.get(collar.householdId) ?? [], beacons)
         : collar,
     ),
   );
+}
+
+/** Announces the beacons if one was saved or deleted after `afterConfigVersion`. */
+export async function announceBeaconSync(
+  transaction: Transaction,
+  householdId: string,
+  afterConfigVersion = 0,
+): Promise<void> {
+  const beacons = await listBeaconRows(transaction.db, [householdId]);
+  if (beacons.some(({ configVersion }) => configVersion > afterConfigVersion)) {
+    announceChange(transaction, householdId, 'beacons');
+  }
 }
 
 /** Publishes the sync state of the fences that were saved after `afterConfigVersion`. */

@@ -16,7 +16,12 @@ import {
   lockDueCollarConfigs,
 } from '../repositories/collarConfigs';
 import { allocateConfigVersion, lockSyncAnnouncements } from '../repositories/configVersions';
-import { announceFenceSync, getLowestAcceptedVersions, saveAndSendConfigs } from './configDelivery';
+import {
+  announceBeaconSync,
+  announceFenceSync,
+  getLowestAcceptedVersions,
+  saveAndSendConfigs,
+} from './configDelivery';
 
 /** Bounds one sweep, so that a backlog of resends cannot delay the other deadlines. */
 const MAX_RESENDS_PER_SWEEP = 200;
@@ -74,6 +79,7 @@ export async function applyConfigReports(
   await lockSyncAnnouncements(transaction.db, [...versions.keys()]);
   for (const [householdId, version] of versions) {
     await announceFenceSync(transaction, householdId, version);
+    await announceBeaconSync(transaction, householdId, version);
     announceChange(transaction, householdId, 'dogs');
   }
 }

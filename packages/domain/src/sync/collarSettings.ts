@@ -2,19 +2,21 @@ import type { ConfigMessage } from '@roamwell/contracts/collarMessages';
 import type { PendingChange } from '@roamwell/contracts/collars';
 import { DEFAULT_FENCE_FEEDBACK } from '@roamwell/contracts/feedback';
 
-/** The config fields that a collar applies even when it rejects the fences. */
-export type CollarSettings = Omit<ConfigMessage, 'type' | 'configVersion' | 'claimed' | 'fences'>;
+/** The per-dog config fields, which a collar applies even when it rejects the fences. */
+export type CollarSettings = Omit<
+  ConfigMessage,
+  'type' | 'configVersion' | 'claimed' | 'fences' | 'beacons'
+>;
 
 /** What a collar holds before its first config and after its release. */
 export const DEFAULT_COLLAR_SETTINGS: CollarSettings = {
-  beacons: [],
   fenceFeedback: DEFAULT_FENCE_FEEDBACK,
   pausedUntil: null,
   dangerModeEnabled: true,
   resumedDangerEventId: null,
 };
 
-type SettingName = Exclude<PendingChange, 'fences'>;
+type SettingName = Exclude<PendingChange, 'fences' | 'beacons'>;
 type SettingReader = (settings: CollarSettings, nowMs: number) => string | boolean | null;
 
 /** Each reader returns a primitive that is equal whenever the collar behaves equally at `nowMs`. */

@@ -20,7 +20,9 @@ export type ConfigState = {
   desiredVersion: number;
   /** The version that last changed or retried the fences. An older rejection is obsolete. */
   fencesVersion: number;
-  /** The collar holds no fence that was deleted at or before this version. */
+  /** The version that last changed the beacons since the collar was paired, or 0. */
+  beaconsVersion: number;
+  /** The collar holds no fence or beacon that was deleted at or before this version. */
   baseVersion: number;
   /** The version whose fences the collar holds, or 0. */
   acceptedVersion: number;
@@ -41,6 +43,7 @@ export function createConfigState(): ConfigState {
   return {
     desiredVersion: 0,
     fencesVersion: 0,
+    beaconsVersion: 0,
     baseVersion: 0,
     acceptedVersion: 0,
     answeredVersion: 0,
@@ -87,6 +90,10 @@ export function changeFences(state: ConfigState, version: number, nowMs: number)
   return { ...setDesiredVersion(state, version, nowMs), fencesVersion: version, rejection: null };
 }
 
+export function changeBeacons(state: ConfigState, version: number, nowMs: number): ConfigState {
+  return { ...setDesiredVersion(state, version, nowMs), beaconsVersion: version };
+}
+
 /** Returns `state` itself when `changes` equal the desired settings. */
 export function changeSettings(
   state: ConfigState,
@@ -115,7 +122,11 @@ export function changePairing(
   version: number,
   nowMs: number,
 ): ConfigState {
-  const resetState = { ...resetAcknowledgements(state, version, nowMs), baseVersion: version };
+  const resetState = {
+    ...resetAcknowledgements(state, version, nowMs),
+    baseVersion: version,
+    beaconsVersion: 0,
+  };
   return changeSettings(resetState, { ...DEFAULT_COLLAR_SETTINGS, ...settings }, version, nowMs);
 }
 

@@ -39,6 +39,7 @@ export function buildCollarSync(
     state.settingsHistory.map(({ settings }) => settings),
     nowMs,
   );
+  if (state.beaconsVersion > state.answeredVersion) pendingChanges.unshift('beacons');
   if (latestConfigVersion > state.acceptedVersion || pendingDeletions.length > 0) {
     pendingChanges.unshift('fences');
   }

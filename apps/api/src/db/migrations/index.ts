@@ -6,6 +6,7 @@ import { commandsMigration } from './0005-commands';
 import { incidentsMigration } from './0006-incidents';
 import { healthMigration } from './0007-health';
 import { accessMigration } from './0008-access';
+import { beaconsMigration } from './0009-beacons';
 import { adviceMigration } from './0010-advice';
 
 /** Applied in name order. A released migration never changes. */
@@ -18,5 +19,6 @@ export const migrationScripts: Record<string, string> = {
   '0006-incidents': incidentsMigration,
   '0007-health': healthMigration,
   '0008-access': accessMigration,
+  '0009-beacons': beaconsMigration,
   '0010-advice': adviceMigration,
 };
