@@ -102,6 +102,7 @@ const ROUTE_TABLE = [
     async () => ({ body: { token: await requestMagicToken(server, generateEmail()) } }),
   ],
   ['POST /auth/logout', USER],
+  ['GET /places', USER, () => ({ query: { query: 'Springfield' } })],
   ['GET /me', USER],
   ['PATCH /me', USER, () => ({ body: { units: 'imperial' } })],
   [
