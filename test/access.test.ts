@@ -78,6 +78,14 @@ async function buildNoteParams({ owner, dog }) {
   return { params };
 }
 
+const buildDogQuery = ({ dog }) => ({ query: { dogId: dog.id } });
+const buildPlanBody = ({ dog }) => ({
+  body: { dogId: dog.id, kind: 'training', title: 'Recall', body: 'Practice daily' },
+});
+const buildPlanParams = async (household) => ({
+  params: await callRoute(household.owner, 'POST /plans', buildPlanBody(household)),
+});
+
 /** `[route, expected results, request builder]`. Text after the path tells a route's rows apart. */
 const ROUTE_TABLE = [
   ['GET /healthz', PUBLIC],
@@ -249,6 +257,16 @@ const ROUTE_TABLE = [
       return { params: { id: dog.id, date: PAST_DATE } };
     },
   ],
+
+  ['POST /ai/ask', MEMBER, ({ dog }) => ({ body: { dogId: dog.id, planKind: 'training' } })],
+  ['GET /ai/messages', MEMBER, buildDogQuery],
+  ['GET /plans (dog)', MEMBER, buildDogQuery],
+  ['GET /plans (household)', MEMBER, buildHouseholdQuery],
+  ['POST /plans', OWNER, buildPlanBody],
+  ['PATCH /plans/:id', OWNER, addBody(buildPlanParams, { title: 'Stay' })],
+  ['DELETE /plans/:id', OWNER, buildPlanParams],
+  ['GET /articles', USER],
+  ['GET /articles/:id', USER, () => ({ params: { id: 'recall' } })],
 ];
 
 /** `[topic builder, id in the topic, the callers that may subscribe]`. No app may publish. */
