@@ -1,0 +1,101 @@
+import { randomUUID } from 'node:crypto';
+
+import { runHealthJob } from '@roamwell/api/services/healthJob';
+import { accountEndpoints } from '@roamwell/contracts/accounts';
+import { alertEndpoints } from '@roamwell/contracts/alerts';
+import { collarEndpoints } from '@roamwell/contracts/collars';
+import { commandEndpoints } from '@roamwell/contracts/commands';
+import { dogEndpoints } from '@roamwell/contracts/dogs';
+import { fenceEndpoints } from '@roamwell/contracts/fences';
+import { healthRecordEndpoints } from '@roamwell/contracts/healthRecords';
+import { incidentEndpoints } from '@roamwell/contracts/incidents';
+import { pauseEndpoints } from '@roamwell/contracts/pauses';
+import { getHouseholdTopic } from '@roamwell/contracts/topics';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+
+import { createInvite, createMember, createOwner, requestMagicToken } from './support/accounts';
+import { RAISED_REST_PLANS } from './support/activityPlans';
+import { findTablesContaining, listTables } from './support/catalog';
+import { getPosition } from './support/coordinates';
+import { createMonitoredDog } from './support/health';
+import { connectApp } from './support/mqttClients';
+import { uploadPhoto } from './support/photos';
+import { createDog, createFence } from './support/records';
+import { startTestServer } from './support/testServer';
+import { getTimestamp } from './support/trackedDog';
+
+/** The tables whose rows belong to no user. */
+const SHARED_TABLES = ['collars', 'kysely_migration', 'kysely_migration_lock'];
+
+let server;
+beforeEach(async () => {
+  server = await startTestServer();
+});
+afterEach(() => server.close());
+
+const findNonEmptyTables = () => findTablesContaining(server, ['']);
+const deleteAccount = (account, currentPassword = account.password) => account.send(accountEndpoints.deleteAccount, { body: { currentPassword } });
+
+/** Fails when it leaves a table empty, so a new table has to get a row here. */
+async function fillEveryTable() {
+  const { owner, dog, collar, credentials, params, sendDays, getStatus } = await createMonitoredDog(server);
+  const member = await createMember(server, owner);
+  await uploadPhoto(server, owner, dog.id);
+  await owner.call(fenceEndpoints.deleteFence, { params: await createFence(owner) });
+  await sendDays(RAISED_REST_PLANS);
+  await runHealthJob(server.context);
+  await owner.call(healthRecordEndpoints.saveNote, { params: { ...params, noteId: randomUUID() }, body: { date: '2025-01-01', text: 'Limping' } });
+  await collar.sendFix(getPosition(50, 50));
+  await collar.sendMessage({ type: 'feedback', eventId: randomUUID(), ts: getTimestamp(server), source: 'fence', kind: 'tone' });
+  await collar.sendDanger();
+  const incidentParams = { id: (await getStatus()).danger.incidentId };
+  await member.call(incidentEndpoints.addResponder, { params: incidentParams });
+  await member.call(commandEndpoints.createCommand, { body: { dogId: dog.id, kind: 'recall' } });
+  await member.call(pauseEndpoints.startPause, { params, body: { durationMinutes: 30 } });
+  await member.call(alertEndpoints.markAllAlertsRead);
+  const { items: alerts } = await owner.call(alertEndpoints.listAlerts);
+  await createInvite(owner);
+  for (const account of [owner, member]) {
+    await account.call(alertEndpoints.sendTestAlert);
+    await requestMagicToken(server, account.user.email);
+  }
+
+  expect(await findNonEmptyTables()).toEqual(await listTables(server));
+  const dogRecordIds = [dog, incidentParams, ...alerts].map(({ id }) => id);
+  return { owner, member, collar, credentials, params, incidentParams, dogRecordIds };
+}
+
+test('deleting a dog leaves none of its rows', async () => {
+  const { owner, params, dogRecordIds } = await fillEveryTable();
+  await owner.call(dogEndpoints.deleteDog, { params });
+  expect(await findTablesContaining(server, dogRecordIds)).toEqual([]);
+});
+
+test("deleting a member's account leaves no trace of them, and keeps the dog's history", async () => {
+  const { owner, member, params, incidentParams } = await fillEveryTable();
+  const { id, email, displayName } = member.user;
+  await createInvite(await createOwner(server), email);
+  expect((await deleteAccount(member)).status).toBe(204);
+
+  expect(await findTablesContaining(server, [id, email, displayName])).toEqual([]);
+  expect((await owner.call(commandEndpoints.listCommands, { params })).items).toMatchObject([{ kind: 'recall' }]);
+  expect((await owner.send(incidentEndpoints.getIncidentReplay, { params: incidentParams })).status).toBe(200);
+  expect((await owner.call(dogEndpoints.getDog, { params })).status.pause).not.toBeNull();
+});
+
+test("deleting an owner's account leaves no row, closes connections and frees the collar", async () => {
+  const { owner, member, collar, credentials, dogRecordIds } = await fillEveryTable();
+  const connections = await Promise.all([owner, member].map((account) => connectApp(server, account, [getHouseholdTopic(owner.householdId)])));
+  expect((await deleteAccount(owner, 'incorrect')).status).toBe(422);
+  expect((await deleteAccount(owner)).status).toBe(204);
+
+  await Promise.all(connections.map(({ closed }) => closed));
+  await vi.waitFor(() => expect(collar.downlinkMessages.at(-1)).toMatchObject({ type: 'config', fences: [], beacons: [] }), 10_000);
+  expect(await findTablesContaining(server, [owner.user.id, owner.user.email, owner.householdId, ...dogRecordIds])).toEqual([]);
+  expect((await deleteAccount(member)).status).toBe(204);
+  expect(await findNonEmptyTables()).toEqual(SHARED_TABLES);
+
+  const nextOwner = await createOwner(server, { email: owner.user.email });
+  const body = { dogId: (await createDog(nextOwner)).id, serial: credentials.serial };
+  expect((await nextOwner.send(collarEndpoints.claimCollar, { body })).status).toBe(200);
+});
