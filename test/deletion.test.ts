@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { runHealthJob } from '@roamwell/api/services/healthJob';
 import { accountEndpoints } from '@roamwell/contracts/accounts';
+import { adviceEndpoints } from '@roamwell/contracts/advice';
 import { alertEndpoints } from '@roamwell/contracts/alerts';
+import { beaconEndpoints } from '@roamwell/contracts/beacons';
 import { collarEndpoints } from '@roamwell/contracts/collars';
 import { commandEndpoints } from '@roamwell/contracts/commands';
 import { dogEndpoints } from '@roamwell/contracts/dogs';
@@ -26,6 +28,7 @@ import { getTimestamp } from './support/trackedDog';
 
 /** The tables whose rows belong to no user. */
 const SHARED_TABLES = ['collars', 'kysely_migration', 'kysely_migration_lock'];
+const BEACON_BODY = { name: 'Bins', mode: 'keepAway', radiusM: 2 };
 
 let server;
 beforeEach(async () => {
@@ -34,19 +37,30 @@ beforeEach(async () => {
 afterEach(() => server.close());
 
 const findNonEmptyTables = () => findTablesContaining(server, ['']);
-const deleteAccount = (account, currentPassword = account.password) => account.send(accountEndpoints.deleteAccount, { body: { currentPassword } });
+const deleteAccount = (account, currentPassword = account.password) =>
+  account.send(accountEndpoints.deleteAccount, { body: { currentPassword } });
 
 /** Fails when it leaves a table empty, so a new table has to get a row here. */
 async function fillEveryTable() {
-  const { owner, dog, collar, credentials, params, sendDays, getStatus } = await createMonitoredDog(server);
+  const { owner, dog, collar, credentials, params, sendDays, getStatus } =
+    await createMonitoredDog(server);
   const member = await createMember(server, owner);
   await uploadPhoto(server, owner, dog.id);
   await owner.call(fenceEndpoints.deleteFence, { params: await createFence(owner) });
   await sendDays(RAISED_REST_PLANS);
   await runHealthJob(server.context);
-  await owner.call(healthRecordEndpoints.saveNote, { params: { ...params, noteId: randomUUID() }, body: { date: '2025-01-01', text: 'Limping' } });
+  await owner.call(healthRecordEndpoints.saveNote, {
+    params: { ...params, noteId: randomUUID() },
+    body: { date: '2025-01-01', text: 'Limping' },
+  });
   await collar.sendFix(getPosition(50, 50));
-  await collar.sendMessage({ type: 'feedback', eventId: randomUUID(), ts: getTimestamp(server), source: 'fence', kind: 'tone' });
+  await collar.sendMessage({
+    type: 'feedback',
+    eventId: randomUUID(),
+    ts: getTimestamp(server),
+    source: 'fence',
+    kind: 'tone',
+  });
   await collar.sendDanger();
   const incidentParams = { id: (await getStatus()).danger.incidentId };
   await member.call(incidentEndpoints.addResponder, { params: incidentParams });
@@ -54,8 +68,20 @@ async function fillEveryTable() {
   await member.call(pauseEndpoints.startPause, { params, body: { durationMinutes: 30 } });
   await member.call(alertEndpoints.markAllAlertsRead);
   const { items: alerts } = await owner.call(alertEndpoints.listAlerts);
+  await owner.call(beaconEndpoints.createBeacon, { body: { ...BEACON_BODY, serial: 'BEACON1' } });
+  await owner.call(beaconEndpoints.deleteBeacon, {
+    params: await owner.call(beaconEndpoints.createBeacon, {
+      body: { ...BEACON_BODY, serial: 'BEACON2' },
+    }),
+  });
+  await owner.call(adviceEndpoints.createPlan, {
+    body: { dogId: dog.id, kind: 'training', title: 'Recall', body: 'Practice daily.' },
+  });
   await createInvite(owner);
   for (const account of [owner, member]) {
+    await account.call(adviceEndpoints.askAssistant, {
+      body: { dogId: dog.id, planKind: 'nutrition' },
+    });
     await account.call(alertEndpoints.sendTestAlert);
     await requestMagicToken(server, account.user.email);
   }
@@ -78,20 +104,43 @@ test("deleting a member's account leaves no trace of them, and keeps the dog's h
   expect((await deleteAccount(member)).status).toBe(204);
 
   expect(await findTablesContaining(server, [id, email, displayName])).toEqual([]);
-  expect((await owner.call(commandEndpoints.listCommands, { params })).items).toMatchObject([{ kind: 'recall' }]);
-  expect((await owner.send(incidentEndpoints.getIncidentReplay, { params: incidentParams })).status).toBe(200);
+  expect((await owner.call(commandEndpoints.listCommands, { params })).items).toMatchObject([
+    { kind: 'recall' },
+  ]);
+  expect(
+    (await owner.send(incidentEndpoints.getIncidentReplay, { params: incidentParams })).status,
+  ).toBe(200);
   expect((await owner.call(dogEndpoints.getDog, { params })).status.pause).not.toBeNull();
 });
 
 test("deleting an owner's account leaves no row, closes connections and frees the collar", async () => {
   const { owner, member, collar, credentials, dogRecordIds } = await fillEveryTable();
-  const connections = await Promise.all([owner, member].map((account) => connectApp(server, account, [getHouseholdTopic(owner.householdId)])));
+  const connections = await Promise.all(
+    [owner, member].map((account) =>
+      connectApp(server, account, [getHouseholdTopic(owner.householdId)]),
+    ),
+  );
   expect((await deleteAccount(owner, 'incorrect')).status).toBe(422);
   expect((await deleteAccount(owner)).status).toBe(204);
 
   await Promise.all(connections.map(({ closed }) => closed));
-  await vi.waitFor(() => expect(collar.downlinkMessages.at(-1)).toMatchObject({ type: 'config', fences: [], beacons: [] }), 10_000);
-  expect(await findTablesContaining(server, [owner.user.id, owner.user.email, owner.householdId, ...dogRecordIds])).toEqual([]);
+  await vi.waitFor(
+    () =>
+      expect(collar.downlinkMessages.at(-1)).toMatchObject({
+        type: 'config',
+        fences: [],
+        beacons: [],
+      }),
+    10_000,
+  );
+  expect(
+    await findTablesContaining(server, [
+      owner.user.id,
+      owner.user.email,
+      owner.householdId,
+      ...dogRecordIds,
+    ]),
+  ).toEqual([]);
   expect((await deleteAccount(member)).status).toBe(204);
   expect(await findNonEmptyTables()).toEqual(SHARED_TABLES);
 

@@ -9,7 +9,7 @@ import { fenceEndpoints } from '@roamwell/contracts/fences';
 import { activityEndpoints } from '@roamwell/contracts/healthActivity';
 import { trackingEndpoints } from '@roamwell/contracts/tracking';
 import { addDays } from '@roamwell/domain/health';
-import { createOwner } from '@roamwell/test/support/accounts';
+import { createOwner, requestMagicToken } from '@roamwell/test/support/accounts';
 import { createDaySamples, RAISED_REST_PLANS } from '@roamwell/test/support/activityPlans';
 import { createRectangle } from '@roamwell/test/support/coordinates';
 import { connectCollar } from '@roamwell/test/support/mqttClients';
@@ -18,11 +18,13 @@ import { buildDogBody, buildFenceBody } from '@roamwell/test/support/requestBodi
 import { startTestServer } from '@roamwell/test/support/testServer';
 import { afterAll, describe, expect, test } from 'vitest';
 
+import { createApiClient } from '../apiClient';
 import { startApiStandIn } from './server';
 
 const server = await startTestServer();
 const realApi = {
   ...server,
+  requestMagicToken: (email) => requestMagicToken(server, email),
   provisionCollar: async () => (await provisionCollars(server.context, 1))[0],
   addMember: (householdId, userId) => insertMembership(server.context.db, householdId, userId),
   async storeSamples(_dogId, credentials, samples) {
@@ -33,6 +35,12 @@ const realApi = {
 };
 const standIn = {
   ...(await startApiStandIn()),
+  async requestMagicToken(email) {
+    await createApiClient(standIn.baseUrl).call(accountEndpoints.requestMagicLink, {
+      body: { email },
+    });
+    return standIn.tables.magicLinks.at(-1).token;
+  },
   storeSamples: (dogId, _credentials, samples) =>
     standIn.tables.activitySamples.push(...samples.map((sample) => ({ ...sample, dogId }))),
 };
@@ -64,6 +72,23 @@ describe.each([
     await expect(createOwner(api, body)).rejects.toThrow('409');
     expect((await owner.send(accountEndpoints.signOut)).status).toBe(204);
     expect((await owner.send(accountEndpoints.getAccount)).status).toBe(401);
+  });
+
+  test('signs in or up by a single-use magic link, whose first use ends other sign-ins', async () => {
+    const owner = await createOwner(api);
+    const redeemToken = (token) =>
+      owner.send(accountEndpoints.redeemMagicLink, { body: { token } });
+    expect(
+      await owner.send(accountEndpoints.requestMagicLink, {
+        body: { email: 'unknown@roamwell.test' },
+      }),
+    ).toEqual({ status: 202, body: undefined });
+    const token = await api.requestMagicToken(owner.user.email);
+    expect((await redeemToken(token)).body.user).toEqual({ ...owner.user, hasPassword: false });
+    expect(await redeemToken(token)).toMatchObject({ status: 410, body: { code: 'linkExpired' } });
+    expect((await owner.send(accountEndpoints.getAccount)).status).toBe(401);
+    const { body } = await redeemToken(await api.requestMagicToken('new@roamwell.test'));
+    expect(body.user).toMatchObject({ displayName: 'new', hasPassword: false });
   });
 
   test('validates, changes and deletes a dog, and hides it from other households', async () => {

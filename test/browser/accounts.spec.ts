@@ -25,11 +25,22 @@ async function waitForLink(smtpSink, messageCount = 1) {
 }
 
 const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
-const fillField = (page, label, value) => page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(value);
-const expectText = (page, text) => expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-const readStorage = (page) => page.evaluate(() => JSON.stringify(Object.entries(localStorage).filter(([key]) => key.startsWith('roamwell.query'))));
+const fillField = (page, label, value) =>
+  page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(value);
+const expectText = (page, text) =>
+  expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+const readStorage = (page) =>
+  page.evaluate(() =>
+    JSON.stringify(
+      Object.entries(localStorage).filter(([key]) => key.startsWith('roamwell.query')),
+    ),
+  );
 
-test('signs in from an e-mailed link, sets a password, and cannot use the link twice', async ({ page, owner, smtpSink }) => {
+test('signs in from an e-mailed link, sets a password, and cannot use the link twice', async ({
+  page,
+  owner,
+  smtpSink,
+}) => {
   await createDog(owner);
   await page.goto('/');
   await fillField(page, 'E-mail', owner.user.email.toUpperCase());
@@ -68,7 +79,13 @@ test('signs in from an e-mailed link, sets a password, and cannot use the link t
   expect((await owner.send(accountEndpoints.signIn, { body })).status).toBe(200);
 });
 
-test('invites someone who signs up from the link, and clears their browser on removal', async ({ page, browser, server, owner, smtpSink }) => {
+test('invites someone who signs up from the link, and clears their browser on removal', async ({
+  page,
+  browser,
+  server,
+  owner,
+  smtpSink,
+}) => {
   const { dog } = await createPairedDog(server, owner);
   await createFence(owner);
   await createAlert(server, dog, { ...LOW_BATTERY, ts: '2025-01-01T00:00:00Z' });
@@ -103,11 +120,17 @@ test('invites someone who signs up from the link, and clears their browser on re
   await pressButton(page, 'Remove New Member');
   await pressButton(page, 'Remove');
   await expectText(memberPage, 'Add your first dog');
-  await expect.poll(() => readStorage(memberPage)).not.toMatch(new RegExp(`Biscuit|Yard|Test Owner|${dog.id}`));
+  await expect
+    .poll(() => readStorage(memberPage))
+    .not.toMatch(new RegExp(`Biscuit|Yard|Test Owner|${dog.id}`));
   await memberPage.close();
 });
 
-test('joins by a typed code, switches households, revokes an invite and leaves', async ({ page, server, owner }) => {
+test('joins by a typed code, switches households, revokes an invite and leaves', async ({
+  page,
+  server,
+  owner,
+}) => {
   const neighbor = await createOwner(server, { displayName: 'Test Neighbor' });
   await createDog(owner);
   await createDog(neighbor, { name: 'Pepper' });
@@ -139,7 +162,11 @@ test('joins by a typed code, switches households, revokes an invite and leaves',
   await expect(page.getByRole('radiogroup')).toHaveCount(0);
 });
 
-test('changes settings, sends a test alert with no dog, and deletes the account', async ({ page, owner, smtpSink }) => {
+test('changes settings, sends a test alert with no dog, and deletes the account', async ({
+  page,
+  owner,
+  smtpSink,
+}) => {
   await openApp(page, owner, '/settings');
   await page.getByRole('radio', { name: 'Imperial' }).click();
   await page.getByRole('switch', { name: 'Low battery' }).click();
@@ -150,10 +177,12 @@ test('changes settings, sends a test alert with no dog, and deletes the account'
   await expectAccessibleScreen(page);
   await fillField(page, 'Search a city or country', ' são PAULO');
   await page.getByRole('radio', { name: 'Sao Paulo' }).click();
-  await expect.poll(() => owner.call(accountEndpoints.getAccount)).toMatchObject({
-    user: { units: 'imperial', mutedAlertKinds: ['lowBattery', 'health'] },
-    households: [{ timeZone: 'America/Sao_Paulo' }],
-  });
+  await expect
+    .poll(() => owner.call(accountEndpoints.getAccount))
+    .toMatchObject({
+      user: { units: 'imperial', mutedAlertKinds: ['lowBattery', 'health'] },
+      households: [{ timeZone: 'America/Sao_Paulo' }],
+    });
 
   await pressButton(page, 'Credits');
   await expectText(page, 'CC BY 4.0');

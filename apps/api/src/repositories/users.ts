@@ -1,4 +1,4 @@
-import type { Insertable, Selectable, Updateable } from 'kysely';
+import { type Insertable, type Selectable, sql, type Updateable } from 'kysely';
 
 import type { Database } from '../db/database';
 import type { Tables } from '../db/tables';
@@ -69,4 +69,21 @@ export async function deleteUserRows(
     .set({ userId: anonymousId })
     .where('userId', '=', id)
     .execute();
+}
+
+/** A running pause names its author in the dog's state. */
+export async function anonymizePauses(
+  db: Database,
+  householdIds: string[],
+  userId: string,
+  anonymousId: string,
+): Promise<void> {
+  await sql`
+    UPDATE dog_states SET state = replace(state::text, ${userId}, ${anonymousId})::json
+    WHERE dog_id IN (
+      SELECT dog_id FROM dog_states
+      WHERE household_id = ANY(${householdIds}) AND state -> 'pause' ->> 'userId' = ${userId}
+      ORDER BY dog_id FOR UPDATE
+    )
+  `.execute(db);
 }

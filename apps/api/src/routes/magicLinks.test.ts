@@ -3,7 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { accountEndpoints } from '@roamwell/contracts/accounts';
 import { inviteEndpoints } from '@roamwell/contracts/invites';
 import { createApiClient } from '@roamwell/dev/apiClient';
-import { createInvite, createMember, createOwner, requestMagicToken } from '@roamwell/test/support/accounts';
+import {
+  createInvite,
+  createMember,
+  createOwner,
+  requestMagicToken,
+} from '@roamwell/test/support/accounts';
 import { findTablesContaining } from '@roamwell/test/support/catalog';
 import { connectApp } from '@roamwell/test/support/mqttClients';
 import { createPairedDog } from '@roamwell/test/support/records';
@@ -15,10 +20,14 @@ const server = await startTestServer();
 const anonymous = createApiClient(server.baseUrl);
 afterAll(() => server.close());
 
-const requestLink = (email) => anonymous.send(accountEndpoints.requestMagicLink, { body: { email } });
-const redeemToken = (token, options = {}) => anonymous.send(accountEndpoints.redeemMagicLink, { body: { token, ...options } });
-const getSignInStatus = async ({ email }, password) => (await anonymous.send(accountEndpoints.signIn, { body: { email, password } })).status;
-const getSessionStatus = async (account) => (await account.send(accountEndpoints.getAccount)).status;
+const requestLink = (email) =>
+  anonymous.send(accountEndpoints.requestMagicLink, { body: { email } });
+const redeemToken = (token, options = {}) =>
+  anonymous.send(accountEndpoints.redeemMagicLink, { body: { token, ...options } });
+const getSignInStatus = async ({ email }, password) =>
+  (await anonymous.send(accountEndpoints.signIn, { body: { email, password } })).status;
+const getSessionStatus = async (account) =>
+  (await account.send(accountEndpoints.getAccount)).status;
 const setPassword = (account, body) => account.send(accountEndpoints.setPassword, { body });
 
 async function signInByLink({ email }) {
@@ -29,7 +38,9 @@ async function signInByLink({ email }) {
 test('stores a link hashed, ignores GET and HEAD, and redeems it once', async () => {
   const { user } = await createOwner(server);
   const token = await requestMagicToken(server, user.email);
-  expect(await findTablesContaining(server, [token, Buffer.from(token).toString('hex')])).toEqual([]);
+  expect(await findTablesContaining(server, [token, Buffer.from(token).toString('hex')])).toEqual(
+    [],
+  );
   for (const method of ['GET', 'HEAD']) {
     await fetch(`${server.baseUrl}/magic-link?token=${token}`, { method });
     await fetch(`${server.baseUrl}/auth/magic/redeem?token=${token}`, { method });
@@ -42,7 +53,10 @@ test('accepts a link for 15 min, and ends the other links of its address', async
   const { user } = await createOwner(server);
   const expiredToken = await requestMagicToken(server, user.email);
   server.clock.advanceTime(MINUTE_MS);
-  const [token, unusedToken] = [await requestMagicToken(server, user.email), await requestMagicToken(server, user.email)];
+  const [token, unusedToken] = [
+    await requestMagicToken(server, user.email),
+    await requestMagicToken(server, user.email),
+  ];
   server.clock.advanceTime(14 * MINUTE_MS);
   expect((await redeemToken(expiredToken)).status).toBe(410);
   expect((await redeemToken(token)).body.user.id).toBe(user.id);
@@ -51,7 +65,9 @@ test('accepts a link for 15 min, and ends the other links of its address', async
 
 test('replies alike for every address while SMTP is down, and sends once it is back', async () => {
   const { user } = await createOwner(server);
-  const sendMail = vi.spyOn(server.context.mailer, 'sendMail').mockRejectedValue(new Error('SMTP is down'));
+  const sendMail = vi
+    .spyOn(server.context.mailer, 'sendMail')
+    .mockRejectedValue(new Error('SMTP is down'));
   const response = await requestLink(` ${user.email.toUpperCase()} `);
   expect(response).toEqual({ status: 202, body: undefined });
   expect(await requestLink('unknown@roamwell.test')).toEqual(response);
@@ -75,7 +91,9 @@ test('sends one address at most 10 open links', async () => {
 test('creates the account of an unknown address when its link is used', async () => {
   const token = await requestMagicToken(server, 'new.owner@roamwell.test');
   const { body } = await redeemToken(token, { timeZone: 'Asia/Tokyo', units: 'imperial' });
-  expect(await createApiClient(server.baseUrl, body.token).call(accountEndpoints.getAccount)).toMatchObject({
+  expect(
+    await createApiClient(server.baseUrl, body.token).call(accountEndpoints.getAccount),
+  ).toMatchObject({
     user: { displayName: 'new.owner', units: 'imperial', hasPassword: false },
     households: [{ role: 'owner', timeZone: 'Asia/Tokyo' }],
     requiresCurrentPassword: false,
@@ -93,8 +111,13 @@ test('leaves no access to someone who registered the address first', async () =>
   await connection.closed;
   expect(await getSessionStatus(registrant)).toBe(401);
   expect(await getSignInStatus(registrant.user, registrant.password)).toBe(401);
-  expect((await (await createOwner(server)).send(inviteEndpoints.acceptInvite, { body: invite })).status).toBe(404);
-  expect(await addressOwner.call(accountEndpoints.getAccount)).toMatchObject({ user: { hasPassword: false }, households: [{ memberIds: [] }] });
+  expect(
+    (await (await createOwner(server)).send(inviteEndpoints.acceptInvite, { body: invite })).status,
+  ).toBe(404);
+  expect(await addressOwner.call(accountEndpoints.getAccount)).toMatchObject({
+    user: { hasPassword: false },
+    households: [{ memberIds: [] }],
+  });
 });
 
 test('keeps the members of a household with a paired collar', async () => {
@@ -123,13 +146,20 @@ test('keeps the password and sessions on a later link, which waives the current 
 test('changes a password given the current one, and ends other sessions and open links', async () => {
   const owner = await createOwner(server);
   const { user, password } = owner;
-  const otherSession = await anonymous.call(accountEndpoints.signIn, { body: { email: user.email, password } });
+  const otherSession = await anonymous.call(accountEndpoints.signIn, {
+    body: { email: user.email, password },
+  });
   const connection = await connectApp(server, otherSession);
   const token = await requestMagicToken(server, user.email);
   const newPassword = 'a new password';
 
-  expect(await setPassword(owner, { currentPassword: 'incorrect', newPassword })).toMatchObject({ status: 422, body: { field: 'currentPassword' } });
-  expect(await setPassword(owner, { currentPassword: password, newPassword: 'short' })).toMatchObject({ status: 422, body: { field: 'newPassword' } });
+  expect(await setPassword(owner, { currentPassword: 'incorrect', newPassword })).toMatchObject({
+    status: 422,
+    body: { field: 'currentPassword' },
+  });
+  expect(
+    await setPassword(owner, { currentPassword: password, newPassword: 'short' }),
+  ).toMatchObject({ status: 422, body: { field: 'newPassword' } });
   expect((await setPassword(owner, { currentPassword: password, newPassword })).status).toBe(204);
 
   await connection.closed;

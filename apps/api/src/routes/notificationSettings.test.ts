@@ -9,7 +9,8 @@ import { afterAll, expect, test, vi } from 'vitest';
 const server = await startTestServer();
 afterAll(() => server.close());
 
-const muteAlerts = (account, mutedAlertKinds) => account.call(accountEndpoints.updateUser, { body: { mutedAlertKinds } });
+const muteAlerts = (account, mutedAlertKinds) =>
+  account.call(accountEndpoints.updateUser, { body: { mutedAlertKinds } });
 
 /** Waits for an empty outbox, then counts what reached `account`. */
 async function countDeliveries({ user, call }) {

@@ -5,20 +5,27 @@ import type { Reauthentication } from '@roamwell/contracts/accounts';
 import type { Actor, ServiceContext } from '../core/context';
 import { runTransaction } from '../core/transaction';
 import { deleteMagicLinks } from '../repositories/magicLinks';
-import { deleteUserRows } from '../repositories/users';
+import { anonymizePauses, deleteUserRows } from '../repositories/users';
 import { unpairCollar } from './collars';
 import { loadDogs } from './dogRecords';
-import { announceUserChange, lockOwnedHousehold, revokeMembership } from './households';
+import {
+  announceUserChange,
+  listHouseholds,
+  lockOwnedHousehold,
+  revokeMembership,
+} from './households';
 import { reauthenticateUser } from './passwords';
 import { revokeSessions } from './sessions';
 
 /** Foreign keys carry the deletion on to the user's own household and everything in it. */
-export function deleteAccount(
+export async function deleteAccount(
   context: ServiceContext,
   actor: Actor,
   { currentPassword }: Reauthentication,
 ): Promise<void> {
-  return runTransaction(context, async (transaction) => {
+  const anonymousId = randomUUID();
+  const householdIds = (await listHouseholds(context, actor.userId)).map(({ id }) => id);
+  await runTransaction(context, async (transaction) => {
     const { id: householdId, memberIds } = await lockOwnedHousehold(transaction, actor.userId);
     const user = await reauthenticateUser(transaction, actor, currentPassword);
     await revokeSessions(transaction, user.id);
@@ -27,6 +34,8 @@ export function deleteAccount(
       await unpairCollar(transaction, dog);
     await announceUserChange(transaction, user.id);
     await deleteMagicLinks(transaction.db, user.email);
-    await deleteUserRows(transaction.db, user, randomUUID());
+    await deleteUserRows(transaction.db, user, anonymousId);
   });
+  // Inside the transaction, locking other households' dogs would break the lock order.
+  await anonymizePauses(context.db, householdIds, actor.userId, anonymousId);
 }

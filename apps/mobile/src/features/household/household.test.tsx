@@ -16,8 +16,10 @@ import { publishMessage, renderApp } from '@/test/renderApp';
 const INVITE_CODE = '7K3M-9QXA-2D4F';
 
 const pressText = async (text) => fireEvent.press(await screen.findByText(text));
-const fillField = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
-const readStorage = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+const fillField = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+const readStorage = async () =>
+  JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 
 /** Answers `endpoint` with `getResponse`, and returns a live array of the request bodies. */
 function recordBodies(api, endpoint, getResponse) {
@@ -50,7 +52,11 @@ test('requests a magic link, signs in from its deep link and sets a password', a
 test("shows an invite's code when its e-mail could not be sent", async () => {
   const { api, owner } = await createHousehold();
   api.setHandler(inviteEndpoints.listInvites, () => ({ items: [] }));
-  api.setHandler(inviteEndpoints.createInvite, ({ body }) => ({ ...body, inviteCode: INVITE_CODE, isEmailSent: false }));
+  api.setHandler(inviteEndpoints.createInvite, ({ body }) => ({
+    ...body,
+    inviteCode: INVITE_CODE,
+    isEmailSent: false,
+  }));
   renderApp(api, owner, '/household');
   await pressText('Invite someone');
   await fillField('Their e-mail', ' Sitter@Roamwell.test');
@@ -89,11 +95,23 @@ test('does not present a muted alert that it finds in the list', async () => {
   const dog = await addDog();
   renderApp(api, owner, '/settings');
   await pressText('Low battery');
-  await waitFor(() => expect(queryClient.getQueryData(['account']).user.mutedAlertKinds).toEqual(['lowBattery']));
+  await waitFor(() =>
+    expect(queryClient.getQueryData(['account']).user.mutedAlertKinds).toEqual(['lowBattery']),
+  );
   await waitFor(() => expect(queryClient.getQueryData(['alerts'])).toBeDefined());
 
   const ts = new Date().toISOString();
-  const buildAlert = (kind, payload) => ({ id: randomUUID(), householdId, dogId: dog.id, ts, kind, payload, title: `Title of ${kind}`, message: '', readBy: [] });
+  const buildAlert = (kind, payload) => ({
+    id: randomUUID(),
+    householdId,
+    dogId: dog.id,
+    ts,
+    kind,
+    payload,
+    title: `Title of ${kind}`,
+    message: '',
+    readBy: [],
+  });
   const mutedAlert = buildAlert('lowBattery', { batteryPct: 20, thresholdPct: 20 });
   api.tables.alerts.push(mutedAlert, buildAlert('offline', { cause: 'noContact', since: ts }));
   await publishMessage(getHouseholdTopic(householdId), { type: 'alert', alert: mutedAlert });
@@ -104,7 +122,10 @@ test('does not present a muted alert that it finds in the list', async () => {
 test('finds a time zone by city, opens the credits and the password form, and deletes the account', async () => {
   const { api, owner } = await createHousehold();
   const { households } = await owner.call(accountEndpoints.getAccount);
-  const householdChanges = recordBodies(api, householdEndpoints.updateHousehold, (body) => ({ ...households[0], ...body }));
+  const householdChanges = recordBodies(api, householdEndpoints.updateHousehold, (body) => ({
+    ...households[0],
+    ...body,
+  }));
   const deletions = recordBodies(api, accountEndpoints.deleteAccount);
   renderApp(api, owner, '/settings');
   await pressText('Time zone');
