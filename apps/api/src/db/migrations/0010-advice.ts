@@ -6,8 +6,7 @@ export const adviceMigration = `
     -- Orders a question and its answer, which share a timestamp.
     sequence_number bigint GENERATED ALWAYS AS IDENTITY,
     dog_id uuid NOT NULL REFERENCES dogs ON DELETE CASCADE,
-    -- No foreign key: the dog's chat outlives the account of the user who asked.
-    user_id uuid NOT NULL,
+    user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     role text NOT NULL CHECK (role IN ('user', 'assistant')),
     text text NOT NULL,
     ts timestamptz NOT NULL,
@@ -15,6 +14,7 @@ export const adviceMigration = `
     source text CHECK (source IN ('calculated', 'languageModel'))
   );
   CREATE INDEX ON ai_messages (dog_id, sequence_number);
+  CREATE INDEX ON ai_messages (user_id);
 
   CREATE TABLE plans (
     id uuid PRIMARY KEY,
