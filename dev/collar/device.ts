@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Clock } from '@roamwell/api/core/clock';
+import type { BeaconSettings } from '@roamwell/contracts/beacons';
 import type { DownlinkMessage } from '@roamwell/contracts/collarMessages';
 import type { Position } from '@roamwell/domain/geometry';
 
@@ -13,6 +14,7 @@ import {
 } from './firmware/firmware';
 import { createGpsReceiver } from './gpsReceiver';
 import { createRandom } from './random';
+import { createSimulatedBeacons, type SimulatedBeacons } from './simulatedBeacons';
 import { createStressSensor } from './stressSensor';
 
 export const STEP_DURATION_MS = 1000;
@@ -23,7 +25,13 @@ const CHARGE_PCT_PER_STEP = 0.2;
 type Hardware = { batteryPct: number; isCharging: boolean; hasWeakGps: boolean };
 export type LogEntry = FirmwareEvent & { ts: string };
 /** `log` is newest first. */
-export type DeviceState = FirmwareState & Hardware & { motion: DogMotion; log: LogEntry[] };
+export type DeviceState = FirmwareState &
+  Hardware & {
+    motion: DogMotion;
+    log: LogEntry[];
+    beacons: (BeaconSettings & { position: Position })[];
+    beaconHardware: SimulatedBeacons['hardware'];
+  };
 
 export type DeviceOptions = {
   clock: Clock;
@@ -32,11 +40,13 @@ export type DeviceOptions = {
   home: Position;
   start?: Position;
   batteryPct?: number;
+  beacons?: SimulatedBeacons;
 };
 
 export type CollarDevice = {
   dog: SimulatedDog;
   firmware: Firmware;
+  beacons: SimulatedBeacons;
   /** Simulates `STEP_DURATION_MS` of movement, then takes a fix at the clock's current time. */
   advanceStep: () => void;
   handleDownlink: (message: DownlinkMessage) => void;
@@ -51,6 +61,7 @@ export function createCollarDevice({
   home,
   start = home,
   batteryPct = 100,
+  beacons = createSimulatedBeacons(),
 }: DeviceOptions): CollarDevice {
   const random = createRandom(seed);
   const dog = createSimulatedDog({ home, start, random });
@@ -64,6 +75,7 @@ export function createCollarDevice({
     onEvent(event) {
       log = [{ ...event, ts: clock.getNow().toISOString() }, ...log].slice(0, MAX_LOG_LENGTH);
       if (event.type === 'fenceFeedback') dog.handleFenceFeedback();
+      if (event.type === 'beaconFeedback') dog.handleBeaconFeedback();
       if (event.type === 'commandExecuted') dog.handleCommand(event.kind);
       if (event.type === 'configAccepted' || event.type === 'configErased')
         dog.setFences(firmware.getState(getNowMs()).config.fences);
@@ -81,6 +93,13 @@ export function createCollarDevice({
     return { ...motion, speedMps: 0, activityState: 'rest', behavior: 'resting' };
   }
 
+  function listBeacons(): DeviceState['beacons'] {
+    return firmware.getState(getNowMs()).config.beacons.map((beacon) => ({
+      ...beacon,
+      position: beacons.locateBeacon(beacon.serial, dog.getMotion().position),
+    }));
+  }
+
   function readPower(): void {
     const reading = { batteryPct: Math.ceil(hardware.batteryPct), charging: hardware.isCharging };
     firmware.handlePowerReading(reading, getNowMs());
@@ -89,14 +108,18 @@ export function createCollarDevice({
   return {
     dog,
     firmware,
+    beacons,
     advanceStep() {
-      if (!firmware.getState(getNowMs()).isClaimed) return;
+      const { isClaimed, config } = firmware.getState(getNowMs());
+      if (!isClaimed) return;
       if (!hardware.isCharging) dog.advanceStep();
       const changePct = hardware.isCharging ? CHARGE_PCT_PER_STEP : -DISCHARGE_PCT_PER_STEP;
       hardware.batteryPct = Math.max(1, Math.min(100, hardware.batteryPct + changePct));
       const motion = getMotion();
       const fix = gpsReceiver.measureFix(motion, clock.getNow(), hardware.hasWeakGps);
-      firmware.handleFix(fix, stressSensor.measureStress(motion));
+      const serials = config.beacons.map(({ serial }) => serial);
+      const readings = beacons.scanBeacons(serials, motion.position);
+      firmware.handleFix(fix, stressSensor.measureStress(motion), readings);
       readPower();
     },
     handleDownlink(message) {
@@ -113,6 +136,8 @@ export function createCollarDevice({
       batteryPct: Math.ceil(hardware.batteryPct),
       motion: getMotion(),
       log,
+      beacons: listBeacons(),
+      beaconHardware: beacons.hardware,
     }),
   };
 }

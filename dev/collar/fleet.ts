@@ -3,14 +3,17 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { ServiceContext } from '@roamwell/api/core/context';
 import { provisionCollars } from '@roamwell/api/services/collars';
 import { getDogStatuses } from '@roamwell/api/services/dogStates';
+import { offsetPosition } from '@roamwell/domain/geometry';
 
 import {
   insertSimulatedCollars,
   listSimulatedCollars,
   type SimulatedCollarRow,
 } from '../database/simulatedCollars';
-import { FARM_ORIGIN } from '../demo-farm/layout';
+import { FARM_ORIGIN, FARM_PLACES } from '../demo-farm/layout';
+import { DEMO_BEACON } from '../seed/demoData';
 import { STEP_DURATION_MS } from './device';
+import { createSimulatedBeacons } from './simulatedBeacons';
 import { type CollarSimulator, startCollarSimulator } from './simulator';
 
 const MIN_UNCLAIMED_COUNT = 3;
@@ -25,6 +28,8 @@ export async function startCollarFleet(
 ): Promise<CollarFleet> {
   const { db, clock, logger } = context;
   const simulators = new Map<string, CollarSimulator>();
+  const gardenPosition = offsetPosition(FARM_ORIGIN, ...FARM_PLACES.garden);
+  const beacons = createSimulatedBeacons(new Map([[DEMO_BEACON.serial, gardenPosition]]));
   let collars: FleetCollar[] = [];
   let isClosed = false;
 
@@ -38,6 +43,7 @@ export async function startCollarFleet(
       clock,
       seed: Number.parseInt(id.slice(0, 8), 16),
       home: FARM_ORIGIN,
+      beacons,
       start: status?.lastFix ?? undefined,
       batteryPct: status?.batteryPct ?? undefined,
     });

@@ -11,7 +11,10 @@ const STORAGE_FAILURE_REASON = 'The collar’s storage is full';
 type SimulatorOptions = DeviceOptions & { mqttUrl: string; credentials: CollarCredentials };
 export type SimulatorState = DeviceState & { isSilent: boolean; isConnected: boolean };
 
-export type CollarSimulator = Pick<CollarDevice, 'dog' | 'advanceStep' | 'updateHardware'> & {
+export type CollarSimulator = Pick<
+  CollarDevice,
+  'dog' | 'beacons' | 'advanceStep' | 'updateHardware'
+> & {
   /** Cuts or restores the link. A silent collar still enforces its fences and buffers messages. */
   setSilent: (isSilent: boolean) => void;
   setRejectsNextConfig: (rejectsNextConfig: boolean) => void;
@@ -42,6 +45,7 @@ export function startCollarSimulator({
 
   return {
     dog: device.dog,
+    beacons: device.beacons,
     advanceStep() {
       device.advanceStep();
       link.flushBuffer();

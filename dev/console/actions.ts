@@ -1,4 +1,5 @@
 import { latitudeSchema, longitudeSchema } from '@roamwell/contracts/common';
+import { computeDistanceM } from '@roamwell/domain/geometry';
 import { z } from 'zod';
 
 import type { CollarSimulator, SimulatorState } from '../collar/simulator';
@@ -98,6 +99,41 @@ export const CONSOLE_ACTIONS: Record<string, ConsoleAction> = {
     control: 'switch',
     getValue: ({ isCharging }) => isCharging,
     run: (simulator, value) => simulator.updateHardware({ isCharging: switchSchema.parse(value) }),
+  },
+  runToBeacon: {
+    group: 'Beacons',
+    label: 'Run to the nearest beacon',
+    control: 'button',
+    run({ dog, getState }) {
+      const { beacons, motion } = getState();
+      const [nearestPosition] = beacons
+        .map(({ position }) => position)
+        .sort(
+          (first, second) =>
+            computeDistanceM(motion.position, first) - computeDistanceM(motion.position, second),
+        );
+      if (!nearestPosition)
+        throw Object.assign(new Error("This collar's config has no beacon"), { statusCode: 409 });
+      dog.runToPosition(nearestPosition);
+    },
+  },
+  setBeaconsSilent: {
+    group: 'Beacons',
+    label: 'No beacon signal',
+    control: 'switch',
+    getValue: ({ beaconHardware }) => beaconHardware.isSilent,
+    run({ beacons }, value) {
+      beacons.hardware.isSilent = switchSchema.parse(value);
+    },
+  },
+  setBeaconBattery: {
+    group: 'Beacons',
+    label: 'Beacon charge',
+    control: 'percentage',
+    getValue: ({ beaconHardware }) => beaconHardware.batteryPct,
+    run({ beacons }, value) {
+      beacons.hardware.batteryPct = percentageSchema.parse(value);
+    },
   },
   setRejectsNextConfig: {
     group: 'Config',

@@ -1,3 +1,4 @@
+import type { BeaconCreation } from '@roamwell/contracts/beacons';
 import type { DogProfile } from '@roamwell/contracts/dogs';
 
 import type { Portrait } from './portraits';
@@ -13,6 +14,13 @@ export const DEMO_MEMBER = {
   displayName: 'Demo Member',
   email: 'member@roamwell.test',
   password: DEMO_PASSWORD,
+};
+
+export const DEMO_BEACON: BeaconCreation = {
+  serial: 'RB4K7M2Q',
+  name: 'Vegetable garden',
+  mode: 'keepAway',
+  radiusM: 8,
 };
 
 export const DEMO_DOGS: { profile: DogProfile; portrait: Portrait }[] = [

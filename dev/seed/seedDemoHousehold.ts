@@ -2,6 +2,7 @@ import type { ServiceContext } from '@roamwell/api/core/context';
 import { insertMembership } from '@roamwell/api/repositories/households';
 import { provisionCollars } from '@roamwell/api/services/collars';
 import { accountEndpoints, type Session } from '@roamwell/contracts/accounts';
+import { beaconEndpoints } from '@roamwell/contracts/beacons';
 import { collarEndpoints } from '@roamwell/contracts/collars';
 import { DOG_PHOTO_PATH, dogEndpoints } from '@roamwell/contracts/dogs';
 import { buildPath } from '@roamwell/contracts/endpoint';
@@ -11,7 +12,7 @@ import { offsetPosition } from '@roamwell/domain/geometry';
 import { type ApiClient, createApiClient } from '../apiClient';
 import { insertSimulatedCollars } from '../database/simulatedCollars';
 import { FARM_ORIGIN, type FarmPoint, HOME_BOUNDARY, POND_BOUNDARY } from '../demo-farm/layout';
-import { DEMO_DOGS, DEMO_MEMBER, DEMO_OWNER } from './demoData';
+import { DEMO_BEACON, DEMO_DOGS, DEMO_MEMBER, DEMO_OWNER } from './demoData';
 import { renderPortrait } from './portraits';
 
 function createFarmPolygon(points: FarmPoint[]): Polygon {
@@ -58,6 +59,7 @@ export async function seedDemoHousehold(context: ServiceContext, apiUrl: string)
   const { user: member } = await signUpUser(apiUrl, DEMO_MEMBER);
   await insertMembership(db, households[0].id, member.id);
   await createFarmFences(owner);
+  await owner.call(beaconEndpoints.createBeacon, { body: DEMO_BEACON });
 
   const collars = await provisionCollars(context, DEMO_DOGS.length);
   for (const [index, { profile, portrait }] of DEMO_DOGS.entries()) {

@@ -36,7 +36,10 @@ export function runDangerScenario(scenario: Scenario) {
   const model = { eventIds: [] as string[], endsAtMs: 0, isAwaitingReturn: false };
   const stimuli = [];
   const commands: DownlinkMessage[] = [];
-  let config = createConfigMessage({ fenceFeedback: { kind: 'static', intensity: 3 } });
+  let config = createConfigMessage({
+    beacons: [{ serial: 'BINS', version: 1, mode: 'keepAway', radiusM: 4 }],
+    fenceFeedback: { kind: 'static', intensity: 3 },
+  });
   let downlinks: DownlinkMessage[] = [config];
   let eastM = 90.5;
 

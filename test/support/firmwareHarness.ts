@@ -13,6 +13,9 @@ export const START_TIME_MS = Date.parse('2027-01-01T12:00:00Z');
 
 export const NO_STRESS = { heartRateBpm: 100, motionStress: false };
 
+/** Each beacon's x coordinate; its y is the dog's. It has an effect only once a config lists its serial. */
+const BEACON_EAST_M = { BINS: 84, PORCH: 88, SHED: 104 };
+
 type ConfigFence = ConfigMessage['fences'][number];
 
 /** A rectangular Safe fence, or a Restricted one when `parentId` is given. */
@@ -46,6 +49,7 @@ export function createFirmwareHarness() {
   const events: FirmwareEvent[] = [];
   let nowMs = START_TIME_MS;
   let idCount = 0;
+  const lostSerials = new Set<string>();
   const createId = () => `id-${idCount++}`;
   const firmware = createFirmware({
     createEventId: createId,
@@ -56,6 +60,8 @@ export function createFirmwareHarness() {
   return {
     firmware,
     events,
+    /** The beacons that give no reading. */
+    lostSerials,
     getTimestamp,
     getNowMs: () => nowMs,
     getState: () => firmware.getState(nowMs),
@@ -69,7 +75,7 @@ export function createFirmwareHarness() {
       kind,
       expiresAt: getTimestamp(ttlMs),
     }),
-    /** Advances 1 s, takes a fix, and returns the kind of feedback that it caused, or null. */
+    /** Advances 1 s, takes a fix, and returns the kind of fence feedback that it caused, or null. */
     takeFix(
       eastM: number,
       northM: number,
@@ -88,6 +94,13 @@ export function createFirmwareHarness() {
           ...overrides,
         },
         stress,
+        Object.entries(BEACON_EAST_M)
+          .filter(([serial]) => !lostSerials.has(serial))
+          .map(([serial, beaconEastM]) => ({
+            serial,
+            distanceM: Math.abs(eastM - beaconEastM),
+            batteryPct: 90,
+          })),
       );
       const event = events[eventCount];
       return event?.type === 'fenceFeedback' ? event.kind : null;

@@ -1,3 +1,4 @@
+import type { BeaconSettings } from '@roamwell/contracts/beacons';
 import type { DownlinkMessage, UplinkMessage } from '@roamwell/contracts/collarMessages';
 import fc from 'fast-check';
 
@@ -20,6 +21,32 @@ const LAYOUTS = [
   { fences: [], intervals: [[-Infinity, Infinity]] },
 ];
 
+/** Each layout is one boundary, around the beacons of the firmware harness. */
+const BEACON_LAYOUTS = [
+  { beacons: [], intervals: [[-Infinity, Infinity]] },
+  {
+    beacons: [{ serial: 'BINS', version: 1, mode: 'keepAway', radiusM: 5 }],
+    intervals: [
+      [-Infinity, 79],
+      [89, Infinity],
+    ],
+  },
+  {
+    beacons: [{ serial: 'BINS', version: 2, mode: 'keepAway', radiusM: 12 }],
+    intervals: [
+      [-Infinity, 72],
+      [96, Infinity],
+    ],
+  },
+  {
+    beacons: [
+      { serial: 'PORCH', version: 1, mode: 'keepClose', radiusM: 9 },
+      { serial: 'SHED', version: 1, mode: 'keepClose', radiusM: 9 },
+    ],
+    intervals: [[79, 113]],
+  },
+] satisfies { beacons: BeaconSettings[]; intervals: number[][] }[];
+
 export function createInputArbitrary<Type extends string, Fields>(
   type: Type,
   weight: number,
@@ -38,6 +65,7 @@ const inputArbitrary = fc.oneof(
   createInputArbitrary('wait', 4, { durationS: fc.integer({ min: 1, max: 70 }) }),
   createInputArbitrary('config', 3, {
     layoutIndex: fc.nat(LAYOUTS.length - 1),
+    beaconLayoutIndex: fc.nat(BEACON_LAYOUTS.length - 1),
     kind: fc.constantFrom('tone', 'vibrate', 'static'),
     pauseS: fc.constantFrom(0, 0, 0, 5, 40),
     hasStorageFailure: fc.constantFrom(false, false, true),
@@ -45,6 +73,9 @@ const inputArbitrary = fc.oneof(
   createInputArbitrary('command', 2, {
     kind: fc.constantFrom('recall', 'stay', 'tone', 'vibrate', 'static'),
     ttlS: fc.constantFrom(-5, 0, 1, 10, 60),
+  }),
+  createInputArbitrary('beaconSignal', 2, {
+    lostSerial: fc.constantFrom(null, null, 'BINS', 'SHED'),
   }),
   createInputArbitrary('redeliver', 4, { index: fc.nat() }),
   createInputArbitrary('charge', 2, { isCharging: fc.constantFrom(false, false, true) }),
@@ -61,7 +92,13 @@ type Scenario = typeof scenarioArbitrary extends fc.Arbitrary<infer Value> ? Val
  */
 export function runScenario(scenario: Scenario) {
   const collar = createFirmwareHarness();
-  const model = { layout: LAYOUTS[0], kind: 'vibrate', pausedUntilMs: 0, overrideUntilMs: 0 };
+  const model = {
+    layout: LAYOUTS[0],
+    beaconLayout: BEACON_LAYOUTS[1],
+    kind: 'vibrate',
+    pausedUntilMs: 0,
+    overrideUntilMs: 0,
+  };
   const fixes = [];
   const commands = [];
   const uplinks: UplinkMessage[] = [];
@@ -80,25 +117,43 @@ export function runScenario(scenario: Scenario) {
   const isSuppressed = () =>
     isCharging || collar.getNowMs() < Math.max(model.pausedUntilMs, model.overrideUntilMs);
 
-  deliverMessage(createConfigMessage({ fences: model.layout.fences }));
+  deliverMessage(
+    createConfigMessage({ fences: model.layout.fences, beacons: model.beaconLayout.beacons }),
+  );
   for (const input of scenario) {
     if (input.type === 'move') {
       const { accuracyM, activityState } = input;
       for (let index = 0; index < input.stepCount; index++) {
         eastM = Math.max(-29.75, Math.min(160.25, eastM + input.stepM));
+        const eventCount = collar.events.length;
         const feedback = collar.takeFix(eastM, 0, { accuracyM, activityState });
-        const fix = { eastM, accuracyM, activityState, timeMs: collar.getNowMs() };
+        const [beaconFeedback = null] = collar.events
+          .slice(eventCount)
+          .flatMap((event) => (event.type === 'beaconFeedback' ? event.kind : []));
+        const hasLostBeacon = model.beaconLayout.beacons.some(({ serial }) =>
+          collar.lostSerials.has(serial),
+        );
+        const fix = {
+          eastM,
+          accuracyM,
+          activityState,
+          beaconFeedback,
+          hasLostBeacon,
+          timeMs: collar.getNowMs(),
+        };
         fixes.push({ ...fix, ...model, feedback, interruptionCount, isSuppressed: isSuppressed() });
       }
     } else if (input.type === 'wait') {
       collar.advanceTime(input.durationS * 1000);
     } else if (input.type === 'config') {
       const { kind, pauseS, layoutIndex, hasStorageFailure } = input;
+      model.beaconLayout = BEACON_LAYOUTS[input.beaconLayoutIndex];
       collar.firmware.setStorageFailure(hasStorageFailure ? 'Storage is full' : null);
       deliverMessage(
         createConfigMessage({
           configVersion: ++configVersion,
           fences: LAYOUTS[layoutIndex].fences,
+          beacons: model.beaconLayout.beacons,
           fenceFeedback: { kind, intensity: 3 },
           pausedUntil: pauseS ? collar.getTimestamp(pauseS * 1000) : null,
         }),
@@ -117,6 +172,9 @@ export function runScenario(scenario: Scenario) {
       collar.sendDownlink(
         structuredClone(deliveredMessages[input.index % deliveredMessages.length]),
       );
+    } else if (input.type === 'beaconSignal') {
+      collar.lostSerials.clear();
+      if (input.lostSerial) collar.lostSerials.add(input.lostSerial);
     } else if (input.type === 'charge') {
       isCharging = input.isCharging;
       collar.setCharging(isCharging);
@@ -126,6 +184,7 @@ export function runScenario(scenario: Scenario) {
       if (input.hasLostConfig) {
         collar.firmware.eraseConfig();
         model.layout = LAYOUTS[LAYOUTS.length - 1];
+        model.beaconLayout = BEACON_LAYOUTS[0];
         model.pausedUntilMs = 0;
         interruptionCount += 1;
       }

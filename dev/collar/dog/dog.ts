@@ -14,6 +14,8 @@ const SWAY_AMPLITUDE_M = 0.25;
 const SWAY_PERIOD_S = 11;
 const STAY_DURATION_S = 60;
 const DESTINATION_REST_S = 180;
+const RETREAT_DISTANCE_M = 4;
+const UNRESPONSIVE_BEHAVIORS: Behavior[] = ['chasing', 'fleeing', 'returning'];
 const HIDING_DURATION_S = 30;
 /** How much further than a chasing dog a fleeing one runs. */
 const FLEEING_EXTRA_DISTANCE_M = 40;
@@ -34,6 +36,8 @@ export type SimulatedDog = {
   /** A trained dog knows its boundaries, so it is given the collar's fences. */
   setFences: (fences: StoredFence[]) => void;
   handleFenceFeedback: () => void;
+  /** The dog does not know where beacons are, so it retraces its last step. */
+  handleBeaconFeedback: () => void;
   handleCommand: (kind: CommandKind) => void;
   /** Runs straight to `target` through any feedback, and rests there for 3 min. */
   runToPosition: (target: Position) => void;
@@ -51,6 +55,7 @@ type DogOptions = { home: Position; start: Position; random: Random };
 export function createSimulatedDog({ home, start, random }: DogOptions): SimulatedDog {
   let fences: StoredFence[] = [];
   let position = start;
+  let previousPosition = start;
   let rangeCenter = home;
   let speedMps = 0;
   let behavior: Behavior = 'resting';
@@ -120,6 +125,7 @@ export function createSimulatedDog({ home, start, random }: DogOptions): Simulat
     runToPosition,
     advanceStep() {
       elapsedS += 1;
+      previousPosition = position;
       if (tasks.length === 0) {
         tasks = planTasks();
         isDirected = false;
@@ -145,7 +151,14 @@ export function createSimulatedDog({ home, start, random }: DogOptions): Simulat
       fences = nextFences;
     },
     handleFenceFeedback() {
-      if (!['chasing', 'fleeing', 'returning'].includes(behavior)) tasks = [];
+      if (!UNRESPONSIVE_BEHAVIORS.includes(behavior)) tasks = [];
+    },
+    handleBeaconFeedback() {
+      if (UNRESPONSIVE_BEHAVIORS.includes(behavior)) return;
+      const bearingDeg = computeBearingDeg(position, previousPosition);
+      tasks = [
+        { behavior: 'wandering', target: movePosition(position, bearingDeg, RETREAT_DISTANCE_M) },
+      ];
     },
     handleCommand(kind) {
       if (kind === 'stay') setDirectedTasks([{ behavior: 'staying', remainingS: STAY_DURATION_S }]);

@@ -6,18 +6,24 @@ const PARAMETERS = { seed: 20270107, numRuns: 300 };
 const MIN_SAMPLE_COUNT = 100;
 
 const isPulse = ({ feedback }) => feedback === 'vibrate' || feedback === 'static';
+const isBeaconPulse = ({ beaconFeedback }) => isPulse({ feedback: beaconFeedback });
+const hasBeaconFeedback = ({ beaconFeedback }) => beaconFeedback !== null;
 const hasFeedback = ({ feedback }) => feedback !== null;
 
 function getClearanceM({ eastM, layout }) {
   return Math.max(...layout.intervals.map(([west, east]) => Math.min(eastM - west, east - eastM)));
 }
 
+function getBeaconClearanceM({ eastM, beaconLayout }) {
+  return getClearanceM({ eastM, layout: beaconLayout });
+}
+
 function checkScenarios(checkScenario) {
   fc.assert(fc.property(scenarioArbitrary, checkScenario), PARAMETERS);
 }
 
-/** Calls `checkFix` with each fix that `isSelected`, and the usable fixes before it. */
-function checkFixes(isSelected, checkFix) {
+/** Calls `checkFix` with each fix that `isSelected`, and the earlier ones within `maxAccuracyM`. */
+function checkFixes(isSelected, checkFix, maxAccuracyM = 25) {
   let sampleCount = 0;
   checkScenarios((scenario) => {
     const history = [];
@@ -26,10 +32,23 @@ function checkFixes(isSelected, checkFix) {
         checkFix(fix, history);
         sampleCount += 1;
       }
-      if (fix.accuracyM <= 25) history.push(fix);
+      if (fix.accuracyM <= maxAccuracyM) history.push(fix);
     }
   });
   expect(sampleCount).toBeGreaterThan(MIN_SAMPLE_COUNT);
+}
+
+/** The pulses since the last 60 s on the permitted side are at most three, within 10 s. */
+function expectOneBurst(fixes, hasPulse, getSideClearanceM) {
+  let pulses = [];
+  let permittedSinceMs = null;
+  for (const fix of fixes) {
+    permittedSinceMs = getSideClearanceM(fix) > 0 ? (permittedSinceMs ?? fix.timeMs) : null;
+    if (permittedSinceMs !== null && fix.timeMs - permittedSinceMs >= 60_000) pulses = [];
+    if (hasPulse(fix)) pulses.push(fix);
+  }
+  expect(pulses.length).toBeLessThanOrEqual(3);
+  expect(pulses.at(-1).timeMs - pulses[0].timeMs).toBeLessThan(10_000);
 }
 
 it('rule 1: gives no feedback more than 3 m inside the permitted area', () => {
@@ -102,15 +121,7 @@ it('rule 3: gives no feedback to a dog that is moving back', () => {
 
 it('rule 4: gives at most three pulses, within 10 s, until the dog has been inside for 60 s', () => {
   checkFixes(isPulse, (fix, history) => {
-    let pulses = [];
-    let insideSinceMs = null;
-    for (const earlier of [...history, fix]) {
-      insideSinceMs = getClearanceM(earlier) > 0 ? (insideSinceMs ?? earlier.timeMs) : null;
-      if (insideSinceMs !== null && earlier.timeMs - insideSinceMs >= 60_000) pulses = [];
-      if (isPulse(earlier)) pulses.push(earlier);
-    }
-    expect(pulses.length).toBeLessThanOrEqual(3);
-    expect(fix.timeMs - pulses[0].timeMs).toBeLessThan(10_000);
+    expectOneBurst([...history, fix], isPulse, getClearanceM);
   });
 });
 
@@ -150,8 +161,86 @@ it('rule 7: delivers every fix in order and every feedback, whenever PUBACKs arr
       uplinks
         .filter(({ type }) => type === 'feedback')
         .map(({ ts, kind }) => [Date.parse(ts), kind]),
-    ).toEqual(fixes.filter(hasFeedback).map(({ timeMs, feedback }) => [timeMs, feedback]));
+    ).toEqual(
+      fixes.flatMap(({ timeMs, feedback, beaconFeedback }) =>
+        [feedback, beaconFeedback].filter(Boolean).map((kind) => [timeMs, kind]),
+      ),
+    );
   });
+});
+
+/** Beacon ranging does not use GPS, so every fix counts. */
+const checkScans = (isSelected, checkScan) => checkFixes(isSelected, checkScan, Infinity);
+
+const isUninterrupted = (earlier, scan) =>
+  earlier?.beaconLayout === scan.beaconLayout &&
+  earlier.interruptionCount === scan.interruptionCount &&
+  !earlier.isSuppressed;
+
+it('beacons: always warns a dog that crosses the radius, whatever the GPS accuracy', () => {
+  const isCrossing = (scan, history) =>
+    isUninterrupted(history.at(-1), scan) &&
+    getBeaconClearanceM(history.at(-1)) > 0 &&
+    getBeaconClearanceM(scan) < 0 &&
+    !history.at(-1).hasLostBeacon &&
+    !scan.hasLostBeacon &&
+    scan.timeMs - history.at(-1).timeMs <= 10_000 &&
+    scan.activityState !== 'rest';
+  checkScans(isCrossing, (scan) => expect(scan.beaconFeedback).toBe('tone'));
+});
+
+it('beacons: needs a scan on the permitted side after any edit, reboot or timer', () => {
+  checkScans(hasBeaconFeedback, (scan, history) => {
+    const armedScans = history.slice(
+      history.findLastIndex((earlier) => !isUninterrupted(earlier, scan)) + 1,
+    );
+    expect(armedScans.some((earlier) => getBeaconClearanceM(earlier) > 0)).toBe(true);
+  });
+});
+
+it('beacons: gives feedback only past the radius, to a dog that is moving further past it', () => {
+  checkScans(hasBeaconFeedback, (scan, history) => {
+    expect(getBeaconClearanceM(scan)).toBeLessThan(
+      Math.min(0, getBeaconClearanceM(history.at(-1))),
+    );
+    expect(scan.timeMs - history.at(-1).timeMs).toBeLessThanOrEqual(10_000);
+    expect(['tone', scan.kind]).toContain(scan.beaconFeedback);
+  });
+});
+
+it('beacons: gives no feedback with a lost signal, at rest, paused, charging, or during Recall or Stay', () => {
+  checkScans(hasBeaconFeedback, (scan) => {
+    expect(scan).toMatchObject({ hasLostBeacon: false, isSuppressed: false });
+    expect(scan.activityState).not.toBe('rest');
+  });
+});
+
+it('beacons: gives at most three pulses, within 10 s, until 60 s on the permitted side', () => {
+  const getMode = ({ beaconLayout }) => beaconLayout.beacons[0]?.mode;
+  checkScans(isBeaconPulse, (scan, history) => {
+    const scans = [...history, scan].filter(
+      (earlier) =>
+        getMode(earlier) === getMode(scan) &&
+        (!earlier.hasLostBeacon || getBeaconClearanceM(earlier) > 0),
+    );
+    expectOneBurst(scans, isBeaconPulse, getBeaconClearanceM);
+  });
+});
+
+it('beacons: shares one burst a minute with the fences', () => {
+  const listPulseTimesMs = (scan) =>
+    [isPulse(scan), isBeaconPulse(scan)].filter(Boolean).map(() => scan.timeMs);
+  checkScans(
+    (scan) => listPulseTimesMs(scan).length > 0,
+    (scan, history) => {
+      const timesMs = [...history, scan]
+        .flatMap(listPulseTimesMs)
+        .filter((timeMs) => scan.timeMs - timeMs < 60_000);
+      expect(new Set(timesMs).size).toBe(timesMs.length);
+      expect(timesMs.length).toBeLessThanOrEqual(3);
+      expect(scan.timeMs - timesMs[0]).toBeLessThan(10_000);
+    },
+  );
 });
 
 it('changes nothing when downlinks are redelivered', () => {

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import type { BeaconSettings } from '@roamwell/contracts/beacons';
 import type { ConfigMessage } from '@roamwell/contracts/collarMessages';
 import { DEFAULT_FENCE_FEEDBACK, type FenceFeedback } from '@roamwell/contracts/feedback';
 import type { Polygon } from '@roamwell/contracts/fences';
@@ -13,6 +14,7 @@ export type StoredConfig = {
   version: number;
   /** An unchanged fence, and an unchanged list, keep their object identity across configs. */
   fences: StoredFence[];
+  beacons: BeaconSettings[];
   fenceFeedback: FenceFeedback;
   pausedUntilMs: number;
   dangerModeEnabled: boolean;
@@ -21,6 +23,7 @@ export type StoredConfig = {
 export const EMPTY_CONFIG: StoredConfig = {
   version: 0,
   fences: [],
+  beacons: [],
   fenceFeedback: DEFAULT_FENCE_FEEDBACK,
   pausedUntilMs: 0,
   dangerModeEnabled: true,
@@ -54,6 +57,7 @@ export function applyConfig(
   storageFailure: string | null,
 ): { config: StoredConfig; rejectionReason: string | null } {
   const settings = {
+    beacons: message.beacons,
     fenceFeedback: message.fenceFeedback,
     pausedUntilMs: message.pausedUntil ? Date.parse(message.pausedUntil) : 0,
     dangerModeEnabled: message.dangerModeEnabled,

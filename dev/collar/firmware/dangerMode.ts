@@ -27,13 +27,18 @@ export function createDangerMode(createEventId: () => string): DangerMode {
     return danger !== null && nowMs < danger.endsAtMs;
   }
 
+  function isAwaitingReturn({ fences }: StoredConfig): boolean {
+    return danger !== null && getActiveFences(fences).length > 0;
+  }
+
   return {
     isActive,
-    isAwaitingReturn: ({ fences }) => danger !== null && getActiveFences(fences).length > 0,
+    isAwaitingReturn,
     resumeFeedback(resumedEventId) {
       if (danger?.eventId === resumedEventId) danger.endsAtMs = -Infinity;
     },
-    evaluateFix(fix, stress, { fences, dangerModeEnabled }) {
+    evaluateFix(fix, stress, config) {
+      const { fences, dangerModeEnabled } = config;
       const { ts, lat, lng, speedMps } = fix;
       const nowMs = Date.parse(ts);
       const isUsable = isUsableFix(fix);
@@ -42,7 +47,8 @@ export function createDangerMode(createEventId: () => string): DangerMode {
 
       const verdict = detector.evaluateSample(speedMps, stress, nowMs);
       // A dog that starts near a boundary can cross it before the event is confirmed.
-      const isToneOnly = danger !== null || (dangerModeEnabled && verdict !== 'none');
+      const isToneOnly =
+        isActive(nowMs) || isAwaitingReturn(config) || (dangerModeEnabled && verdict !== 'none');
       if (verdict !== 'detected') return { event: null, isToneOnly };
 
       const eventId = createEventId();

@@ -1,4 +1,5 @@
 import { dangerScenarioArbitrary, runDangerScenario } from '@roamwell/test/support/dangerScenarios';
+import { createConfigMessage, createFirmwareHarness } from '@roamwell/test/support/firmwareHarness';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
@@ -31,6 +32,34 @@ it('gives no more than a tone from a fence until the dog is Inside after Danger'
     for (const { kind } of feedback) expect(kind).toBe('tone');
     return feedback.filter(({ isInDanger }) => !isInDanger).length;
   });
+});
+
+it('gives no more than a tone from a beacon during Danger', () => {
+  checkScenarios(({ stimuli }) => {
+    const feedback = stimuli.filter(
+      ({ type, isAwaitingReturn }) => type === 'beaconFeedback' && isAwaitingReturn,
+    );
+    for (const { kind } of feedback) expect(kind).toBe('tone');
+    return feedback.length;
+  });
+});
+
+it('restores beacon pulses after Danger once the dog is on the permitted side, with no fence', () => {
+  const collar = createFirmwareHarness();
+  const beacons = [{ serial: 'BINS', version: 1, mode: 'keepAway', radiusM: 5 }];
+  const walkThrough = (...positionsM) => {
+    collar.events.length = 0;
+    for (const eastM of positionsM) collar.takeFix(eastM, 0);
+    return collar.events.map(({ kind }) => kind);
+  };
+  collar.sendDownlink(createConfigMessage({ fences: [], beacons }));
+  for (const eastM of [99, 90])
+    collar.takeFix(eastM, 0, { speedMps: 9 }, { heartRateBpm: 220, motionStress: true });
+
+  expect(walkThrough(88, 87)).toEqual(['tone']);
+  expect(walkThrough(...Array(600).fill(87))).toEqual([]);
+  expect(walkThrough(86, 85)).toEqual(['tone']);
+  expect(walkThrough(90, 88, 87)).toEqual(['tone', 'vibrate']);
 });
 
 it('leaves the server and the collar in agreement, with one alert per event', () => {

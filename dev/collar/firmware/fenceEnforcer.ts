@@ -4,17 +4,9 @@ import { containsPosition } from '@roamwell/domain/geometry';
 import { getActiveFences, isUsableFix, type ZoneFence } from '@roamwell/domain/zones';
 
 import { computeClearanceM } from '../clearance';
+import { createFeedbackLimiter, MAX_READING_GAP_MS, type PulseHistory } from './feedbackLimiter';
 
 const WARNING_DISTANCE_M = 3;
-const TONE_INTERVAL_MS = 5000;
-/** A dog cannot connect a pulse with an older tone. */
-const MAX_WARNING_AGE_MS = 10_000;
-/** After a longer gap between usable fixes, the time of a crossing and the direction are unknown. */
-const MAX_FIX_GAP_MS = 10_000;
-const PULSE_INTERVAL_MS = 2000;
-const MAX_BURST_PULSE_COUNT = 3;
-const MAX_BURST_DURATION_MS = 10_000;
-const BURST_RESET_INSIDE_MS = 60_000;
 
 export type FenceEnforcer = {
   setFences: (fences: ZoneFence[]) => void;
@@ -25,22 +17,19 @@ export type FenceEnforcer = {
 };
 
 /** Rules 1 to 5 of docs/collar-protocol.md. */
-export function createFenceEnforcer(): FenceEnforcer {
+export function createFenceEnforcer(pulseHistory: PulseHistory): FenceEnforcer {
+  const limiter = createFeedbackLimiter(pulseHistory);
   let safeFences: ZoneFence[] = [];
   let restrictedFences: ZoneFence[] = [];
   // Safe fences form a union, so they arm together.
   let isSafeAreaArmed = false;
   let armedRestrictedFences = new Set<ZoneFence>();
   let previousFix: ReportedFix | null = null;
-  let insideSinceMs: number | null = null;
-  /** Null until the current approach to a boundary has had its warning. */
-  let lastToneMs: number | null = null;
-  let pulseTimesMs: number[] = [];
 
   function disarmFences(): void {
     isSafeAreaArmed = false;
     armedRestrictedFences.clear();
-    lastToneMs = null;
+    limiter.resetWarning();
   }
 
   function armFences(fix: ReportedFix): void {
@@ -50,18 +39,10 @@ export function createFenceEnforcer(): FenceEnforcer {
     }
   }
 
-  function isToneOnly(nowMs: number): boolean {
-    return (
-      pulseTimesMs.length >= MAX_BURST_PULSE_COUNT ||
-      (pulseTimesMs.length > 0 && nowMs - pulseTimesMs[0] >= MAX_BURST_DURATION_MS)
-    );
-  }
-
   function trackInsideTime(fix: ReportedFix, nowMs: number): void {
     const containsFix = ({ prepared }: ZoneFence): boolean => containsPosition(prepared, fix);
     const isInside = safeFences.some(containsFix) && !restrictedFences.some(containsFix);
-    insideSinceMs = isInside ? (insideSinceMs ?? nowMs) : null;
-    if (insideSinceMs !== null && nowMs - insideSinceMs >= BURST_RESET_INSIDE_MS) pulseTimesMs = [];
+    limiter.trackSide(isInside, nowMs);
   }
 
   function selectFeedback(
@@ -73,10 +54,10 @@ export function createFenceEnforcer(): FenceEnforcer {
     const armedFences = [...safeFences, ...armedRestrictedFences];
     const clearanceM = computeClearanceM(armedFences, fix);
     if (clearanceM > WARNING_DISTANCE_M) {
-      lastToneMs = null;
+      limiter.resetWarning();
       return null;
     }
-    if (clearanceM < 0 && nowMs - Date.parse(previousFix.ts) > MAX_FIX_GAP_MS) {
+    if (clearanceM < 0 && nowMs - Date.parse(previousFix.ts) > MAX_READING_GAP_MS) {
       disarmFences();
       return null;
     }
@@ -84,25 +65,12 @@ export function createFenceEnforcer(): FenceEnforcer {
     if (fix.activityState === 'rest') return null;
     if (clearanceM >= computeClearanceM(armedFences, previousFix)) return null;
 
-    const toneAgeMs = nowMs - (lastToneMs ?? -Infinity);
-    const isPulseAllowed =
-      setting.kind !== 'tone' &&
-      toneAgeMs <= MAX_WARNING_AGE_MS &&
-      -clearanceM > fix.accuracyM &&
-      !isToneOnly(nowMs);
-    if (isPulseAllowed) {
-      if (nowMs - (pulseTimesMs.at(-1) ?? -Infinity) < PULSE_INTERVAL_MS) return null;
-      pulseTimesMs.push(nowMs);
-      return setting;
-    }
-    if (toneAgeMs < TONE_INTERVAL_MS) return null;
-    lastToneMs = nowMs;
-    return { kind: 'tone' };
+    return limiter.selectFeedback(setting, -clearanceM > fix.accuracyM, nowMs);
   }
 
   return {
     disarmFences,
-    isToneOnly,
+    isToneOnly: limiter.isToneOnly,
     setFences(fences) {
       const activeFences = getActiveFences(fences);
       const previousSafeFences = new Set(safeFences);

@@ -6,15 +6,18 @@ import type {
   UplinkOf,
 } from '@roamwell/contracts/collarMessages';
 import type { CommandKind } from '@roamwell/contracts/commands';
-import type { FenceFeedback } from '@roamwell/contracts/feedback';
+import type { FeedbackEvent, FenceFeedback } from '@roamwell/contracts/feedback';
 import type { FeedbackMode } from '@roamwell/contracts/tracking';
 import { STATIC_DURING_DANGER_REASON } from '@roamwell/domain/danger';
 
 import { createActivityRecorder } from './activityRecorder';
+import { type BeaconReading, createBeaconEnforcer } from './beaconEnforcer';
+import { createBeaconReporter } from './beaconReporter';
 import { createCommandFilter } from './commandFilter';
 import { applyConfig, EMPTY_CONFIG, type StoredConfig } from './config';
 import type { StressReading } from './dangerDetector';
 import { createDangerMode } from './dangerMode';
+import type { PulseHistory } from './feedbackLimiter';
 import { createFenceEnforcer } from './fenceEnforcer';
 import { createUplinkBuffer, type PendingUplink } from './uplinkBuffer';
 
@@ -28,7 +31,7 @@ const FEEDBACK_OVERRIDE_MS: Partial<Record<CommandKind, number>> = { recall: 30_
 export type PowerReading = { batteryPct: number; charging: boolean };
 
 export type FirmwareEvent =
-  | ({ type: 'fenceFeedback' } & FenceFeedback)
+  | ({ type: 'fenceFeedback' | 'beaconFeedback' } & FenceFeedback)
   | {
       type: 'commandExecuted' | 'commandExpired' | 'commandRefused';
       kind: CommandKind;
@@ -54,7 +57,7 @@ export type Firmware = {
   /** Returns the first message of a new connection. */
   startSession: () => UplinkOf<'sessionStart'>;
   handleDownlink: (message: DownlinkMessage, nowMs: number) => void;
-  handleFix: (fix: ReportedFix, stress: StressReading) => void;
+  handleFix: (fix: ReportedFix, stress: StressReading, beaconReadings: BeaconReading[]) => void;
   handlePowerReading: (reading: PowerReading, nowMs: number) => void;
   getNextUplink: () => PendingUplink | null;
   getState: (nowMs: number) => FirmwareState;
@@ -67,7 +70,10 @@ export type Firmware = {
 /** The collar's logic. It has no I/O, timer or clock, so it behaves the same with no connection. */
 export function createFirmware({ createEventId, onEvent }: FirmwareOptions): Firmware {
   const buffer = createUplinkBuffer();
-  const enforcer = createFenceEnforcer();
+  const pulseHistory: PulseHistory = { timesMs: [] };
+  const fenceEnforcer = createFenceEnforcer(pulseHistory);
+  const beaconEnforcer = createBeaconEnforcer(pulseHistory);
+  const beaconReporter = createBeaconReporter();
   const commandFilter = createCommandFilter();
   let dangerMode = createDangerMode(createEventId);
   let activityRecorder = createActivityRecorder();
@@ -85,20 +91,23 @@ export function createFirmware({ createEventId, onEvent }: FirmwareOptions): Fir
     return isCharging || nowMs < config.pausedUntilMs || nowMs < overrideUntilMs;
   }
 
-  /** Suppression disarms the fences, so that its end cannot start feedback. */
+  /** Suppression disarms fences and beacons, so that its end cannot start feedback. */
   function applySuppression(nowMs: number): void {
-    if (isFeedbackSuppressed(nowMs)) enforcer.disarmFences();
+    if (!isFeedbackSuppressed(nowMs)) return;
+    fenceEnforcer.disarmFences();
+    beaconEnforcer.disarmBeacons();
   }
 
   function getFeedbackMode(nowMs: number): FeedbackMode {
     if (isFeedbackSuppressed(nowMs)) return 'off';
     const isLowered = dangerMode.isActive(nowMs) || dangerMode.isAwaitingReturn(config);
-    return isLowered || enforcer.isToneOnly(nowMs) ? 'toneOnly' : 'normal';
+    return isLowered || fenceEnforcer.isToneOnly(nowMs) ? 'toneOnly' : 'normal';
   }
 
   function storeConfig(nextConfig: StoredConfig): void {
     config = nextConfig;
-    enforcer.setFences(config.fences);
+    fenceEnforcer.setFences(config.fences);
+    beaconEnforcer.setBeacons(config.beacons);
   }
 
   function handleConfig(message: ConfigMessage): void {
@@ -168,10 +177,20 @@ export function createFirmware({ createEventId, onEvent }: FirmwareOptions): Fir
     return Date.parse(fix.ts) - Date.parse(lastReportedFix.ts) >= intervalMs;
   }
 
+  function giveFeedback(
+    source: FeedbackEvent['source'],
+    feedback: FenceFeedback,
+    ts: string,
+  ): void {
+    buffer.addMessage({ type: 'feedback', eventId: createEventId(), ts, source, ...feedback });
+    onEvent({ type: `${source}Feedback`, ...feedback });
+  }
+
   return {
     getNextUplink: buffer.getNextUplink,
     startSession() {
       sessionConfigAck = null;
+      beaconReporter.clearReports();
       return { type: 'sessionStart', firmware: FIRMWARE_VERSION, configVersion: config.version };
     },
     handleDownlink(message, nowMs) {
@@ -179,7 +198,7 @@ export function createFirmware({ createEventId, onEvent }: FirmwareOptions): Fir
       else handleCommand(message, nowMs);
       applySuppression(nowMs);
     },
-    handleFix(fix, stress) {
+    handleFix(fix, stress, readings) {
       if (!isClaimed) return;
       recordActivity(fix);
       const { event, isToneOnly } = dangerMode.evaluateFix(fix, stress, config);
@@ -189,16 +208,19 @@ export function createFirmware({ createEventId, onEvent }: FirmwareOptions): Fir
         onEvent({ type: 'dangerDetected', eventId, feedbackLowered });
       }
       const setting: FenceFeedback = isToneOnly ? { kind: 'tone' } : config.fenceFeedback;
-      const isSuppressed = isFeedbackSuppressed(Date.parse(fix.ts));
-      const feedback = enforcer.evaluateFix(fix, isSuppressed ? null : setting);
+      const nowMs = Date.parse(fix.ts);
+      const activeSetting = isFeedbackSuppressed(nowMs) ? null : setting;
+      const feedback = fenceEnforcer.evaluateFix(fix, activeSetting);
       if (feedback || isFixReportDue(fix)) {
         buffer.addMessage({ type: 'fix', ...fix });
         lastReportedFix = fix;
       }
-      if (!feedback) return;
-      const eventId = createEventId();
-      buffer.addMessage({ type: 'feedback', eventId, ts: fix.ts, source: 'fence', ...feedback });
-      onEvent({ type: 'fenceFeedback', ...feedback });
+      if (feedback) giveFeedback('fence', feedback, fix.ts);
+
+      beaconReporter.collectAcks(config.beacons, readings).forEach(buffer.addMessage);
+      const scan = { readings, isResting: fix.activityState === 'rest', nowMs };
+      const beaconFeedback = beaconEnforcer.evaluateScan(scan, activeSetting);
+      if (beaconFeedback) giveFeedback('beacon', beaconFeedback, fix.ts);
     },
     handlePowerReading({ batteryPct, charging }, nowMs) {
       isCharging = charging;
@@ -228,7 +250,7 @@ export function createFirmware({ createEventId, onEvent }: FirmwareOptions): Fir
     eraseConfig() {
       storeConfig(EMPTY_CONFIG);
       // A buffered acknowledgement would confirm fences that the collar no longer holds.
-      buffer.clearMessages(['configAck']);
+      buffer.clearMessages(['configAck', 'beaconAck']);
       onEvent({ type: 'configErased' });
     },
   };

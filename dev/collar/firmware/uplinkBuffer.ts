@@ -13,6 +13,7 @@ const TYPES_BY_PRIORITY = [
   'danger',
   'configAck',
   'commandAck',
+  'beaconAck',
   'fix',
   'feedback',
   'collarStatus',

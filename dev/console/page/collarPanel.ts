@@ -12,6 +12,8 @@ function describeLogEntry(entry: LogEntry): string {
   switch (entry.type) {
     case 'fenceFeedback':
       return `Fence feedback: ${describeStimulus(entry)}`;
+    case 'beaconFeedback':
+      return `Beacon feedback: ${describeStimulus(entry)}`;
     case 'commandExecuted':
       return `Ran a command: ${describeStimulus(entry)}`;
     case 'commandExpired':

@@ -8,6 +8,7 @@ import { createElement, getElement } from './dom';
 const INITIAL_ZOOM = 18;
 const MAX_ZOOM = 21;
 const FENCE_COLORS = { safe: '#1B7340', restricted: '#6B46B0' };
+const BEACON_COLORS = { keepClose: FENCE_COLORS.safe, keepAway: FENCE_COLORS.restricted };
 const SELECTED_DOG_COLOR = '#FF8A4C';
 const OTHER_DOG_COLOR = '#5C5A55';
 
@@ -25,6 +26,7 @@ export function createFarmMap(onClick: (position: Position) => void): FarmMap {
     .addTo(map);
   map.on('click', ({ latlng }) => onClick(latlng.wrap()));
   const fenceLayer = leaflet.layerGroup().addTo(map);
+  const beaconLayer = leaflet.layerGroup().addTo(map);
   const markers = new Map<string, leaflet.CircleMarker>();
 
   function addMarker({ id, motion }: CollarView): leaflet.CircleMarker {
@@ -35,6 +37,14 @@ export function createFarmMap(onClick: (position: Position) => void): FarmMap {
       .addTo(map);
     markers.set(id, marker);
     return marker;
+  }
+
+  function showBeacons(beacons: CollarView['beacons']): void {
+    beaconLayer.clearLayers();
+    for (const { position, mode, radiusM } of beacons) {
+      const style = { color: BEACON_COLORS[mode], dashArray: '4 6', interactive: false };
+      leaflet.circle(position, { ...style, radius: radiusM }).addTo(beaconLayer);
+    }
   }
 
   function panToPosition(position: Position): void {
@@ -52,6 +62,7 @@ export function createFarmMap(onClick: (position: Position) => void): FarmMap {
   return {
     panToPosition,
     showDogs(collars, selectedCollar) {
+      showBeacons(selectedCollar?.beacons ?? []);
       if (selectedCollar) followDog(selectedCollar);
       for (const [id, marker] of markers) {
         if (collars.some((collar) => collar.id === id)) continue;
