@@ -8,6 +8,7 @@ import { renderLists } from './lists';
 const POLL_INTERVAL_MS = 500;
 
 let selectedCollar: CollarView | undefined;
+let knownCollarIds = new Set<string>();
 let shownFencesKey = '';
 /** Rises with each user input. A snapshot requested before an input would undo it on screen. */
 let inputRevision = 0;
@@ -67,7 +68,12 @@ async function renderSnapshot(): Promise<void> {
   if (requestRevision !== inputRevision) return;
 
   const { collars } = snapshot;
-  selectedCollar = collars.find(({ id }) => id === selectedCollar?.id) ?? collars.at(0);
+  // Selects a newly paired dog, so that the controls do not act on another household's.
+  selectedCollar =
+    collars.findLast(({ id }) => !knownCollarIds.has(id)) ??
+    collars.find(({ id }) => id === selectedCollar?.id) ??
+    collars.at(0);
+  knownCollarIds = new Set(collars.map(({ id }) => id));
   const dogKeys = collars.map(({ id, dogName }) => [id, dogName]);
   renderChildren('dogs', [selectedCollar?.id, dogKeys], () => collars.map(createDogButton));
   getElement('map-hint').textContent = getMapAction()?.label ?? '';
