@@ -4,7 +4,7 @@ export const idSchema = z.guid().toLowerCase();
 export const timestampSchema = z.iso.datetime({ offset: true });
 /** A calendar date in the household's time zone. */
 export const dateSchema = z.iso
-  .date('Choose a date')
+  .date({ error: ({ input }) => (input ? 'Enter a real date as YYYY-MM-DD' : 'Choose a date') })
   .refine((date) => date >= '1990-01-01' && date < '2200-01-01', 'Check the year of that date');
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);

@@ -41,6 +41,7 @@ test("states the weight range in the user's units, and accepts both ends of it",
 
 test('requires a birth date that is not after today', () => {
   expect(parseForm({ birthDate: '' })).toBe('Choose a date');
+  expect(parseForm({ birthDate: '2021-02-30' })).toBe('Enter a real date as YYYY-MM-DD');
   expect(parseForm({ birthDate: '2027-01-08' })).toBe("The birth date can't be in the future");
   expect(parseForm({ birthDate: today })).toMatchObject({ birthDate: today });
 });
