@@ -5,6 +5,7 @@ import { getPosition } from '../support/coordinates';
 import { connectCollar } from '../support/mqttClients';
 import { createDog, createFence, createPairedDog } from '../support/records';
 import { expect, expectAccessibleScreen, test } from './support/fixtures';
+import { getDogRow } from './support/liveMap';
 import { openApp } from './support/openApp';
 
 const DAY_MS = 86_400_000;
@@ -58,6 +59,8 @@ test('an exit shows a toast and a notification, and each alert opens its dog', a
   await expect(exitRow).toContainText('Came back at');
   await exitRow.click();
   await expect(page.getByRole('button', { name: 'Recall Juniper' })).toBeVisible();
+  await expectAccessibleScreen(page);
+  await expect(getDogRow(page, 'Juniper').getByText('Inside')).toBeInViewport({ ratio: 1 });
 });
 
 test('the list pages, marks all read, opens offline, and catches up by polling', async ({

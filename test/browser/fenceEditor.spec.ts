@@ -6,7 +6,7 @@ import { createFence, listFences } from '../support/records';
 import type { TestServer } from '../support/testServer';
 import { getFenceRow, getFenceStatus, getVertexHandles, pressButton } from './support/fences';
 import { expect, expectAccessibleScreen, test } from './support/fixtures';
-import { createLocatedDog } from './support/liveMap';
+import { createLocatedDog, getPinPoint } from './support/liveMap';
 import { openApp } from './support/openApp';
 import { createPointer, getCenter, offsetPoint, type Point } from './support/pointer';
 
@@ -294,4 +294,20 @@ test('a fence can be drawn with the keyboard alone on a small screen', async ({
 
   await expect(getFenceStatus(page, 'Safe area 1')).toHaveText('Syncing to collar…');
   expect(await listFences(owner)).toMatchObject([{ name: 'Safe area 1', enabled: false }]);
+});
+
+test('a new fence starts centered on the part of the map above the sheet', async ({
+  page,
+  server,
+  owner,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await createLocatedDog(server, owner, getPosition(0, 0));
+  await openApp(page, owner);
+  await getPinPoint(page, 'Biscuit');
+  await pressButton(page, 'Draw fence');
+
+  const pinCenter = await getCenter(page.getByRole('img', { name: 'Biscuit on the map' }));
+  const mapCenter = await getCenter(page.getByRole('region', { name: 'Map' }));
+  expect(Math.abs(pinCenter.y - mapCenter.y)).toBeLessThan(40);
 });

@@ -77,7 +77,7 @@ export function MapScreen(): ReactElement {
         <MapView
           initialCamera={initialMapCamera}
           layer={layer}
-          onCameraChange={rememberCamera}
+          onCameraChange={(camera) => rememberCamera(camera, padding)}
           onGestureStart={() => focus.cameraMode !== 'manual' && setCameraMode('manual')}
           padding={padding}
           polygons={fences}

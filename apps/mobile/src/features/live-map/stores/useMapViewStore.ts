@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import type { MapCamera } from '@/src/components/map/camera';
+import { getPaddedCenter, type MapCamera, type MapPadding } from '@/src/components/map/camera';
 import type { MapLayer } from '@/src/components/map/MapView.types';
 import { deviceStorage } from '@/src/services/deviceStorage';
 import { onSessionEnd } from '@/src/services/session';
@@ -12,8 +12,9 @@ type MapViewState = { camera: MapCamera | null; layer: MapLayer };
 
 export const useMapViewStore = create<MapViewState>(() => ({ camera: null, layer: 'satellite' }));
 
-export function rememberCamera(camera: MapCamera): void {
-  useMapViewStore.setState({ camera });
+/** Stores `camera` centered on the area that `padding` leaves visible, for other screens to open at. */
+export function rememberCamera(camera: MapCamera, padding: MapPadding): void {
+  useMapViewStore.setState({ camera: { ...camera, ...getPaddedCenter(camera, padding) } });
 }
 
 // The `persist` middleware would write to storage on every camera change.
