@@ -1,6 +1,7 @@
 import { provisionCollars } from '@roamwell/api/services/collars';
 import { insertMembership } from '@roamwell/api/repositories/households';
 import { accountEndpoints } from '@roamwell/contracts/accounts';
+import { adviceEndpoints } from '@roamwell/contracts/advice';
 import { alertEndpoints } from '@roamwell/contracts/alerts';
 import { collarEndpoints } from '@roamwell/contracts/collars';
 import { commandEndpoints } from '@roamwell/contracts/commands';
@@ -218,6 +219,26 @@ describe.each([
     });
     expect((await sendQuery({ range: 'year' })).status).toBe(422);
     expect((await sendQuery({}, await createOwner(api))).status).toBe(404);
+  });
+
+  test("answers a member's request for a plan, and keeps the chat", async () => {
+    const { owner, member, dog } = await createHousehold();
+    const { askAssistant, listMessages } = adviceEndpoints;
+    const body = { dogId: dog.id, planKind: 'nutrition' };
+    const answer = await member.call(askAssistant, { body });
+    expect(answer).toMatchObject({
+      ...body,
+      userId: member.user.id,
+      role: 'assistant',
+      source: 'calculated',
+      text: expect.stringMatching(/722 kcal a day.*See a vet/s),
+    });
+    expect((await owner.send(askAssistant, { body: { dogId: dog.id } })).status).toBe(422);
+    expect((await (await createOwner(api)).send(askAssistant, { body })).status).toBe(404);
+    expect(await owner.call(listMessages, { query: { dogId: dog.id } })).toMatchObject({
+      items: [answer, { role: 'user', text: 'Nutrition plan', planKind: null, source: null }],
+      nextCursor: null,
+    });
   });
 
   test('starts with no alerts', async () => {

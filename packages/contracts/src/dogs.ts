@@ -36,6 +36,7 @@ export const dogProfileSchema = z.object({
     .number(WEIGHT_MESSAGE)
     .min(MIN_WEIGHT_KG, WEIGHT_MESSAGE)
     .max(MAX_WEIGHT_KG, WEIGHT_MESSAGE),
+  neutered: z.boolean('Choose yes or no').nullish(),
 });
 export type DogProfile = z.infer<typeof dogProfileSchema>;
 
@@ -47,6 +48,8 @@ export const dogSchema = z.object({
   birthDate: dateSchema,
   sex: sexSchema,
   weightKg: z.number(),
+  /** Null when unknown. */
+  neutered: z.boolean().nullable(),
   /** A path on the API that needs the bearer token. It changes with the photo. */
   photoUrl: z.string().nullable(),
   collarId: idSchema.nullable(),
