@@ -82,10 +82,7 @@ export function IncidentBannerLayout({ children }: PropsWithChildren): ReactElem
   );
   const topPhase = visibleItems.at(0)?.liveIncident.phase;
 
-  const childInsets = useMemo(
-    () => (topPhase ? { ...insets, top: 0 } : insets),
-    [insets, topPhase],
-  );
+  const insetsBelowBanner = useMemo(() => ({ ...insets, top: 0 }), [insets]);
   const listHeight = topPhase && listSize ? listSize.height : 0;
   useEffect(() => {
     setToastOffset(listHeight);
@@ -127,7 +124,9 @@ export function IncidentBannerLayout({ children }: PropsWithChildren): ReactElem
           </ScrollView>
         </View>
       )}
-      <SafeAreaInsetsContext value={childInsets}>{children}</SafeAreaInsetsContext>
+      <SafeAreaInsetsContext value={topPhase ? insetsBelowBanner : insets}>
+        {children}
+      </SafeAreaInsetsContext>
     </View>
   );
 }

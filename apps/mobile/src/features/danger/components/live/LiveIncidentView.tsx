@@ -10,7 +10,6 @@ import { Screen } from '@/src/components/layout/Screen';
 import { Section } from '@/src/components/layout/Section';
 import { ListCard } from '@/src/components/ui/Card';
 import { ListRow } from '@/src/components/ui/ListRow';
-import { Text } from '@/src/components/ui/Text';
 import { suppressToasts } from '@/src/features/alerts/services/alertPresenter';
 import { QuickCommands } from '@/src/features/commands/components/QuickCommands';
 import { useAccount, useHousehold } from '@/src/features/household/hooks/useAccount';
