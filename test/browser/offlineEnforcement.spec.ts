@@ -5,8 +5,10 @@ import { STEP_DURATION_MS } from '@roamwell/dev/collar/device';
 import { startCollarSimulator } from '@roamwell/dev/collar/simulator';
 import { computeDistanceM } from '@roamwell/domain/geometry';
 
+import { createMember, type TestAccount } from '../support/accounts';
 import { getPosition } from '../support/coordinates';
 import { createFence, createPairedDog } from '../support/records';
+import type { TestServer } from '../support/testServer';
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/openApp';
 
@@ -14,20 +16,14 @@ const HOME_POSITION = getPosition(50, 50);
 /** A running dog covers less than this between two reported fixes. */
 const MAX_FIX_GAP_M = 14;
 
-test('a collar with no link enforces its fence, then delivers its track, feedback and one alert', async ({
-  page,
-  server,
-  owner,
-}) => {
+async function startFencedDog(server: TestServer, owner: TestAccount) {
   await createFence(owner);
-  const { dog, collar } = await createPairedDog(server, owner);
+  const { dog, collar: credentials } = await createPairedDog(server, owner);
   const { mqttUrl, clock } = server;
-  const params = { id: dog.id };
-  const since = clock.getNow().toISOString();
   const simulator = startCollarSimulator({
     mqttUrl,
     clock,
-    credentials: collar,
+    credentials,
     seed: 7,
     home: HOME_POSITION,
   });
@@ -38,6 +34,17 @@ test('a collar with no link enforces its fence, then delivers its track, feedbac
       simulator.advanceStep();
     }
   }
+  return { dog, simulator, runSteps };
+}
+
+test('a collar with no link enforces its fence, then delivers its track, feedback and one alert', async ({
+  page,
+  server,
+  owner,
+}) => {
+  const since = server.clock.getNow().toISOString();
+  const { dog, simulator, runSteps } = await startFencedDog(server, owner);
+  const params = { id: dog.id };
 
   try {
     await expect.poll(() => simulator.getState().config.fences.length).toBe(1);
@@ -83,6 +90,46 @@ test('a collar with no link enforces its fence, then delivers its track, feedbac
     await page.goto(`/dogs/${dog.id}`);
     await page.getByRole('button', { name: 'Show earlier' }).click();
     await expect(page.getByText('At a fence')).toHaveCount(givenFeedback.length);
+  } finally {
+    simulator.close();
+  }
+});
+
+test('an escape during a server outage reaches a member as one alert', async ({
+  page,
+  server,
+  owner,
+}) => {
+  const member = await createMember(server, owner);
+  const { simulator, runSteps } = await startFencedDog(server, owner);
+  const dogState = page.getByTestId('dog-state');
+  const commandStatus = page.getByTestId('command-status');
+
+  try {
+    await expect.poll(() => simulator.getState().config.fences.length).toBe(1);
+    runSteps(5);
+    await openApp(page, member);
+    await expect(dogState).toHaveText('Inside');
+    simulator.setSilent(true);
+    await page.getByRole('button', { name: 'Recall Biscuit' }).click();
+    await expect(commandStatus).toContainText('Reaching the collar…');
+
+    await server.restart(async () => {
+      runSteps(30);
+      simulator.dog.leaveFence();
+      runSteps(40);
+      await expect(dogState).toHaveText('Last seen inside');
+      await expect(commandStatus).toContainText("Result unknown while you're offline");
+    });
+    simulator.setSilent(false);
+
+    await expect(dogState).toHaveText('Outside');
+    await expect(page.getByLabel('Alerts, 1 unread')).toBeVisible();
+    await expect(commandStatus).toContainText('Collar unreachable');
+    expect(simulator.getState().log.map(({ type }) => type)).not.toContain('commandExecuted');
+    expect((await member.call(alertEndpoints.listAlerts)).items).toMatchObject([
+      { kind: 'fenceExit' },
+    ]);
   } finally {
     simulator.close();
   }

@@ -5,6 +5,7 @@ export const commands = {
     queued: 'Reaching the collar…',
     delivered: 'The collar has it…',
     executed: 'The collar confirmed it',
+    unknown: "Result unknown while you're offline",
   },
   heading: '{{kind}} · {{time}}',
   recallDog: 'Recall {{name}}',

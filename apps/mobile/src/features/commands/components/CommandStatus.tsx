@@ -1,4 +1,5 @@
 import type { Command } from '@roamwell/contracts/commands';
+import { isCommandOpen } from '@roamwell/domain/commands';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/src/components/ui/Chip';
 import type { IconName } from '@/src/components/ui/Icon';
 import { Text } from '@/src/components/ui/Text';
+import { useIsOffline } from '@/src/services/connectivity';
 import { spacing, type Tone } from '@/src/theme';
 import { formatTime } from '@/src/utils/formatTime';
 
@@ -32,6 +34,7 @@ type Props = { command: CommandSummary; timeZone: string };
 export function CommandStatus({ command, timeZone }: Props): ReactElement {
   const { t } = useTranslation('commands');
   const { kind, status, failureReason, createdAt } = command;
+  const isResultUnknown = useIsOffline() && isCommandOpen(command);
   return (
     <View accessible aria-live="polite" role="status" style={styles.row} testID="command-status">
       <View style={styles.text}>
@@ -39,7 +42,9 @@ export function CommandStatus({ command, timeZone }: Props): ReactElement {
           {t('heading', { kind: t(`kinds.${kind}`), time: formatTime(createdAt, timeZone) })}
         </Text>
         <Text isSecondary tone={status === 'failed' ? 'error' : undefined} variant="caption">
-          {status === 'failed' ? failureReason : t(`details.${status}`)}
+          {status === 'failed'
+            ? failureReason
+            : t(`details.${isResultUnknown ? 'unknown' : status}`)}
         </Text>
       </View>
       <CommandStatusChip status={status} />
