@@ -1,5 +1,6 @@
 import type { IconName } from '@/src/components/ui/Icon';
 import type { DogRecord } from '@/src/features/dogs/hooks/useDogs';
+import { getSettingConfirmation } from '@/src/features/dogs/utils/getSettingConfirmation';
 import { i18n } from '@/src/i18n';
 import type { Tone } from '@/src/theme';
 
@@ -13,12 +14,11 @@ const APPEARANCES = {
 } as const;
 
 function getConfirmation({ collarSync, dangerModeEnabled }: DogRecord): keyof typeof APPEARANCES {
-  if (!collarSync) return 'noCollar';
-  const { state, pendingChanges } = collarSync;
-  if (pendingChanges.includes('dangerMode')) return dangerModeEnabled ? 'turningOn' : 'turningOff';
+  const confirmation = getSettingConfirmation(collarSync, 'dangerMode');
+  if (confirmation === 'noCollar') return 'noCollar';
+  if (confirmation === 'unconfirmed') return dangerModeEnabled ? 'turningOn' : 'turningOff';
   if (!dangerModeEnabled) return 'off';
-  // A new collar lists no change for the default setting, although it has confirmed nothing.
-  return state === 'pending' ? 'syncing' : 'on';
+  return confirmation === 'confirmed' ? 'on' : 'syncing';
 }
 
 /** The Danger mode setting as far as the collar has confirmed it. */
