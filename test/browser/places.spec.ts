@@ -52,7 +52,7 @@ test('the fence editor moves to a submitted link and keeps its map on a small ph
   await page.setViewportSize({ width: 320, height: 568 });
   const { dog } = await createLocatedDog(server, owner, getPosition(0, 0));
   await openApp(page, owner, '/fences/new');
-  const dogPin = page.getByLabel(`${dog.name} on the map`);
+  const dogPin = page.getByRole('img', { name: `${dog.name} on the map` });
   await expect(dogPin).toBeInViewport();
   const initialBox = await page.getByTestId('fence-map').boundingBox();
 
