@@ -4,14 +4,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { OfflineBanner } from '@/src/components/feedback/OfflineBanner';
 import { Screen } from '@/src/components/layout/Screen';
-import { NO_PADDING, WORLD_CAMERA } from '@/src/components/map/camera';
+import { centerCamera, NO_PADDING, WORLD_CAMERA } from '@/src/components/map/camera';
 import { MapView } from '@/src/components/map/MapView';
 import type { MapViewHandle } from '@/src/components/map/MapView.types';
 import { TriggerPins } from '@/src/features/danger/components/TriggerPins';
 import { useDogsByUrgency } from '@/src/features/danger/hooks/useDogsByUrgency';
 import { useFencePolygons } from '@/src/features/fences/hooks/useFencePolygons';
 import { useAccount, useHousehold } from '@/src/features/household/hooks/useAccount';
+import { PlaceSearch } from '@/src/features/places/components/PlaceSearch';
+import { SearchResultPin } from '@/src/features/places/components/SearchResultPin';
+import type { SearchResult } from '@/src/features/places/utils/searchResult';
 import { AppHeader } from '@/src/features/shell/components/AppHeader';
+import { useIsShortWindow } from '@/src/hooks/useIsShortWindow';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import { useAppServices } from '@/src/services/appServices';
 import { shadow, spacing } from '@/src/theme';
@@ -47,6 +51,8 @@ export function MapScreen(): ReactElement {
   const [topOverlaySize, handleTopOverlayLayout] = useLayoutSize();
   const [footerSize, handleFooterLayout] = useLayoutSize();
   const [sheetHeight, setSheetHeight] = useState(0);
+  const [searchResult, setSearchResult] = useState<SearchResult>();
+  const isShortWindow = useIsShortWindow();
 
   const selectedDog =
     dogs.find(({ id }) => id === focus.dogId) ??
@@ -71,6 +77,22 @@ export function MapScreen(): ReactElement {
   };
   const visibleHeight = (size?.height ?? 0) - padding.top - padding.bottom;
   const flexDirection = visibleHeight < BUTTON_COLUMN_HEIGHT ? 'row' : 'column';
+
+  function showSearchResult(result: SearchResult): void {
+    setSearchResult(result);
+    setCameraMode('manual');
+    mapRef.current?.setCamera(centerCamera(result.position, result.zoom, padding));
+  }
+  const searchRow = (
+    <View style={styles.searchRow}>
+      <PlaceSearch
+        getCamera={() => useMapViewStore.getState().camera}
+        isCompact={isShortWindow}
+        onSelect={showSearchResult}
+      />
+      <LayerButton />
+    </View>
+  );
   return (
     <Screen header={<AppHeader />} isScrollable={false} isTab>
       <View onLayout={handleLayout} style={styles.area} testID="map-area">
@@ -88,6 +110,7 @@ export function MapScreen(): ReactElement {
             <DogTrail dogId={id} key={id} />
           ))}
           <TriggerPins />
+          {searchResult && <SearchResultPin result={searchResult} />}
           <PhoneDot />
           <DogPins onSelect={followDog} selectedDogId={selectedDog?.id} />
         </MapView>
@@ -103,10 +126,10 @@ export function MapScreen(): ReactElement {
 
         <View onLayout={handleTopOverlayLayout} style={styles.topOverlay}>
           <OfflineBanner message={t('offlineMessage')} style={styles.banner} />
+          {!isShortWindow && searchRow}
         </View>
-        <View style={styles.layerButton}>
-          <LayerButton />
-        </View>
+        {/* Round buttons cover only a corner, so they do not count as padding. */}
+        {isShortWindow && <View style={styles.topOverlay}>{searchRow}</View>}
 
         {size && selectedDog && (
           <>
@@ -150,6 +173,11 @@ const styles = StyleSheet.create({
     right: spacing.md,
   },
   footer: { bottom: 0, left: 0, maxHeight: '85%', position: 'absolute', right: 0 },
-  layerButton: { alignSelf: 'flex-start', margin: spacing.md },
+  searchRow: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    marginTop: spacing.sm,
+    pointerEvents: 'box-none',
+  },
   topOverlay: { paddingHorizontal: spacing.md, pointerEvents: 'box-none' },
 });
