@@ -33,6 +33,24 @@ function lockNotifications(
   return db.selectFrom('notifications').select('id').orderBy('id').forUpdate();
 }
 
+/**
+ * Call before a deletion that cascades to notifications. A cascade locks rows in no fixed order,
+ * so it would deadlock with the delivery worker or with marking alerts as read.
+ */
+export async function lockHouseholdNotifications(
+  db: Database,
+  householdIds: string[],
+): Promise<void> {
+  await db
+    .selectFrom('alerts')
+    .select('id')
+    .where('householdId', 'in', householdIds)
+    .orderBy('id')
+    .forUpdate()
+    .execute();
+  await lockNotifications(db).where('householdId', 'in', householdIds).execute();
+}
+
 /** Inserts each of `notifications` once for every user of its household, or for `recipientId` alone. */
 export async function insertNotifications(
   db: Database,

@@ -5,6 +5,7 @@ import type { Reauthentication } from '@roamwell/contracts/accounts';
 import type { Actor, ServiceContext } from '../core/context';
 import { runTransaction } from '../core/transaction';
 import { deleteMagicLinks } from '../repositories/magicLinks';
+import { lockHouseholdNotifications } from '../repositories/notifications';
 import { anonymizePauses, deleteUserRows } from '../repositories/users';
 import { unpairCollar } from './collars';
 import { loadDogs } from './dogRecords';
@@ -28,6 +29,7 @@ export async function deleteAccount(
   await runTransaction(context, async (transaction) => {
     const { id: householdId, memberIds } = await lockOwnedHousehold(transaction, actor.userId);
     const user = await reauthenticateUser(transaction, actor, currentPassword);
+    await lockHouseholdNotifications(transaction.db, householdIds);
     await revokeSessions(transaction, user.id);
     for (const memberId of memberIds) await revokeMembership(transaction, householdId, memberId);
     for (const dog of await loadDogs(transaction, { householdId }))

@@ -10,6 +10,7 @@ import { InvalidInputError } from '../core/errors';
 import { announceChange, runTransaction, type Transaction } from '../core/transaction';
 import { lockHousehold } from '../repositories/configVersions';
 import { deleteDogRow, insertDog, updateDogRow } from '../repositories/dogs';
+import { lockHouseholdNotifications } from '../repositories/notifications';
 import { requireDogAccess, requireHouseholdAccess } from './access';
 import { unpairCollar } from './collars';
 import { syncDogSettings } from './configChanges';
@@ -118,6 +119,7 @@ export function deleteDog(context: ServiceContext, actor: Actor, dogId: string):
   return runTransaction(context, async (transaction) => {
     const { dog } = await lockDog(transaction, actor, dogId, 'owner');
     await unpairCollar(transaction, dog);
+    await lockHouseholdNotifications(transaction.db, [dog.householdId]);
     await deleteDogRow(transaction.db, dogId);
     await announceFenceSync(transaction, dog.householdId);
     announceChange(transaction, dog.householdId, 'dogs', 'alerts');

@@ -9,6 +9,7 @@ import {
   listUserHouseholds,
   updateHouseholdTimeZone,
 } from '../repositories/households';
+import { lockHouseholdNotifications } from '../repositories/notifications';
 import { getRole, requireHouseholdAccess } from './access';
 import { lockHouseholdConfig } from './configChanges';
 import { rescheduleHealthJob } from './healthSchedule';
@@ -108,6 +109,7 @@ export function removeMember(
       );
     }
     await lockHouseholdConfig(transaction, householdId);
+    await lockHouseholdNotifications(transaction.db, [householdId]);
     await revokeMembership(transaction, householdId, userId);
   });
 }
