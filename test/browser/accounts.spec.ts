@@ -38,6 +38,7 @@ const readStorage = (page) =>
 
 test('signs in from an e-mailed link, sets a password, and cannot use the link twice', async ({
   page,
+  server,
   owner,
   smtpSink,
 }) => {
@@ -67,8 +68,9 @@ test('signs in from an e-mailed link, sets a password, and cannot use the link t
   await pressButton(page, 'Sign in');
   await expectText(page, 'This link has expired or was already used');
 
+  server.clock.advanceTime(15 * 60_000);
   await page.goto('/account/password');
-  await pressButton(page, 'No password? E-mail me a link');
+  await pressButton(page, 'Forgot it? E-mail me a link');
   await page.goto(await waitForLink(smtpSink, 2));
   await pressButton(page, 'Sign in');
   await pressButton(page, 'Set a new one');

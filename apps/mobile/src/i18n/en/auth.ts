@@ -3,7 +3,8 @@ export const auth = {
   email: 'E-mail',
   password: 'Password',
   currentPassword: 'Current password',
-  openInApp: 'Open in the Roamwell app',
+  forgotPassword: 'Forgot it? E-mail me a link',
+  openInApp: 'Open in the app',
   signIn: {
     title: 'Room to roam',
     message: 'Know where your dog is, wherever you are.',

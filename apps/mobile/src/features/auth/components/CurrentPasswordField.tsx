@@ -39,7 +39,7 @@ export function CurrentPasswordField(props: Partial<TextFieldProps>): ReactEleme
         <Button
           isBusy={requestLink.isPending}
           isCompact
-          label={t('signIn.useLink')}
+          label={t('forgotPassword')}
           onPress={() => requestLink.mutate({ email }, { onError: showErrorToast })}
           variant="plain"
         />

@@ -12,7 +12,7 @@ type Props = { href: string };
 export function OpenInAppButton({ href }: Props): ReactElement | null {
   const { t } = useTranslation('auth');
   if (Platform.OS !== 'web' || navigator.maxTouchPoints === 0) return null;
-  // expo-router drops the fragment of a custom-scheme link.
+  // This link reaches no server, so its secret can be an ordinary route parameter.
   const url = `roamwell:/${href.replace('#', '?')}`;
   return (
     <Button

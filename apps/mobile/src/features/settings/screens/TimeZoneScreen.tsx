@@ -66,6 +66,7 @@ export function TimeZoneScreen(): ReactElement {
         <ErrorBanner error={setTimeZone.error} />
       </View>
       <FlatList
+        contentContainerStyle={styles.list}
         data={searchTimeZones(query, [timeZone, getRegionalSettings().timeZone])}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
@@ -83,5 +84,6 @@ export function TimeZoneScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  list: { paddingHorizontal: spacing.lg },
   search: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });
