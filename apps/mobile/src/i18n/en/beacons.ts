@@ -21,7 +21,7 @@ export const beacons = {
     serial: 'Serial number',
     serialHint: 'The letters and digits printed on the beacon.',
     name: 'Name',
-    namePlaceholder: 'Kitchen bins',
+    namePlaceholder: 'Where it is, or what it guards',
     mode: 'Mode',
     modeHints: {
       keepAway: 'Each dog gets its fence feedback inside the radius.',

@@ -1,3 +1,4 @@
+import type { CommandKind } from '@roamwell/contracts/commands';
 import { MAX_INTENSITY, MIN_INTENSITY, requiresIntensity } from '@roamwell/contracts/feedback';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,7 @@ import { Slider } from '@/src/components/ui/Slider';
 
 type Props = {
   dogName: string;
-  kind: string;
+  kind: CommandKind;
   intensity: number | undefined;
   /** Why Static cannot be chosen, or null when it can. */
   staticRefusal: string | null;
@@ -26,18 +27,20 @@ export function IntensityFields({
   const hasIntensity = requiresIntensity(kind);
   return (
     <>
-      <Slider
-        hint={hasIntensity ? t('intensityHint', { name: dogName }) : undefined}
-        isDisabled={!hasIntensity}
-        label={t('intensity')}
-        max={MAX_INTENSITY}
-        min={MIN_INTENSITY}
-        onChange={onChange}
-        value={intensity}
-        valueText={
-          hasIntensity ? t('intensityValue', { intensity, max: MAX_INTENSITY }) : t('noIntensity')
-        }
-      />
+      {kind !== 'recall' && kind !== 'stay' && (
+        <Slider
+          hint={hasIntensity ? t('intensityHint', { name: dogName }) : undefined}
+          isDisabled={!hasIntensity}
+          label={t('intensity')}
+          max={MAX_INTENSITY}
+          min={MIN_INTENSITY}
+          onChange={onChange}
+          value={intensity}
+          valueText={
+            hasIntensity ? t('intensityValue', { intensity, max: MAX_INTENSITY }) : t('noIntensity')
+          }
+        />
+      )}
       {staticRefusal !== null && (
         <Banner icon="shield-outline" isStatic message={staticRefusal} tone="neutral" />
       )}

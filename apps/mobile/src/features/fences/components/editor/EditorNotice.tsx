@@ -14,6 +14,8 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { FenceViolation } from '../../hooks/useFenceForm';
 import type { DraftStore } from '../../stores/draftStore';
 
+const ACTION_WIDTH = '26%';
+
 type Props = { draft: DraftStore; violation: FenceViolation | undefined };
 
 /** The next step, or why the fence cannot be saved. Touches on the text pass through to the map. */
@@ -38,7 +40,7 @@ export function EditorNotice({ draft, violation }: Props): ReactElement {
           <Banner
             icon="alert-circle-outline"
             message={suggestsBeacon ? t('beaconSuggestion') : undefined}
-            style={shadow.floating}
+            style={[shadow.floating, suggestsBeacon && styles.bannerWithAction]}
             title={violation.message}
             tone="error"
           />
@@ -52,12 +54,11 @@ export function EditorNotice({ draft, violation }: Props): ReactElement {
       </View>
       {suggestsBeacon && (
         <Button
-          icon="radio-outline"
           isCompact
           label={t('openBeacons')}
           onPress={() => router.navigate('/beacons')}
           style={styles.action}
-          variant="secondary"
+          variant="plain"
         />
       )}
     </View>
@@ -65,7 +66,15 @@ export function EditorNotice({ draft, violation }: Props): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  action: { alignSelf: 'flex-start', ...shadow.floating },
+  action: {
+    bottom: 0,
+    paddingHorizontal: spacing.xs,
+    position: 'absolute',
+    right: 0,
+    top: 0,
+    width: ACTION_WIDTH,
+  },
+  bannerWithAction: { paddingRight: ACTION_WIDTH },
   hint: {
     alignSelf: 'center',
     backgroundColor: colors.surface,
@@ -75,7 +84,6 @@ const useStyles = createThemedStyles((colors) => ({
     ...shadow.floating,
   },
   layer: {
-    gap: spacing.sm,
     left: spacing.md,
     pointerEvents: 'box-none',
     position: 'absolute',
