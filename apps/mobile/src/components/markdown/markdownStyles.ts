@@ -3,12 +3,19 @@ import { createThemedStyles, fontFamilies, spacing, typography } from '@/src/the
 /** Replaces react-native-marked's defaults. `fontWeight` is reset, since each weight is a family. */
 export const useTokenStyles = createThemedStyles((colors) => {
   const text = { ...typography.body, color: colors.text, fontWeight: 'normal' } as const;
-  const heading = { ...text, ...typography.heading };
-  const subheading = { ...text, fontFamily: fontFamilies.extraBold };
+  const heading = {
+    ...text,
+    ...typography.heading,
+    borderBottomWidth: 0,
+    marginBottom: 0,
+    paddingBottom: 0,
+  };
+  const subheading = { ...text, fontFamily: fontFamilies.extraBold, marginBottom: 0 };
   return {
     blockquote: {
       borderLeftColor: colors.primary,
       borderLeftWidth: 3,
+      marginTop: spacing.xs,
       opacity: 1,
       paddingLeft: spacing.md,
     },

@@ -27,7 +27,7 @@ test('saves a nutrition plan, then lists, renames and deletes it', async () => {
   await pressButton('Save');
   await screen.findByText('Open saved plan');
   await pressButton('Saved plans');
-  await pressButton(/Nutrition plan.*Today/);
+  await pressButton(/^Today/);
   await pressButton('Rename');
   fireEvent.changeText(screen.getByLabelText('Plan name'), 'Winter meals');
   await pressButton('Save');

@@ -30,7 +30,6 @@ export const advice = {
     title: 'Saved plans',
     detailTitle: 'Saved plan',
     open: 'Open saved plan',
-    saved: 'Plan saved',
     emptyTitle: 'No saved plans yet',
     emptyMessage: {
       owner: 'Tap Save under an answer about {{name}} to keep it here.',

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showErrorToast, showSuccessToast } from '@/src/components/feedback/Toasts';
+import { showErrorToast } from '@/src/components/feedback/Toasts';
 import { Button } from '@/src/components/ui/Button';
 
 import type { Exchange } from '../hooks/useChat';
@@ -25,7 +25,7 @@ export function SaveButton({ question, answer }: Exchange): ReactElement {
   function savePlan(): void {
     createPlan.mutate(
       { id, dogId, kind: planKind!, title: truncateTitle(question.text), body: text },
-      { onError: showErrorToast, onSuccess: () => showSuccessToast(t('plans.saved')) },
+      { onError: showErrorToast },
     );
   }
 

@@ -57,12 +57,6 @@ function Chat({ dog }: Props): ReactElement {
     if (!askMutation.isPending) askMutation.mutate({ dogId: dog.id, planKind });
   }
 
-  function renderContent(): ReactElement {
-    if (hasExchanges) return <Conversation dog={dog} key={dog.id} />;
-    if (!exchangesQuery.data) return <QueryFallback query={exchangesQuery} />;
-    return <Welcome dogName={dog.name} onSelect={requestPlan} />;
-  }
-
   return (
     <Screen
       footer={
@@ -73,10 +67,20 @@ function Chat({ dog }: Props): ReactElement {
         />
       }
       header={<ChatHeader dog={dog} />}
-      isScrollable={!hasExchanges}
+      isScrollable={false}
       isTab
     >
-      {renderContent()}
+      {hasExchanges ? (
+        <Conversation dog={dog} key={dog.id} />
+      ) : (
+        <ScrollView contentContainerStyle={styles.emptyChat} keyboardShouldPersistTaps="handled">
+          {exchangesQuery.data ? (
+            <Welcome dogName={dog.name} onSelect={requestPlan} />
+          ) : (
+            <QueryFallback query={exchangesQuery} />
+          )}
+        </ScrollView>
+      )}
     </Screen>
   );
 }
@@ -96,6 +100,7 @@ export function AdviceScreen(): ReactElement {
 const styles = StyleSheet.create({
   // Many dogs scroll within two and a half rows.
   dogChoice: { flex: 1, maxHeight: 2.5 * (TOUCH_TARGET_SIZE + spacing.sm) },
+  emptyChat: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
   // It shrinks, so that the keyboard and the vet notice leave the question field in view.
   toolbar: {
     alignItems: 'center',
