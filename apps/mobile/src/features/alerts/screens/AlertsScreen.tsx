@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
@@ -65,6 +65,14 @@ export function AlertsScreen(): ReactElement {
     [data, households, nowMs],
   );
 
+  // `onEndReached` fires once, so its request has to outlast a poll that delays or cancels it.
+  const [requestedPageCount, setRequestedPageCount] = useState(0);
+  const pageCount = data?.pages.length ?? 0;
+  const isNextPageDue = pageCount < requestedPageCount && hasNextPage && !isFetching && !error;
+  useEffect(() => {
+    if (isNextPageDue) void fetchNextPage();
+  }, [isNextPageDue, fetchNextPage]);
+
   async function refreshAlerts(): Promise<void> {
     setIsRefreshing(true);
     await refetch();
@@ -114,7 +122,7 @@ export function AlertsScreen(): ReactElement {
               <NotificationBanner />
             </View>
           }
-          onEndReached={() => hasNextPage && !isFetching && !error && void fetchNextPage()}
+          onEndReached={() => setRequestedPageCount(pageCount + 1)}
           onRefresh={refreshAlerts}
           refreshing={isRefreshing}
           renderItem={({ item }) => <AlertRow alert={item} onPress={openAlert} />}
