@@ -3,10 +3,16 @@ import type { z } from 'zod';
 
 import { DEFAULT_DATABASE_URL } from './database/localDatabase';
 
-const { shape } = settingsSchema;
+// The simulated collars connect to the embedded broker without TLS.
+const serverSettingsSchema = settingsSchema.omit({
+  mqttTlsCertFile: true,
+  mqttTlsKeyFile: true,
+  rabbitmqUrl: true,
+});
+const { shape } = serverSettingsSchema;
 
 /** The server's settings, each with a default, plus the ports of the dev tools. */
-export const devSettingsSchema = settingsSchema.extend({
+export const devSettingsSchema = serverSettingsSchema.extend({
   databaseUrl: shape.databaseUrl
     .refine(URL.canParse, `an address such as ${DEFAULT_DATABASE_URL}`)
     .default(DEFAULT_DATABASE_URL),

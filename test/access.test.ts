@@ -89,6 +89,7 @@ const buildPlanParams = async (household) => ({
 /** `[route, expected results, request builder]`. Text after the path tells a route's rows apart. */
 const ROUTE_TABLE = [
   ['GET /healthz', PUBLIC],
+  ['GET /livez', PUBLIC],
   ['GET /openapi.json', PUBLIC],
 
   [

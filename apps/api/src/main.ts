@@ -5,10 +5,12 @@ import { createAdviceModel } from './integrations/advice/createAdviceModel';
 import { loadGazetteer } from './integrations/gazetteer/loadGazetteer';
 import { createSmtpMailer } from './integrations/mailer';
 import { createMqttPushGateway } from './integrations/mqttPushGateway';
+import { assertCollarEncryption } from './mqtt/collarListener';
 import { createServer } from './server';
 
 await runEntryPoint(async () => {
   const settings = readSettings(settingsSchema);
+  assertCollarEncryption(settings);
   const server = await createServer(settings, {
     clock: systemClock,
     mailer: createSmtpMailer(settings.smtpUrl, settings.mailFrom),

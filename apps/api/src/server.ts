@@ -14,7 +14,9 @@ import { createIngestPipeline, type IngestCounters } from './ingest/pipeline';
 import type { AdviceModel } from './integrations/advice/adviceModel';
 import type { Mailer } from './integrations/mailer';
 import { createEmbeddedBroker } from './mqtt/embeddedBroker';
+import { createRabbitmqBroker } from './mqtt/rabbitmq/rabbitmqBroker';
 import { createHttpServer } from './routes/httpServer';
+import { createInternalServer } from './routes/internalServer';
 import { startNotificationWorker } from './workers/notificationWorker';
 import { startSweep } from './workers/sweep';
 
@@ -45,7 +47,8 @@ async function startComponents(
   cleanups.push(() => db.destroy());
   await migrateDatabase(db);
 
-  const broker = createEmbeddedBroker();
+  const { host, port, rabbitmqUrl } = settings;
+  const broker = rabbitmqUrl ? createRabbitmqBroker(rabbitmqUrl) : createEmbeddedBroker();
   const context: ServiceContext = {
     ...integrations,
     db,
@@ -58,11 +61,18 @@ async function startComponents(
   const app = await createHttpServer(context);
   cleanups.push(() => app.close());
 
-  // MQTT listens before HTTP, so that a reply from /healthz implies both.
   const ingest = createIngestPipeline(context);
-  const mqttListener = await broker.listen(context, app.server, ingest.handleUplink);
+  const internal = createInternalServer(context, app, ingest);
+  const { handleUplink } = internal ?? ingest;
+  const mqttListener = await broker.listen(context, app.server, handleUplink);
   cleanups.push(mqttListener.close, ingest.close);
-  const { host, port } = settings;
+  // Requests in flight still publish. The embedded broker cannot outlast HTTP, which carries it.
+  if (rabbitmqUrl) cleanups.push(() => app.close());
+  // The queues exist by now. RabbitMQ would acknowledge and drop a collar's uplink without them.
+  if (internal) {
+    cleanups.push(internal.close);
+    await internal.listen();
+  }
   await waitForListener(app.listen({ host, port }), 'PORT', port);
   cleanups.push(startNotificationWorker(context).stop, startSweep(context).stop);
 

@@ -6,12 +6,21 @@ import type { Endpoint } from './endpoint';
 export const SERVER_TIME_HEADER = 'x-server-time';
 export const MQTT_WEBSOCKET_PATH = '/mqtt';
 
+const healthSchema = z.object({ status: z.literal('ok') });
+
 export const serviceEndpoints = {
+  checkLiveness: {
+    method: 'GET',
+    path: '/livez',
+    summary: 'Answer 200 while the process serves HTTP',
+    isPublic: true,
+    response: healthSchema,
+  },
   checkReadiness: {
     method: 'GET',
     path: '/healthz',
     summary: 'Answer 200 when HTTP, MQTT and the database are ready',
     isPublic: true,
-    response: z.object({ status: z.literal('ok') }),
+    response: healthSchema,
   },
 } as const satisfies Record<string, Endpoint>;

@@ -17,7 +17,11 @@ await runEntryPoint(async () => {
     clock: systemClock,
     logger: createLogger(settings.logLevel),
     // This process has no MQTT clients. A server delivers the notifications from the outbox.
-    broker: { publish: () => undefined, disconnectClients: () => undefined },
+    broker: {
+      publish: () => undefined,
+      disconnectClients: () => undefined,
+      isAvailable: () => false,
+    },
     signals: new EventEmitter(),
   });
   console.log(`Dogs evaluated: ${dogCount}. New reminders: ${reminderCount}.`);

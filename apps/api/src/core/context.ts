@@ -10,13 +10,21 @@ import type { Mailer } from '../integrations/mailer';
 import type { Clock } from './clock';
 import type { Settings } from './settings';
 
-/** `collarId` selects the apps subscribed to that collar's topics. The collar stays connected. */
-export type ClientSelector = { sessionId: string } | { userId: string } | { collarId: string };
+/**
+ * `collarId` selects the apps subscribed to that collar's topics; the collar stays connected.
+ * A transport that cannot select so narrowly closes every connection of the named users.
+ */
+export type ClientSelector =
+  | { userId: string }
+  | { userId: string; sessionId: string }
+  | { userIds: string[]; collarId: string };
 
 export type Broker = {
   publish: <Payload>(topic: Topic<Payload>, payload: NoInfer<Payload>) => void;
   /** Closes connections so that they are authorized again. */
   disconnectClients: (selector: ClientSelector) => void;
+  /** While false, no collar message arrives and published messages may be dropped. */
+  isAvailable: () => boolean;
 };
 
 /** The signed-in user behind a request. */

@@ -7,6 +7,12 @@ const rateLimitSchema = z.coerce.number('a positive number of requests a minute'
 const httpUrlSchema = z
   .url({ protocol: /^https?$/, error: 'an address such as https://roamwell.example.com' })
   .overwrite((url) => url.replace(/\/+$/, ''));
+const addressRangeSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
+/** A /0 range would let any client choose its own address. */
+function isAddressRange(text: string): boolean {
+  return addressRangeSchema.safeParse(text.trim()).success && !text.trim().endsWith('/0');
+}
 
 /** Each key is read from the environment variable of the same name in CONSTANT_CASE. */
 export const settingsSchema = z.object({
@@ -19,6 +25,22 @@ export const settingsSchema = z.object({
   host: z.string().default('127.0.0.1'),
   port: portSchema.default(3000),
   mqttPort: portSchema.default(1883),
+  mqttTlsCertFile: z.string().optional(),
+  mqttTlsKeyFile: z.string().optional(),
+  mqttTlsProxy: z.stringbool('true or false').optional(),
+  trustedProxies: z
+    .string()
+    .refine(
+      (list) => list.split(',').every(isAddressRange),
+      "your proxies' IP addresses or CIDR ranges, separated by commas",
+    )
+    .optional(),
+  internalHost: z.string().default('127.0.0.1'),
+  internalPort: portSchema.optional(),
+  rabbitmqUrl: z
+    .url({ protocol: /^amqps?$/, error: 'an address such as amqps://user:password@host' })
+    .optional(),
+  rabbitmqManagementUrl: httpUrlSchema.optional(),
   logLevel: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'], 'debug, info, warn, error or silent')
     .default('info'),

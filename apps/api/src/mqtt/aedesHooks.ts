@@ -3,9 +3,7 @@ import type { AedesOptions, AuthenticateError, Client } from 'aedes';
 import type { ServiceContext } from '../core/context';
 import { authenticateClient, canPublish, canSubscribe } from './authorization';
 import type { ClientRegistry } from './clientRegistry';
-
-/** Resolves when the message may be acknowledged. A rejection closes the collar's connection. */
-export type UplinkHandler = (collarId: string, payload: Buffer | string) => Promise<void>;
+import type { UplinkHandler } from './transport';
 
 const CONNACK_SERVER_UNAVAILABLE = 3;
 

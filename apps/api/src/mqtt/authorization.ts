@@ -15,6 +15,8 @@ import { canReadCollar, canReadHousehold } from '../services/topicAccess';
 
 type CollarIdentity = { kind: 'collar'; collarId: string };
 export type ClientIdentity = CollarIdentity | ({ kind: 'app' } & Actor);
+/** The part of an identity that topic access depends on. */
+export type Principal = CollarIdentity | { kind: 'app'; userId: string };
 
 type Credentials = { clientId: string; username: string; password: string };
 
@@ -40,14 +42,14 @@ export async function authenticateClient(
   return actor?.userId === username ? { kind, ...actor } : undefined;
 }
 
-export function canPublish(identity: ClientIdentity, topic: string): identity is CollarIdentity {
+export function canPublish(identity: Principal, topic: string): identity is CollarIdentity {
   return identity.kind === 'collar' && topic === getUplinkTopic(identity.collarId);
 }
 
 /** Topics are compared whole, so no wildcard filter is ever granted. */
 export async function canSubscribe(
   context: ServiceContext,
-  identity: ClientIdentity,
+  identity: Principal,
   topic: string,
 ): Promise<boolean> {
   if (identity.kind === 'collar') return topic === getDownlinkTopic(identity.collarId);

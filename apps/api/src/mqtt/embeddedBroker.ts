@@ -1,17 +1,19 @@
 import { once } from 'node:events';
 import type { IncomingMessage, Server as HttpServer } from 'node:http';
-import { type AddressInfo, createServer } from 'node:net';
+import type { AddressInfo, Server } from 'node:net';
 import type { Duplex } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 
 import { MAX_UPLINK_BYTES } from '@roamwell/contracts/collarMessages';
 import { Aedes, type Client } from 'aedes';
 
-import type { Broker, ServiceContext } from '../core/context';
+import type { ServiceContext } from '../core/context';
 import { waitForListener } from '../core/startupError';
-import { createAedesHooks, type UplinkHandler } from './aedesHooks';
+import { createAedesHooks } from './aedesHooks';
 import { ClientRegistry, disconnectClient } from './clientRegistry';
+import { createCollarListener } from './collarListener';
 import { createPacketSizeGuard } from './packetSizeGuard';
+import { type BrokerListener, type BrokerTransport, getTopicQos } from './transport';
 import { attachWebSocketListener } from './webSocketListener';
 
 /** The variable header of an uplink PUBLISH: topic length (2), topic (51) and packet id (2). */
@@ -23,17 +25,7 @@ const DRAIN_TIMEOUT_MS = 20_000;
 /** Every collar reconnects at once after a restart. */
 const TCP_BACKLOG = 4096;
 
-type BrokerListener = { port: number; close: () => Promise<void> };
-
-type EmbeddedBroker = Broker & {
-  /** Accepts collars over TCP and apps over WebSocket. A failure leaves nothing open. */
-  listen: (
-    context: ServiceContext,
-    httpServer: HttpServer,
-    handleUplink: UplinkHandler,
-  ) => Promise<BrokerListener>;
-};
-
+/** Accepts collars over TCP or TLS, and apps over WebSocket. */
 async function startListeners(
   { settings, logger }: ServiceContext,
   aedes: Aedes,
@@ -53,11 +45,11 @@ async function startListeners(
     });
   }
 
-  const tcpServer = createServer({ noDelay: true }, acceptConnection);
+  let tcpServer: Server | undefined;
   const webSocketServer = attachWebSocketListener(httpServer, MAX_UPLINK_BYTES, acceptConnection);
 
   async function close(): Promise<void> {
-    const tcpServerClosed = new Promise((resolve) => tcpServer.close(resolve));
+    const tcpServerClosed = tcpServer && once(tcpServer.close(), 'close');
     webSocketServer.close();
     // aedes defers its writes by one turn of the event loop.
     await setImmediate();
@@ -67,6 +59,7 @@ async function startListeners(
   }
 
   try {
+    tcpServer = createCollarListener(settings, acceptConnection);
     tcpServer.listen({ host: settings.host, port: settings.mqttPort, backlog: TCP_BACKLOG });
     await waitForListener(once(tcpServer, 'listening'), 'MQTT_PORT', settings.mqttPort);
   } catch (error) {
@@ -77,23 +70,21 @@ async function startListeners(
   return { port: (tcpServer.address() as AddressInfo).port, close };
 }
 
-export function createEmbeddedBroker(): EmbeddedBroker {
+export function createEmbeddedBroker(): BrokerTransport {
   const registry = new ClientRegistry();
   let aedes: Aedes | undefined;
 
   return {
     publish(topic, message) {
       if (!registry.hasSubscribers(topic)) return;
-      // aedes drops messages when one subscriber receives mixed QoS levels. Apps refetch on
-      // reconnection, so they need no acknowledgements.
-      const qos = topic.startsWith('collars/') ? 1 : 0;
       const payload = Buffer.from(JSON.stringify(message));
       aedes?.publish(
-        { cmd: 'publish', topic, payload, qos, retain: false, dup: false },
+        { cmd: 'publish', topic, payload, qos: getTopicQos(topic), retain: false, dup: false },
         () => undefined,
       );
     },
     disconnectClients: (selector) => registry.revokeClients(selector),
+    isAvailable: () => aedes?.closed === false,
     async listen(context, httpServer, handleUplink) {
       aedes = await Aedes.createBroker({
         ...createAedesHooks(context, registry, handleUplink),

@@ -24,6 +24,7 @@ export async function createHttpServer(context: ServiceContext): Promise<Fastify
     loggerInstance: context.logger as FastifyBaseLogger,
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     frameworkErrors: handleError,
+    trustProxy: context.settings.trustedProxies,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);

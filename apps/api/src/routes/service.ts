@@ -6,6 +6,7 @@ import { checkReadiness } from '../services/readiness';
 import { registerEndpoint } from './registerEndpoint';
 
 export function registerServiceRoutes(app: FastifyInstance, context: ServiceContext): void {
+  registerEndpoint(app, serviceEndpoints.checkLiveness, async () => ({ status: 'ok' as const }));
   registerEndpoint(app, serviceEndpoints.checkReadiness, () => checkReadiness(context));
   app.get('/openapi.json', { config: { isPublic: true }, schema: { hide: true } }, () =>
     app.swagger(),

@@ -21,6 +21,7 @@ import {
   findCollarPairing,
   insertCollars,
 } from '../repositories/collars';
+import { listHouseholdUserIds } from '../repositories/memberships';
 import { syncPairing } from './configChanges';
 import { announceFenceSync } from './configDelivery';
 import { loadDog, lockDog } from './dogRecords';
@@ -70,7 +71,8 @@ export async function unpairCollar(transaction: Transaction, dog: Dog): Promise<
   if (!collarId) return;
   await detachCollar(transaction.db, collarId, transaction.now);
   await syncPairing(transaction, householdId, collarId, null);
-  transaction.afterCommit(() => transaction.broker.disconnectClients({ collarId }));
+  const userIds = await listHouseholdUserIds(transaction.db, householdId);
+  transaction.afterCommit(() => transaction.broker.disconnectClients({ userIds, collarId }));
 }
 
 async function pairCollar(

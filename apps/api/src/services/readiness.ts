@@ -1,12 +1,26 @@
 import type { ServiceContext } from '../core/context';
 import { RequestError } from '../core/errors';
-import { pingDatabase } from '../repositories/readiness';
+import { findEarliestNotificationDueTime, pingDatabase } from '../repositories/readiness';
 
-export async function checkReadiness({ db }: ServiceContext): Promise<{ status: 'ok' }> {
+const UNAVAILABLE_MESSAGE = 'Roamwell is unavailable right now';
+
+export async function checkDatabase({ db }: ServiceContext): Promise<void> {
   try {
     await pingDatabase(db);
   } catch {
-    throw new RequestError(503, 'databaseUnavailable', 'Roamwell is unavailable right now');
+    throw new RequestError(503, 'databaseUnavailable', UNAVAILABLE_MESSAGE);
+  }
+}
+
+export async function checkReadiness(context: ServiceContext): Promise<{ status: 'ok' }> {
+  await checkDatabase(context);
+  if (!context.broker.isAvailable()) {
+    throw new RequestError(503, 'brokerUnavailable', UNAVAILABLE_MESSAGE);
   }
   return { status: 'ok' };
+}
+
+export async function getNotificationLagS({ db, clock }: ServiceContext): Promise<number> {
+  const dueAt = await findEarliestNotificationDueTime(db);
+  return dueAt ? Math.max(0, clock.getNow().getTime() - dueAt.getTime()) / 1000 : 0;
 }

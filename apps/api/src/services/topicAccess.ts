@@ -4,7 +4,7 @@ import { findUserHousehold } from '../repositories/households';
 
 export async function canReadHousehold(
   { db }: ServiceContext,
-  { userId }: Actor,
+  { userId }: Pick<Actor, 'userId'>,
   householdId: string,
 ): Promise<boolean> {
   return (await findUserHousehold(db, userId, { householdId })) !== undefined;
@@ -12,7 +12,7 @@ export async function canReadHousehold(
 
 export async function canReadCollar(
   { db }: ServiceContext,
-  { userId }: Actor,
+  { userId }: Pick<Actor, 'userId'>,
   collarId: string,
 ): Promise<boolean> {
   const dogId = await findCollarDogId(db, collarId);

@@ -1,0 +1,71 @@
+import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
+
+import type { ServiceContext } from '../../core/context';
+import { authenticateClient, canPublish, canSubscribe, type Principal } from '../authorization';
+import { convertRoutingKeyToTopic, MQTT_EXCHANGE } from './topology';
+
+const optionalTextSchema = z.string().default('');
+/** Only MQTT connections have a `client_id`, so AMQP and management logins are denied. */
+const requestSchema = z.object({
+  username: z.string(),
+  client_id: z.string(),
+  password: optionalTextSchema,
+  vhost: optionalTextSchema,
+  resource: optionalTextSchema,
+  name: optionalTextSchema,
+  permission: optionalTextSchema,
+  routing_key: optionalTextSchema,
+});
+type AuthRequest = z.infer<typeof requestSchema>;
+type AuthCheck = (context: ServiceContext, request: AuthRequest) => boolean | Promise<boolean>;
+
+/** Authentication binds the client id to the kind, so later checks need no stored state. */
+function getPrincipal({ username, client_id: clientId }: AuthRequest): Principal {
+  return clientId === username
+    ? { kind: 'collar', collarId: username }
+    : { kind: 'app', userId: username };
+}
+
+const AUTH_CHECKS: Record<string, AuthCheck> = {
+  async user(context, request) {
+    const { kind } = getPrincipal(request);
+    const credentials = { ...request, clientId: request.client_id };
+    return (await authenticateClient(context, kind, credentials)) !== undefined;
+  },
+  // An MQTT client can ask for another virtual host, with a `vhost:` prefix on its username.
+  vhost({ settings: { rabbitmqUrl = '' } }, { vhost }) {
+    return vhost === (decodeURIComponent(new URL(rabbitmqUrl).pathname.slice(1)) || '/');
+  },
+  resource(_context, { resource, name, client_id: clientId }) {
+    if (resource === 'exchange') return name === MQTT_EXCHANGE;
+    return [0, 1].some((qos) => name === `mqtt-subscription-${clientId}qos${qos}`);
+  },
+  topic(context, request) {
+    const principal = getPrincipal(request);
+    const topic = convertRoutingKeyToTopic(request.routing_key);
+    return request.permission === 'read'
+      ? canSubscribe(context, principal, topic)
+      : canPublish(principal, topic);
+  },
+};
+
+/** Implements the protocol of RabbitMQ's HTTP auth backend. */
+export function registerAuthBackend(app: FastifyInstance, context: ServiceContext): void {
+  app.addContentTypeParser(
+    'application/x-www-form-urlencoded',
+    { parseAs: 'string' },
+    (_request, body, done) => done(null, body),
+  );
+  for (const [name, runCheck] of Object.entries(AUTH_CHECKS)) {
+    app.post<{ Body: string }>(`/rabbitmq/${name}`, async ({ body }) => {
+      const fields = Object.fromEntries(new URLSearchParams(body));
+      // The topic check carries the client id under another name.
+      const { data } = requestSchema.safeParse({
+        client_id: fields['variable_map.client_id'],
+        ...fields,
+      });
+      return data && (await runCheck(context, data)) ? 'allow' : 'deny';
+    });
+  }
+}
