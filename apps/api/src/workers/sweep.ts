@@ -12,10 +12,10 @@ import { sendDueMagicLinks } from '../services/magicLinks';
 type SweepTask = (context: ServiceContext, signal: AbortSignal) => Promise<unknown>;
 
 const SWEEP_INTERVAL_MS = 1000;
-/** A shorter database failure does not explain a collar's silence, and postpones no alert. */
+/** A shorter outage does not explain a collar's silence, and postpones no alert. */
 const MIN_OUTAGE_DURATION_MS = 60_000;
 
-/** Silence counts against a collar only since this server and its database became available. */
+/** Silence counts against a collar only since the server, database and broker are all available. */
 function createDogDeadlineTask(): SweepTask {
   let listeningSinceMs = Infinity;
   let failingSinceMs = Infinity;
@@ -25,7 +25,7 @@ function createDogDeadlineTask(): SweepTask {
     listeningSinceMs = isAfterOutage ? nowMs : Math.min(listeningSinceMs, nowMs);
     try {
       await applyDogDeadlines(context, listeningSinceMs);
-      failingSinceMs = Infinity;
+      failingSinceMs = context.broker.isAvailable() ? Infinity : Math.min(failingSinceMs, nowMs);
     } catch (error) {
       failingSinceMs = Math.min(failingSinceMs, nowMs);
       throw error;
