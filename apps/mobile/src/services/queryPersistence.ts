@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 import { createBoundedStorage } from './boundedStorage';
 import { deviceStorage } from './deviceStorage';
 import { queryClient } from './queryClient';
-import { onSessionEnd } from './session';
+import { onSessionEnd, useSessionStore } from './session';
 
 const WRITE_INTERVAL_MS = 2000;
 /** Changes whenever a cached response no longer fits its type. */
@@ -19,9 +19,14 @@ const PERSISTER_OPTIONS = {
   refetchOnRestore: 'always',
 } as const;
 
+/** A fetch that ends after sign-out must not store its data for the next user to restore. */
+async function writeSignedInItem(key: string, value: string): Promise<void> {
+  if (useSessionStore.getState().credentials) await deviceStorage.setItem(key, value);
+}
+
 const { persisterFn, persistQuery } = experimental_createQueryPersister({
   ...PERSISTER_OPTIONS,
-  storage: deviceStorage,
+  storage: { ...deviceStorage, setItem: writeSignedInItem },
 });
 
 /** The `persister` option of a query that must open without a network. */
