@@ -35,6 +35,7 @@ export function CommandForm({ dog }: Props): ReactElement {
 
   async function submitCommand(): Promise<void> {
     const isConfirmed =
+      intensity === undefined ||
       !needsStaticConfirmation({ kind, intensity }) ||
       (await confirmAction({
         title: t('dogs:feedback.confirmTitle', { intensity }),

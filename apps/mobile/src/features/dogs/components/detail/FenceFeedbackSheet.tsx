@@ -1,5 +1,5 @@
 import type { Dog } from '@roamwell/contracts/dogs';
-import { feedbackKindSchema } from '@roamwell/contracts/feedback';
+import { feedbackKindSchema, MIN_INTENSITY } from '@roamwell/contracts/feedback';
 import {
   getInitialIntensity,
   getStaticRefusal,
@@ -26,7 +26,7 @@ export function FenceFeedbackSheet({ dog, onClose }: Props): ReactElement {
   const updateDog = useUpdateDog(dog.id);
   const [fenceFeedback, setFenceFeedback] = useState(dog.fenceFeedback);
   const [isConfirming, setIsConfirming] = useState(false);
-  const { kind, intensity } = fenceFeedback;
+  const { kind, intensity = MIN_INTENSITY } = fenceFeedback;
   const staticRefusal = getStaticRefusal(dog, getServerNowMs());
   const needsConfirmation = needsStaticConfirmation(fenceFeedback);
 
