@@ -3,9 +3,11 @@ import { createServer } from 'node:net';
 
 import { connectDatabase } from '@roamwell/api/db/database';
 import { accountEndpoints } from '@roamwell/contracts/accounts';
+import { beaconEndpoints } from '@roamwell/contracts/beacons';
 import { collarEndpoints } from '@roamwell/contracts/collars';
 import { commandEndpoints } from '@roamwell/contracts/commands';
 import { dogEndpoints } from '@roamwell/contracts/dogs';
+import { feedbackEndpoints } from '@roamwell/contracts/feedback';
 import { fenceEndpoints } from '@roamwell/contracts/fences';
 import { incidentEndpoints } from '@roamwell/contracts/incidents';
 import { isLateIncident } from '@roamwell/domain/danger';
@@ -67,6 +69,23 @@ it('seeds a household whose dogs move inside synced fences', async () => {
     { name: 'Maple', photoUrl: expect.any(String) },
     { name: 'Scout', photoUrl: expect.any(String) },
   ]);
+});
+
+it('syncs the seeded beacon, and reports its battery level and feedback', async () => {
+  const getBeacon = async () => (await owner.call(beaconEndpoints.listBeacons)).items[0];
+  const [{ id, collarId }] = await listDogs();
+  const listFeedback = async () =>
+    (await owner.call(feedbackEndpoints.listFeedback, { params: { id } })).items;
+  await runAction(collarId, 'setBeaconBattery', 40);
+  await expect
+    .poll(getBeacon)
+    .toMatchObject({ syncState: 'synced', pendingDogIds: [], batteryPct: 40 });
+
+  await runAction(collarId, 'runToBeacon');
+  await expect
+    .poll(listFeedback, { timeout: 30_000 })
+    .toContainEqual(expect.objectContaining({ source: 'beacon', kind: 'tone' }));
+  await runAction(collarId, 'returnHome');
 });
 
 it('seeds past incidents with tracks, two of them in one cluster', async () => {
