@@ -78,7 +78,7 @@ test('joins from an invite link, and clears the household from the phone on remo
   });
   renderApp(api, member, `/join?code=${INVITE_CODE}`);
   await pressText('Join household');
-  await screen.findAllByText('Biscuit');
+  await screen.findByText('Recall Biscuit');
   expect(acceptances).toEqual([{ inviteCode: INVITE_CODE }]);
   await waitFor(async () => expect(await readStorage()).toMatch(/Biscuit.*Yard|Yard.*Biscuit/));
 
@@ -87,7 +87,7 @@ test('joins from an invite link, and clears the household from the phone on remo
   await screen.findByText("You're no longer in Test Owner's household");
   await waitFor(async () => expect(await readStorage()).not.toMatch(/Biscuit|Yard/));
   expect(queryClient.getQueryData(['dogs', householdId])).toBeUndefined();
-  expect(screen.queryByText('Biscuit')).toBeNull();
+  expect(screen.queryByText(/Biscuit/)).toBeNull();
 });
 
 test('does not present a muted alert that it finds in the list', async () => {
