@@ -74,8 +74,11 @@ it('seeds a household whose dogs move inside synced fences', async () => {
 it('syncs the seeded beacon, and reports its battery level and feedback', async () => {
   const getBeacon = async () => (await owner.call(beaconEndpoints.listBeacons)).items[0];
   const [{ id, collarId }] = await listDogs();
+  const startTs = new Date().toISOString();
   const listFeedback = async () =>
-    (await owner.call(feedbackEndpoints.listFeedback, { params: { id } })).items;
+    (await owner.call(feedbackEndpoints.listFeedback, { params: { id } })).items.filter(
+      ({ ts }) => ts > startTs,
+    );
   await runAction(collarId, 'setBeaconBattery', 40);
   await expect
     .poll(getBeacon)

@@ -3,15 +3,13 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { ServiceContext } from '@roamwell/api/core/context';
 import { provisionCollars } from '@roamwell/api/services/collars';
 import { getDogStatuses } from '@roamwell/api/services/dogStates';
-import { offsetPosition } from '@roamwell/domain/geometry';
 
 import {
   insertSimulatedCollars,
   listSimulatedCollars,
   type SimulatedCollarRow,
 } from '../database/simulatedCollars';
-import { FARM_ORIGIN, FARM_PLACES } from '../demo-farm/layout';
-import { DEMO_BEACON } from '../seed/demoData';
+import { FARM_ORIGIN } from '../demo-farm/layout';
 import { STEP_DURATION_MS } from './device';
 import { createSimulatedBeacons } from './simulatedBeacons';
 import { type CollarSimulator, startCollarSimulator } from './simulator';
@@ -28,8 +26,7 @@ export async function startCollarFleet(
 ): Promise<CollarFleet> {
   const { db, clock, logger } = context;
   const simulators = new Map<string, CollarSimulator>();
-  const gardenPosition = offsetPosition(FARM_ORIGIN, ...FARM_PLACES.garden);
-  const beacons = createSimulatedBeacons(new Map([[DEMO_BEACON.serial, gardenPosition]]));
+  const beacons = createSimulatedBeacons();
   let collars: FleetCollar[] = [];
   let isClosed = false;
 

@@ -1,5 +1,7 @@
 import { computeDistanceM, offsetPosition, type Position } from '@roamwell/domain/geometry';
 
+import { FARM_ORIGIN, FARM_PLACES } from '../demo-farm/layout';
+import { DEMO_BEACON } from '../seed/demoData';
 import type { BeaconReading } from './firmware/beaconEnforcer';
 
 const RADIO_RANGE_M = 120;
@@ -15,9 +17,9 @@ export type SimulatedBeacons = {
 };
 
 /** Every serial that a collar asks for exists. Collars that share an instance share its beacons. */
-export function createSimulatedBeacons(
-  positionsBySerial = new Map<string, Position>(),
-): SimulatedBeacons {
+export function createSimulatedBeacons(): SimulatedBeacons {
+  const gardenPosition = offsetPosition(FARM_ORIGIN, ...FARM_PLACES.garden);
+  const positionsBySerial = new Map([[DEMO_BEACON.serial, gardenPosition]]);
   const hardware = { batteryPct: INITIAL_BATTERY_PCT, isSilent: false };
 
   function locateBeacon(serial: string, dogPosition: Position): Position {

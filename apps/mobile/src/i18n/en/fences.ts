@@ -72,7 +72,7 @@ export const fences = {
     parentHint: 'A restricted fence lies fully inside one Safe fence.',
     noSafeFence: 'Needs a Safe fence around it first',
     enabled: 'Enabled',
-    beaconSuggestion: 'To keep your dog away from something smaller, use a beacon.',
+    beaconSuggestion: 'For a smaller spot, use a beacon.',
     openBeacons: 'Open Beacons',
     hints: {
       firstCorner: 'Tap the map to place the first corner',
