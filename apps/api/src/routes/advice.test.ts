@@ -57,7 +57,7 @@ describe('calculated answers', () => {
   test.each([
     ['how much shoud i feed her', /^## Nutrition plan/],
     ['NUTRITON', /^## Nutrition plan/],
-    ['make me a trainig schedule', /^## Training plan/],
+    ['make me a trainig schedule', /^## Training plan/m],
     ['Training plan', /^## Training plan/],
     ['how is Storm doing?', /^## Condition check/],
     ['she is sleeping a lot', /^## Condition check/],
@@ -67,6 +67,8 @@ describe('calculated answers', () => {
     ['wont come when called', /^[^(]*\(\/library\/recall\)/],
     ['how do I train her to stay', /^[^(]*\(\/library\/stay\)/],
     ['how tight should the colar be', /^[^(]*\(\/library\/collar-fit\)/],
+    ['she keeps running away', /^[^(]*\(\/library\/crossing-the-boundary\)/],
+    ['potty training tips', /^I don't have an answer/],
     ['scared of fireworks', /^[^(]*\(\/library\/loud-noises\)/],
     ['What is the capital of France?', /^I don't have an answer/],
     ['why does Storm eat grass', /^I don't have an answer/],

@@ -47,9 +47,9 @@ export const PLAN_BUILDERS: Record<PlanKind, (dog: DogData, units: Units) => str
 };
 
 function recommendArticles({ dog, question }: AdviceRequest, articles: Article[]): string {
-  // A dog named Storm or Walker must not select an article.
-  const nameWords = splitWords(dog.profile.name);
-  const topicWords = splitWords(question).filter((word) => !nameWords.includes(word));
+  // Neither "training" nor a dog's name, such as Storm or Walker, identifies a subject.
+  const ignoredWords = ['training', ...splitWords(dog.profile.name)];
+  const topicWords = splitWords(question).filter((word) => !ignoredWords.includes(word));
   const links = findRelatedArticles(articles, topicWords.join(' '))
     .slice(0, MAX_LINKED_ARTICLE_COUNT)
     .map((article) => `${formatArticleLink(article)}: ${article.summary}`);
@@ -69,14 +69,9 @@ export function calculateAnswer(request: AdviceRequest, articles: Article[]): st
       return MEDICATION_ANSWER;
     case 'symptom':
       return joinBlocks(SYMPTOM_INTRODUCTION, buildConditionCheck(dog));
-    case 'training': {
+    case 'training':
       // "How do I train her to stay?" names a subject that an article covers better than the plan.
-      const subject = question.replace(/\btrain\w*/gi, '');
-      return joinBlocks(
-        recommendArticles({ ...request, question: subject }, articles),
-        buildTrainingPlan(dog),
-      );
-    }
+      return joinBlocks(recommendArticles(request, articles), buildTrainingPlan(dog));
     case undefined:
       return recommendArticles(request, articles) || NO_ANSWER;
     default:

@@ -21,7 +21,8 @@ const STOP_WORDS = new Set(
 );
 
 function listTerms(text: string): string[] {
-  return splitWords(text)
+  // As separate words, "running away" would match the article on exercise.
+  return splitWords(text.replace(/\br[au]n\w* (away|off)\b/gi, 'runaway'))
     .filter((word) => !STOP_WORDS.has(word))
     .map((word) => word.replace(/ies$/, 'y').replace(/(\w{2}[^s])s$/, '$1'));
 }

@@ -52,12 +52,18 @@ const TOPIC_PATTERNS: [QuestionTopic, RegExp][] = [
   ['training', createWordPattern('train|training|obedience')],
 ];
 
+/** Kinds of training that the plan does not cover. */
+const OTHER_TRAINING_PATTERN = createWordPattern(
+  'potty|toilet|house train\\w*|crate|muzzle|agility|tricks?|bark\\w*|bit(e|ing)|pull\\w*|jump\\w*',
+);
+
 export function classifyQuestion(question: string): QuestionTopic | undefined {
   if (isUrgentQuestion(question)) return 'emergency';
   const text = splitWords(question)
     .map((word) => correctSpelling(word, TOPIC_TERMS))
     .join(' ');
-  return TOPIC_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0];
+  const topic = TOPIC_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0];
+  return topic === 'training' && OTHER_TRAINING_PATTERN.test(text) ? undefined : topic;
 }
 
 /** Returns the text of the user's message, and the kind that its answer is saved as. */

@@ -9,7 +9,7 @@ const URGENT_TERMS = splitWords(`
   overheated overheating bleed bleeding blood hemorrhage vomiting vehicle truck chocolate
   brownie brownies cocoa xylitol grape grapes raisin raisins sultanas onion onions garlic
   macadamia antifreeze freeze coolant poison poisoned poisoning poisonous rodent rodenticide
-  ibuprofen paracetamol acetaminophen tylenol swallowed emergency
+  panting ibuprofen paracetamol acetaminophen tylenol swallowed emergency
 `);
 
 /** Correctly spelled words that are within a typo of an urgent term. */
@@ -22,7 +22,7 @@ const SIMILAR_WORDS = splitWords(`
   graphs grace grate grates grave graze grazes gripe raising raises painted brown browse
   convincing consulting confusing confusion conclusion conversion compulsion collars positioned
   positioning prison pointing responsive conscious subconscious trick track trunk strike stoke
-  bully belle shadow emergence urgency distanced treating drapes floated gloated roaming wreath
+  bully belle shadow emergence urgency distanced treating drapes floated gloated roaming wreath wanting painting planting
 `);
 const VOCABULARY = [...URGENT_TERMS, ...SIMILAR_WORDS];
 
@@ -46,7 +46,9 @@ const URGENT_PATTERN = createWordPattern(
   '(keeled|fell|falling) over|(went|gone|is) (all )?(limp|floppy)|paraly[sz]ed|dying|emergency(?! recall)',
   '(cant|cannot|can t|can not|wont|unable to) (even )?(stand(?! (still|being|the|other))|get up|wake|move)',
   '(not|isnt) (waking|moving|conscious|responsive)',
+  '(not|isnt) responding(?! (to|when|well))|(cant|cannot|unable to) (even )?walk(?! (him|her|my|the|on))',
   // Seizure
+  'eyes( \\w+)? roll\\w+ back',
   '[sc](ei|ie|ee|ea|e)[zs]+h?(ure|ur|our)s?|[sc](ei|ie|ee|ea)[zs]ers?|seiz\\w+|convuls\\w+',
   '(having|had|has) (a |another )?fits?|(hes|shes|dog is|started) fitting|foaming|frothing',
   buildPairSource('shaking|twitching|jerking', 'uncontrol\\w+|violently'),
@@ -58,22 +60,30 @@ const URGENT_PATTERN = createWordPattern(
   ),
   // Heatstroke
   '(heat|sun) ?stroke|heat exhaustion|over ?heat\\w*|hot car',
+  buildPairSource(
+    'panting',
+    'wobbly|weak|stumbl\\w+|stagger\\w+|drooling|confused|heavily|wont stop|cant stop',
+  ),
   // Heavy bleeding. The amount cannot be judged from text, so any bleeding counts.
   'bleed(s|ing)?|bled|bloody|blood(?! (tests?|work|results?|pressure|sugar))|ha?emorrhag\\w+',
   // Vehicle impact
   '(ran|run|runned) ?over(?! to)|(got|was|been) (hit|struck)|(hit|struck) by',
   buildPairSource(
     'cars?|truck|van|bus|vehicle|suv|lorry|motorbike|motorcycle|bike|scooter|tractor|atv|driver',
-    'hit+|hti|struck|clipped|knocked|bumped|crash\\w*|collision|collided|backed',
+    'hit+|hti|struck|clipped|knocked|bumped|crash\\w*|collision|collided|backed|got (him|her)(?! (in|into|out|used))',
   ),
   '(car|road|traffic) accident|ran (him|her|my dog) over',
   // Poisons
   'choc\\w*(?! (labs?|labradors?|poodle|spaniel)\\b)',
-  'chok\\w*l\\w*|cocoa|cacao|brownies?|[xz][yi]l+[aeiy]t[aeo]l+|birch sugar|sugar ?(free|less)',
+  'chok\\w*l\\w*|cocoa|cacao|brownies?|oreos?|m (and |n )?ms|[xz][yi]l+[aeiy]t[aeo]l+|birch sugar|sugar ?(free|less)',
   'grapes?|ra[iy]?[sz][aeio]ns?|sultanas?|currants?|onions?|shallots?|leeks?|garlic|macadamias?',
   'anti ?free?[zs]e?|coolant|ethylene glycol|poison\\w*|toxic|rodenticide|d ?con',
-  buildPairSource('rats?|mouse|mice|rodents?|slugs?|snails?', 'baits?|bate|biat|pellets?|killer'),
-  '(rat|mouse)bait',
+  buildPairSource(
+    'rats?|mouse|mice|rodents?|slugs?|snails?',
+    'baits?|bate|biat|pellets?|killer|stuff|blocks?',
+  ),
+  '(rat|mouse)bait|snakebite',
+  buildPairSource('(rattle)?snake|adder|copperhead|scorpion', 'bit|bite|bitten|stung'),
   buildPairSource(
     'ate|eaten|swallowed|chewed|got into|drank|gave',
     'pills|meds|medications?|ibuprofen|advil|paracetamol|acetaminophen|tylenol|bleach|gum|batter(y|ies)',
