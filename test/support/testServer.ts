@@ -21,6 +21,7 @@ export async function startTestServer(
   const sentPushes: { userId: string; alert: Alert }[] = [];
   const settings = settingsSchema.parse({
     databaseUrl: database.url,
+    databaseTimeoutMs: 60_000,
     publicUrl: 'http://127.0.0.1',
     smtpUrl: 'smtp://127.0.0.1',
     mailFrom: 'alerts@roamwell.test',

@@ -43,9 +43,14 @@ async function startComponents(
   { createPushGateway, ...integrations }: Integrations,
   cleanups: Cleanup[],
 ): Promise<Omit<Server, 'close'>> {
-  const db = await connectDatabase(settings.databaseUrl);
+  const { databaseUrl, databaseTimeoutMs } = settings;
+  const migrationDb = await connectDatabase(databaseUrl);
+  await migrateDatabase(migrationDb).finally(() => migrationDb.destroy());
+  const db = await connectDatabase(databaseUrl, databaseTimeoutMs);
   cleanups.push(() => db.destroy());
-  await migrateDatabase(db);
+  // Ingest has its own pool, which requests that wait for a lock cannot exhaust.
+  const ingestDb = await connectDatabase(databaseUrl, databaseTimeoutMs);
+  cleanups.push(() => ingestDb.destroy());
 
   const { host, port, rabbitmqUrl } = settings;
   const broker = rabbitmqUrl ? createRabbitmqBroker(rabbitmqUrl) : createEmbeddedBroker();
@@ -61,7 +66,7 @@ async function startComponents(
   const app = await createHttpServer(context);
   cleanups.push(() => app.close());
 
-  const ingest = createIngestPipeline(context);
+  const ingest = createIngestPipeline({ ...context, db: ingestDb });
   const internal = createInternalServer(context, app, ingest);
   const { handleUplink } = internal ?? ingest;
   const mqttListener = await broker.listen(context, app.server, handleUplink);

@@ -19,6 +19,12 @@ export const settingsSchema = z.object({
   databaseUrl: z
     .string('an address such as postgres://user:password@host:5432/roamwell')
     .regex(/^postgres(ql)?:\/\//),
+  databaseTimeoutMs: z.coerce
+    .number('a number of milliseconds from 1000 to 600000')
+    .int()
+    .min(1000)
+    .max(600_000)
+    .default(10_000),
   publicUrl: httpUrlSchema,
   smtpUrl: z.url({ protocol: /^smtps?$/, error: 'an address such as smtps://user:password@host' }),
   mailFrom: z.string('a sender such as "Roamwell <alerts@example.com>"').includes('@'),

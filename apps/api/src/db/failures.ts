@@ -16,10 +16,36 @@ const FAILURE_KINDS: Record<string, FailureKind | undefined> = {
   54: 'processing', // program limit exceeded
 };
 
+/** Connection, resource, operator and system errors, a read-only standby, and an idle timeout. */
+const OUTAGE_SQLSTATE_PATTERN = /^(08|53|57|58|25006|25P03)/;
+
+/** The input is not the cause, so it must be kept and tried again later. */
+export class UnavailableError extends Error {}
+
+/** A transaction that fails with this error may still have committed. */
+export class DatabaseUnavailableError extends UnavailableError {
+  readonly code: string | undefined;
+
+  constructor(cause: unknown) {
+    const { message, code } = cause as NodeJS.ErrnoException;
+    super(`PostgreSQL is unavailable (${message || code})`, { cause });
+    this.code = code;
+  }
+}
+
+/** Tells an outage from a failure of the statement itself. */
+export function convertQueryError(error: unknown): unknown {
+  const isOutage =
+    error instanceof pg.DatabaseError
+      ? OUTAGE_SQLSTATE_PATTERN.test(String(error.code))
+      : // The driver reports a lost connection as a plain Error.
+        !(error instanceof TypeError || error instanceof RangeError);
+  return isOutage ? new DatabaseUnavailableError(error) : error;
+}
+
 export function classifyFailure(error: unknown): FailureKind {
   if (error instanceof pg.DatabaseError) {
     return FAILURE_KINDS[String(error.code).slice(0, 2)] ?? 'unavailable';
   }
-  // The driver reports a lost connection as a plain Error.
-  return error instanceof TypeError || error instanceof RangeError ? 'processing' : 'unavailable';
+  return error instanceof UnavailableError ? 'unavailable' : 'processing';
 }

@@ -14,11 +14,11 @@ afterAll(async () => {
   await server.close();
 });
 
-/** Opens a transaction that blocks ingest for the dog until the returned function commits it. */
-async function lockDogState(dogId) {
+/** Opens a transaction that blocks every batch until the returned function commits it. */
+async function lockDogStates() {
   const client = await pool.connect();
   await client.query('BEGIN');
-  await client.query('SELECT FROM dog_states WHERE dog_id = $1 FOR UPDATE', [dogId]);
+  await client.query('LOCK dog_states IN EXCLUSIVE MODE');
   return () => client.query('COMMIT').finally(() => client.release());
 }
 
@@ -45,7 +45,7 @@ test('acknowledges and publishes a fix only after its commit', async () => {
   const { owner, dog, collar, listFixes } = await createTrackedDog(server);
   const app = await connectApp(server, owner, [getFixTopic(dog.collarId)]);
   const fixMessages = app.getMessages(getFixTopic(dog.collarId));
-  const releaseLock = await lockDogState(dog.id);
+  const releaseLock = await lockDogStates();
   let isAcknowledged = false;
 
   const acknowledgement = collar.sendFix(getPosition(50, 50)).then(() => (isAcknowledged = true));
@@ -61,8 +61,8 @@ test('acknowledges and publishes a fix only after its commit', async () => {
 });
 
 test('a lost database connection acknowledges nothing, and no later fix overtakes the redelivery', async () => {
-  const { dog, collar, credentials, listFixes } = await createTrackedDog(server);
-  const releaseLock = await lockDogState(dog.id);
+  const { collar, credentials, listFixes } = await createTrackedDog(server);
+  const releaseLock = await lockDogStates();
   const blockedFix = collar.sendFix(getPosition(150, 50));
   const processId = await waitForBlockedBatch();
   const results = Promise.allSettled([blockedFix, collar.sendFix(getPosition(50, 50))]);
@@ -98,7 +98,7 @@ test.each([
     const listSpeeds = async ({ listFixes }) => (await listFixes()).map(({ speedMps }) => speedMps);
 
     // The messages that arrive behind a blocked batch form the next batch.
-    const releaseLock = await lockDogState(healthy.dog.id);
+    const releaseLock = await lockDogStates();
     sendFixes(healthy, [1]);
     await waitForBlockedBatch();
     const results = Promise.all([sendFixes(faulty, [1, 99, 3]), sendFixes(healthy, [2, 3])]);
@@ -114,7 +114,7 @@ test.each([
 
 test('stores nothing from a collar that was released during the lock wait', async () => {
   const { dog, collar, listFixes } = await createTrackedDog(server);
-  const releaseLock = await lockDogState(dog.id);
+  const releaseLock = await lockDogStates();
   const acknowledgement = collar.sendFix(getPosition(50, 50));
   await waitForBlockedBatch();
 
@@ -126,8 +126,8 @@ test('stores nothing from a collar that was released during the lock wait', asyn
 });
 
 test('a shutdown commits and acknowledges the batch in flight', async () => {
-  const { dog, collar, listFixes } = await createTrackedDog(server);
-  const releaseLock = await lockDogState(dog.id);
+  const { collar, listFixes } = await createTrackedDog(server);
+  const releaseLock = await lockDogStates();
   const acknowledgement = collar.sendFix(getPosition(50, 50));
   await waitForBlockedBatch();
 

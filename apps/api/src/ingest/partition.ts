@@ -1,7 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 
-import { classifyFailure } from '../db/failures';
-import type { Uplink } from './batch';
+import { classifyFailure, UnavailableError } from '../db/failures';
+import type { DeferredMessages, Uplink } from './batch';
 
 type QueuedUplink = Uplink & {
   byteLength: number;
@@ -11,7 +11,7 @@ type QueuedUplink = Uplink & {
 
 type PartitionOptions = {
   maxBatchSize: number;
-  commitBatch: (uplinks: Uplink[]) => Promise<void>;
+  commitBatch: (uplinks: Uplink[]) => Promise<DeferredMessages>;
   /** The uplink is acknowledged without being stored. */
   onDropped: (uplink: Uplink, error: unknown) => void;
   /** The uplinks are not acknowledged, so their collars send them again. */
@@ -22,10 +22,18 @@ type PartitionOptions = {
 const BATCH_DELAY_MS = 2;
 /** Bounds the event loop time of a batch of `fixBatch` messages. */
 const MAX_BATCH_BYTES = 512 * 1024;
+/** Bounds memory while the database is slower than the collars. */
+const MAX_QUEUED_BYTES = 64 * 1024 * 1024;
+const DEFERRAL_DELAY_MS = 20;
 
 /** A FIFO queue that commits one batch at a time. All messages of a collar use one partition. */
 export class Partition {
   private queue: QueuedUplink[] = [];
+  /** Holds every uncommitted message of these collars until `retryAtMs`. */
+  private readonly deferredByCollar = new Map<string, QueuedUplink[]>();
+  private retryAtMs = 0;
+  private queuedBytes = 0;
+  private isClosing = false;
   private processing: Promise<void> | undefined;
 
   constructor(private readonly options: PartitionOptions) {}
@@ -33,24 +41,45 @@ export class Partition {
   /** Resolves once the uplink is committed or dropped. */
   enqueueUplink({ collarId, message }: Uplink, byteLength: number): Promise<void> {
     return new Promise((resolve, reject) => {
-      this.queue.push({ collarId, message, byteLength, resolve, reject });
+      const uplink = { collarId, message, byteLength, resolve, reject };
+      // The uplink's own size is not counted, or a smaller one could overtake it.
+      if (this.queuedBytes >= MAX_QUEUED_BYTES) {
+        const error = new UnavailableError(`The ingest queue holds ${this.queuedBytes} bytes`);
+        this.options.onRejected([uplink], error);
+        return reject(error);
+      }
+      this.queuedBytes += byteLength;
+      this.appendUplink(uplink);
       this.processing ??= this.processQueue();
     });
   }
 
-  async waitUntilIdle(): Promise<void> {
+  /** Resolves when the queue is empty. An uplink that would be deferred is rejected instead. */
+  async close(): Promise<void> {
+    this.isClosing = true;
     await this.processing;
+  }
+
+  private appendUplink(uplink: QueuedUplink): void {
+    (this.deferredByCollar.get(uplink.collarId) ?? this.queue).push(uplink);
   }
 
   private async processQueue(): Promise<void> {
     await setTimeout(BATCH_DELAY_MS);
     const { maxBatchSize, commitBatch } = this.options;
     let batchSize = maxBatchSize;
-    while (this.queue.length > 0) {
+    while (this.queue.length > 0 || this.deferredByCollar.size > 0) {
+      if (this.deferredByCollar.size > 0 && performance.now() >= this.retryAtMs) {
+        this.queue = this.queue.concat(...this.deferredByCollar.values());
+        this.deferredByCollar.clear();
+      }
+      if (this.queue.length === 0) {
+        await setTimeout(BATCH_DELAY_MS);
+        continue;
+      }
       const batch = this.takeBatch(batchSize);
       try {
-        await commitBatch(batch);
-        for (const uplink of batch) uplink.resolve();
+        this.settleCommittedBatch(batch, await commitBatch(batch));
         batchSize = Math.min(batchSize * 2, maxBatchSize);
       } catch (error) {
         if (batch.length > 1 && classifyFailure(error) !== 'unavailable') {
@@ -75,17 +104,49 @@ export class Partition {
     return this.queue.splice(0, uplinkCount);
   }
 
+  private settleCommittedBatch(batch: QueuedUplink[], deferredMessages: DeferredMessages): void {
+    const deferredUplinks: QueuedUplink[] = [];
+    batch.forEach((uplink, index) => {
+      const message = deferredMessages.get(index);
+      if (message === undefined) this.resolveUplink(uplink);
+      else deferredUplinks.push({ ...uplink, message });
+    });
+    if (deferredUplinks.length === 0) return;
+    if (this.isClosing) {
+      this.rejectUplinks(deferredUplinks, new UnavailableError('The ingest partition is closing'));
+      return;
+    }
+    if (this.deferredByCollar.size === 0) this.retryAtMs = performance.now() + DEFERRAL_DELAY_MS;
+    for (const { collarId } of deferredUplinks) this.deferredByCollar.set(collarId, []);
+    for (const uplink of [...deferredUplinks, ...this.queue.splice(0)]) this.appendUplink(uplink);
+  }
+
   private settleFailedBatch(batch: QueuedUplink[], error: unknown): void {
     if (classifyFailure(error) === 'invalidData') {
       this.options.onDropped(batch[0], error);
-      batch[0].resolve();
-      return;
+      this.resolveUplink(batch[0]);
+    } else {
+      this.rejectUplinks(batch, error);
     }
+  }
+
+  private resolveUplink(uplink: QueuedUplink): void {
+    this.queuedBytes -= uplink.byteLength;
+    uplink.resolve();
+  }
+
+  private rejectUplinks(failedUplinks: QueuedUplink[], error: unknown): void {
     // A later message of these collars must not commit ahead of the redelivery.
-    const collarIds = new Set(batch.map(({ collarId }) => collarId));
-    const uplinks = [...batch, ...this.queue.filter(({ collarId }) => collarIds.has(collarId))];
+    const collarIds = new Set(failedUplinks.map(({ collarId }) => collarId));
+    const uplinks = [
+      ...failedUplinks,
+      ...this.queue.filter(({ collarId }) => collarIds.has(collarId)),
+    ];
     this.queue = this.queue.filter(({ collarId }) => !collarIds.has(collarId));
     this.options.onRejected(uplinks, error);
-    for (const uplink of uplinks) uplink.reject(error);
+    for (const uplink of uplinks) {
+      this.queuedBytes -= uplink.byteLength;
+      uplink.reject(error);
+    }
   }
 }

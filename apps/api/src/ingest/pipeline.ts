@@ -3,6 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 import { type UplinkMessage, uplinkMessageSchema } from '@roamwell/contracts/collarMessages';
 
 import type { ServiceContext } from '../core/context';
+import { UnavailableError } from '../db/failures';
 import { Partition } from './partition';
 import { commitUplinks } from './steps';
 
@@ -12,7 +13,7 @@ export type IngestCounters = {
   invalidMessageCount: number;
   /** Valid, but from an unclaimed collar or an earlier owner, or with an implausible value. */
   discardedRecordCount: number;
-  /** Not acknowledged, because their transaction failed. */
+  /** Not acknowledged, because their transaction failed or the queue was full. */
   rejectedMessageCount: number;
 };
 
@@ -20,7 +21,7 @@ type IngestPipeline = {
   counters: IngestCounters;
   /** Resolves when the message is durable or dropped. Messages of one collar settle in order. */
   handleUplink: (collarId: string, payload: Buffer | string) => Promise<void>;
-  /** Commits the accepted messages, and rejects later ones. */
+  /** Commits the accepted messages, and rejects deferred and later ones. */
   close: () => Promise<void>;
 };
 
@@ -34,8 +35,9 @@ export function createIngestPipeline(context: ServiceContext): IngestPipeline {
     return new Partition({
       maxBatchSize: settings.ingestBatchSize,
       async commitBatch(uplinks) {
-        const discardedRecordCount = await commitUplinks(context, uplinks);
+        const { discardedRecordCount, deferredMessages } = await commitUplinks(context, uplinks);
         counters.discardedRecordCount += discardedRecordCount;
+        return deferredMessages;
       },
       onDropped({ collarId, message }, error) {
         counters.invalidMessageCount++;
@@ -43,7 +45,7 @@ export function createIngestPipeline(context: ServiceContext): IngestPipeline {
       },
       onRejected(uplinks, error) {
         counters.rejectedMessageCount += uplinks.length;
-        logger.error({ err: error, messageCount: uplinks.length }, 'Ingest transaction failed');
+        logger.error({ err: error, messageCount: uplinks.length }, 'Rejected uplinks');
       },
     });
   }
@@ -63,7 +65,7 @@ export function createIngestPipeline(context: ServiceContext): IngestPipeline {
   async function rejectAfterDrain(): Promise<void> {
     await drained;
     await setImmediate();
-    throw new Error('The ingest pipeline is closed');
+    throw new UnavailableError('The ingest pipeline is closed');
   }
 
   return {
@@ -76,7 +78,7 @@ export function createIngestPipeline(context: ServiceContext): IngestPipeline {
       return partition.enqueueUplink({ collarId, message }, payload.length);
     },
     async close() {
-      drained = Promise.all(partitions.map((partition) => partition.waitUntilIdle()));
+      drained = Promise.all(partitions.map((partition) => partition.close()));
       await drained;
     },
   };

@@ -1,7 +1,7 @@
 import type { ServiceContext } from '../core/context';
 import { runTransaction } from '../core/transaction';
-import { lockDogs, saveLockedDogs } from '../services/lockedDogs';
-import type { Batch, Uplink } from './batch';
+import { lockCollarDogs, saveLockedDogs } from '../services/lockedDogs';
+import { type Batch, deferUplinks, type Uplink } from './batch';
 import { cancelStaticDuringDanger, ingestDangerReports } from './dangerSteps';
 import {
   ingestBeaconAcks,
@@ -37,25 +37,28 @@ function saveDogs({ transaction, dogs }: Batch): Promise<void> {
   return saveLockedDogs(transaction, dogs);
 }
 
-/** Runs every step in one transaction. Returns the number of discarded records. */
-export function commitUplinks(context: ServiceContext, uplinks: Uplink[]): Promise<number> {
+/** Runs every step in one transaction. The uplinks of a dog that is locked elsewhere are deferred. */
+export function commitUplinks(
+  context: ServiceContext,
+  uplinks: Uplink[],
+): Promise<Pick<Batch, 'discardedRecordCount' | 'deferredMessages'>> {
   return runTransaction(context, async (transaction) => {
     const collarIds = new Set(uplinks.map(({ collarId }) => collarId));
-    const lockedDogs = await lockDogs(transaction, { collarIds: [...collarIds] });
-    // A collar can be released or replaced during the lock wait.
-    const dogs = lockedDogs.filter(({ collarId }) => collarId !== null && collarIds.has(collarId));
-    const dogsByCollar = new Map(dogs.map((dog) => [dog.collarId, dog]));
+    const { dogsByCollar, busyCollarIds } = await lockCollarDogs(transaction, collarIds);
     const batch: Batch = {
       transaction,
-      dogs,
-      uplinks: uplinks.map(({ collarId, message }) => ({
+      dogs: [...dogsByCollar.values()],
+      uplinks: uplinks.map(({ collarId, message }, index) => ({
+        index,
         collarId,
         message,
         dog: dogsByCollar.get(collarId),
       })),
       discardedRecordCount: 0,
+      deferredMessages: new Map(),
     };
+    for (const collarId of busyCollarIds) deferUplinks(batch, collarId);
     for (const runStep of STEPS) await runStep(batch);
-    return batch.discardedRecordCount;
+    return batch;
   });
 }

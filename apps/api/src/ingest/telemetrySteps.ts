@@ -7,7 +7,17 @@ import { storeActivitySamples } from '../services/activitySamples';
 import { storeFeedbackEvents } from '../services/feedbackEvents';
 import { type ReducedFix, storeFixes } from '../services/fixes';
 import { type LockedDog, reduceLockedDog } from '../services/lockedDogs';
-import { type Batch, selectUplinks } from './batch';
+import { type Batch, deferUplinks, selectUplinks } from './batch';
+
+/** Up to this count, a full `fixBatch` is quick even when each fix tests every edge. */
+const MAX_UNSLICED_VERTEX_COUNT = 1000;
+/** How long one batch classifies fixes against larger fences before it defers the rest. */
+const TIME_SLICE_MS = 30;
+
+function hasLargeFences({ fences }: LockedDog): boolean {
+  const vertexCount = fences.reduce((sum, { prepared }) => sum + prepared.vertexCount, 0);
+  return vertexCount > MAX_UNSLICED_VERTEX_COUNT;
+}
 
 /** Tells whether a record made at `tsMs` belongs to the collar's current dog. */
 function isOwnedRecord(dog: LockedDog | undefined, tsMs: number): dog is LockedDog {
@@ -40,8 +50,21 @@ export function recordContact({ transaction, dogs }: Batch): void {
 export async function ingestFixes(batch: Batch): Promise<void> {
   const { transaction } = batch;
   const fixes: ReducedFix[] = [];
-  for (const { collarId, dog, message } of selectUplinks(batch, 'fix', 'fixBatch')) {
-    for (const reportedFix of message.type === 'fix' ? [message] : message.fixes) {
+  const sliceEndMs = performance.now() + TIME_SLICE_MS;
+  for (const { index, collarId, dog, message } of selectUplinks(batch, 'fix', 'fixBatch')) {
+    if (batch.deferredMessages.has(index)) continue;
+    const isSliced = dog !== undefined && hasLargeFences(dog);
+    const reportedFixes = message.type === 'fix' ? [message] : message.fixes;
+    for (const [fixIndex, reportedFix] of reportedFixes.entries()) {
+      // A dog's first fix in a batch is never deferred, so every dog makes progress.
+      if (isSliced && performance.now() > sliceEndMs && fixes.some((fix) => fix.dog === dog)) {
+        deferUplinks(batch, collarId, index);
+        batch.deferredMessages.set(index, {
+          type: 'fixBatch',
+          fixes: reportedFixes.slice(fixIndex),
+        });
+        break;
+      }
       const tsMs = Date.parse(reportedFix.ts);
       if (!isOwnedRecord(dog, tsMs) || !isStorableFix(reportedFix, transaction.now.getTime())) {
         batch.discardedRecordCount++;

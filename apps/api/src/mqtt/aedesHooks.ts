@@ -3,7 +3,9 @@ import type { AedesOptions, AuthenticateError, Client } from 'aedes';
 import type { ServiceContext } from '../core/context';
 import { authenticateClient, canPublish, canSubscribe } from './authorization';
 import type { ClientRegistry } from './clientRegistry';
+import { PausableConnection } from './pausableConnection';
 import type { UplinkHandler } from './transport';
+import { UplinkThrottle } from './uplinkThrottle';
 
 const CONNACK_SERVER_UNAVAILABLE = 3;
 
@@ -13,6 +15,8 @@ export function createAedesHooks(
   registry: ClientRegistry,
   handleUplink: UplinkHandler,
 ): AedesOptions {
+  const throttle = new UplinkThrottle(context);
+
   async function admitClient(client: Client, username: string, password: string): Promise<boolean> {
     // A persistent session would keep its queued messages after a revocation.
     if (!client.clean) return false;
@@ -26,6 +30,7 @@ export function createAedesHooks(
       return admitClient(client, username, password);
     }
     registry.addClient(client, identity);
+    if (client.conn instanceof PausableConnection) throttle.addConnection(client.id, client.conn);
     return true;
   }
 
@@ -70,7 +75,10 @@ export function createAedesHooks(
         return;
       }
       packet.retain = false;
-      handleUplink(identity.collarId, packet.payload).then(() => callback(), callback);
+      const settleCharge = throttle.chargeUplink(identity.collarId, packet.payload.length);
+      void handleUplink(identity.collarId, packet.payload)
+        .then(() => callback(), callback)
+        .then(settleCharge);
     },
   };
 }

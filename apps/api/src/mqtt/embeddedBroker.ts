@@ -13,6 +13,7 @@ import { createAedesHooks } from './aedesHooks';
 import { ClientRegistry, disconnectClient } from './clientRegistry';
 import { createCollarListener } from './collarListener';
 import { createPacketSizeGuard } from './packetSizeGuard';
+import { PausableConnection } from './pausableConnection';
 import { type BrokerListener, type BrokerTransport, getTopicQos } from './transport';
 import { attachWebSocketListener } from './webSocketListener';
 
@@ -59,7 +60,9 @@ async function startListeners(
   }
 
   try {
-    tcpServer = createCollarListener(settings, acceptConnection);
+    tcpServer = createCollarListener(settings, (socket) =>
+      acceptConnection(new PausableConnection(socket)),
+    );
     tcpServer.listen({ host: settings.host, port: settings.mqttPort, backlog: TCP_BACKLOG });
     await waitForListener(once(tcpServer, 'listening'), 'MQTT_PORT', settings.mqttPort);
   } catch (error) {

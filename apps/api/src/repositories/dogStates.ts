@@ -31,7 +31,7 @@ export async function insertDogState(db: Database, row: DogStateRow): Promise<vo
 export function listDogStates(
   db: Database,
   selector: DogSelector,
-  { isForUpdate = false } = {},
+  { isForUpdate = false, skipsLocked = false } = {},
 ): Promise<DogStateRow[]> {
   return db
     .selectFrom('dogStates')
@@ -39,6 +39,7 @@ export function listDogStates(
     .where(buildCondition(selector))
     .orderBy('dogId')
     .$if(isForUpdate, (query) => query.forUpdate())
+    .$if(skipsLocked, (query) => query.skipLocked())
     .execute();
 }
 
@@ -87,6 +88,16 @@ export async function listDueDogIds(db: Database, now: Date): Promise<string[]> 
     .where('nextDeadlineAt', '<=', now)
     .execute();
   return rows.map(({ dogId }) => dogId);
+}
+
+export async function listPairedCollarIds(db: Database, collarIds: string[]): Promise<string[]> {
+  const rows = await db
+    .selectFrom('collars')
+    .select('id')
+    .where(sql<boolean>`id = ANY(${collarIds})`)
+    .where('dogId', 'is not', null)
+    .execute();
+  return rows.map(({ id }) => id);
 }
 
 export async function findCollarDogId(db: Database, collarId: string): Promise<string | null> {

@@ -1,9 +1,12 @@
 import type { ErrorBody } from '@roamwell/contracts/common';
+import { DATABASE_UNAVAILABLE_CODE } from '@roamwell/contracts/service';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
 import { InvalidInputError, RequestError } from '../core/errors';
+import { DatabaseUnavailableError } from '../db/failures';
+import { UNAVAILABLE_MESSAGE } from '../services/readiness';
 
 // A schema without its own user text gets zod's message, prefixed with the field that it is about.
 z.config({
@@ -36,6 +39,9 @@ function convertError(error: FastifyError, request: FastifyRequest): RequestErro
   if (statusCode < 500) return new RequestError(statusCode, 'badRequest', error.message);
 
   request.log.error(error, 'Request failed');
+  if (error instanceof DatabaseUnavailableError) {
+    return new RequestError(503, DATABASE_UNAVAILABLE_CODE, UNAVAILABLE_MESSAGE);
+  }
   return new RequestError(
     500,
     'internalError',

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Fence, FenceContent, FenceCreation, FenceUpdate } from '@roamwell/contracts/fences';
-import { isSameFenceContent, validateFence } from '@roamwell/domain/fences';
+import { isSameFenceContent } from '@roamwell/domain/fences';
 import { buildFenceSync, hasUnconfirmedFences } from '@roamwell/domain/sync';
 
 import type { Actor, ServiceContext } from '../core/context';
@@ -23,6 +23,10 @@ import { requireHouseholdAccess } from './access';
 import { advanceConfigVersion, syncFences } from './configChanges';
 import { announceFenceSync } from './configDelivery';
 import { reevaluateHousehold } from './dogStates';
+import { runFenceValidation } from './fenceValidation';
+
+/** The transaction is idle during validation, which must end before the database timeout does. */
+const VALIDATION_TIMEOUT_FRACTION = 0.9;
 
 type FenceDraft = FenceContent & { id: string; householdId: string };
 
@@ -49,7 +53,7 @@ async function requireFenceOwner(
 
 /** Returns the area in acres. The household lock keeps the parent and children from changing. */
 async function checkGeometry(
-  { db }: Transaction,
+  { db, settings }: Transaction,
   draft: FenceDraft,
   stored?: FenceRow,
 ): Promise<number> {
@@ -59,7 +63,11 @@ async function checkGeometry(
   ) {
     return stored.areaAcres;
   }
-  const result = validateFence(draft, await listParentAndChildren(db, draft));
+  const result = await runFenceValidation(
+    draft,
+    await listParentAndChildren(db, draft),
+    settings.databaseTimeoutMs * VALIDATION_TIMEOUT_FRACTION,
+  );
   if (result.isValid) return result.areaAcres;
   throw new RequestError(422, result.code, result.message, { vertexIndexes: result.vertexIndexes });
 }

@@ -1,14 +1,16 @@
+import { DATABASE_UNAVAILABLE_CODE } from '@roamwell/contracts/service';
+
 import type { ServiceContext } from '../core/context';
 import { RequestError } from '../core/errors';
 import { findEarliestNotificationDueTime, pingDatabase } from '../repositories/readiness';
 
-const UNAVAILABLE_MESSAGE = 'Roamwell is unavailable right now';
+export const UNAVAILABLE_MESSAGE = 'Roamwell is unavailable right now';
 
 export async function checkDatabase({ db }: ServiceContext): Promise<void> {
   try {
     await pingDatabase(db);
   } catch {
-    throw new RequestError(503, 'databaseUnavailable', UNAVAILABLE_MESSAGE);
+    throw new RequestError(503, DATABASE_UNAVAILABLE_CODE, UNAVAILABLE_MESSAGE);
   }
 }
 

@@ -16,9 +16,9 @@ function startRequest() {
   const result = sendRequest({ url: '/dogs', adapter }).catch((error) => error);
   return {
     adapter,
-    sendResponse(status = 200, serverTimeMs = Date.now()) {
+    sendResponse(status = 200, serverTimeMs = Date.now(), data = {}) {
       const headers = { [SERVER_TIME_HEADER]: serverTimeMs, 'cache-control': 'no-store' };
-      resolveResponse({ status, headers, data: {} });
+      resolveResponse({ status, headers, data });
       return result;
     },
     failRequest() {
@@ -59,6 +59,15 @@ test("treats a captive portal's 401 as offline, and keeps the session", async ()
   await startRequest().sendResponse(401, null);
   expect(isOffline()).toBe(true);
   expect(useSessionStore.getState().credentials).not.toBeNull();
+});
+
+test('is offline while the API has no database, and not for another 503', async () => {
+  const message = 'Roamwell is unavailable right now';
+  const sendOutage = (code) => startRequest().sendResponse(503, Date.now(), { code, message });
+  expect(await sendOutage('databaseUnavailable')).toMatchObject({ status: null, message });
+  expect(isOffline()).toBe(true);
+  expect(await sendOutage('adviceUnavailable')).toMatchObject({ status: 503 });
+  expect(isOffline()).toBe(false);
 });
 
 test('ends the session only for a 401 to its own token', async () => {

@@ -5,7 +5,7 @@ import {
   type EndpointInput,
   type EndpointResponse,
 } from '@roamwell/contracts/endpoint';
-import { SERVER_TIME_HEADER } from '@roamwell/contracts/service';
+import { DATABASE_UNAVAILABLE_CODE, SERVER_TIME_HEADER } from '@roamwell/contracts/service';
 import axios, { type AxiosRequestConfig } from 'axios';
 
 import { ApiError } from './apiError';
@@ -53,14 +53,20 @@ export async function sendRequest<Body>(config: AxiosRequestConfig): Promise<Bod
 
   // An answer without the header came from a proxy or a captive portal, not from the API.
   const serverTimeMs = Number(response?.headers[SERVER_TIME_HEADER]);
-  updateConnectivity(requestIndex, Boolean(serverTimeMs));
-  if (!response || !serverTimeMs) throw new ApiError(null);
+  if (!response || !serverTimeMs) {
+    updateConnectivity(requestIndex, false);
+    throw new ApiError(null);
+  }
+  const errorBody = response.status < 300 ? undefined : errorSchema.safeParse(response.data).data;
+  const isAnswered = errorBody?.code !== DATABASE_UNAVAILABLE_CODE;
+  updateConnectivity(requestIndex, isAnswered);
+  if (!isAnswered) throw new ApiError(null, errorBody);
   // The time on a cacheable response can be old.
   if (response.headers['cache-control'] === 'no-store') synchronizeClock(serverTimeMs, sentAtMs);
 
   if (response.status < 300) return response.data;
   if (response.status === 401 && token && token === getToken()) endSession();
-  throw new ApiError(response.status, errorSchema.safeParse(response.data).data);
+  throw new ApiError(response.status, errorBody);
 }
 
 type CallArguments<E extends Endpoint> = keyof EndpointInput<E> extends never
