@@ -71,7 +71,7 @@ test("the editor's search sends the phone's rounded position and moves the map",
     lat: 39.8,
     lng: -89.64,
   };
-  const searchPlaces = jest.fn((_request) => ({ items: [place] }));
+  const searchPlaces = jest.fn(() => ({ items: [place] }));
   api.setHandler(placeEndpoints.searchPlaces, searchPlaces);
   renderApp(api, owner, '/fences/new');
   await layOutMap('fence-map');
