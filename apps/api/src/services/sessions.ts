@@ -92,7 +92,7 @@ export async function revokeSessions(
   keptSessionId?: string,
 ): Promise<void> {
   for (const sessionId of await deleteUserSessions(transaction.db, userId, keptSessionId)) {
-    transaction.afterCommit(() => transaction.broker.disconnectClients({ sessionId }));
+    transaction.afterCommit(() => transaction.broker.disconnectClients({ userId, sessionId }));
   }
 }
 
@@ -110,9 +110,12 @@ export async function setPassword(
   });
 }
 
-export async function signOut({ db, broker }: ServiceContext, { sessionId }: Actor): Promise<void> {
+export async function signOut(
+  { db, broker }: ServiceContext,
+  { userId, sessionId }: Actor,
+): Promise<void> {
   await deleteSession(db, sessionId);
-  broker.disconnectClients({ sessionId });
+  broker.disconnectClients({ userId, sessionId });
 }
 
 export function authenticateToken(
