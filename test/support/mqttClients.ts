@@ -50,7 +50,7 @@ export async function connectApp(
 
 /** A scripted collar: it subscribes and sends `sessionStart`, then only what the test tells it to. */
 export async function connectCollar(
-  { mqttUrl, clock }: Pick<TestServer, 'mqttUrl' | 'clock'>,
+  { mqttUrl, clock, ca }: Pick<TestServer, 'mqttUrl' | 'clock'> & Pick<IClientOptions, 'ca'>,
   { id, secret }: { id: string; secret: string },
   { configVersion = 0, ...options }: IClientOptions & { configVersion?: number } = {},
 ) {
@@ -58,6 +58,7 @@ export async function connectCollar(
     clientId: id,
     username: id,
     password: secret,
+    ca,
     ...options,
   });
   const { client, closed } = connection;
