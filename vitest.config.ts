@@ -1,8 +1,10 @@
-import { defineConfig } from 'vitest/config';
+import { configDefaults, defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
     include: ['{apps/api,packages,dev,test}/**/*.test.ts'],
+    // These need RabbitMQ: see `npm run test:rabbitmq`.
+    exclude: [...configDefaults.exclude, 'test/transport/rabbitmq/**'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { requireAssertions: true, poll: { timeout: 10_000, interval: 20 } },
