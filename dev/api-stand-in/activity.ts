@@ -66,8 +66,10 @@ export function addActivityHandlers({ setHandler }: Router, tables: Tables): voi
     const history = { ...summarizeDays(dogSamples, lastDate, WINDOW_DAY_COUNT), reminders: [] };
     const endMinute = Math.min(endDay.endMinute, getEpochMinute(Date.now()));
     const isDay = range === 'day';
+    const status = computeBaseline(history.days, lastDate);
     return {
-      ...computeBaseline(history.days, lastDate),
+      ...status,
+      usualDay: status.baseline,
       range,
       timeZone,
       startDate: days[0].date,
@@ -98,8 +100,10 @@ export function addActivityHandlers({ setHandler }: Router, tables: Tables): voi
       getLocalDay(date, timeZone),
     );
     const usualSoFar = computeUsualSoFar(series, baselineDays, timeZone, Date.now());
+    const status = computeBaseline(days, lastDate);
     return {
-      ...computeBaseline(days, lastDate),
+      ...status,
+      usualDay: status.baseline,
       asOf: new Date().toISOString(),
       timeZone,
       today,

@@ -77,6 +77,9 @@ const chartGuideSchema = z.object({
   /** Rest warns above it, and active minutes warn below it. For rest it can exceed 24 h. */
   warningThreshold: z.number(),
   isFrozen: z.boolean(),
+  /** The first and last of the valid days that `baseline` averages. */
+  startDate: z.iso.date(),
+  endDate: z.iso.date(),
 });
 export type ChartGuide = z.infer<typeof chartGuideSchema>;
 
@@ -112,7 +115,14 @@ const baselineStatusSchema = z.object({
 });
 export type BaselineStatus = z.infer<typeof baselineStatusSchema>;
 
+/**
+ * The means of the days behind the chart guides; null while collecting. Unlike the rolling
+ * `baseline`, it follows an open reminder's frozen baseline and "This is the new normal".
+ */
+const usualDaySchema = dayValuesSchema.nullable();
+
 const activitySchema = baselineStatusSchema.extend({
+  usualDay: usualDaySchema,
   range: activityRangeSchema,
   timeZone: z.string(),
   startDate: z.iso.date(),
@@ -146,7 +156,8 @@ const healthOverviewSchema = baselineStatusSchema.extend({
   asOf: timestampSchema,
   timeZone: z.string(),
   today: daySummarySchema,
-  /** The baseline days' mean from midnight to the local time of `asOf`; null while collecting. */
+  usualDay: usualDaySchema,
+  /** The part of `usualDay` from midnight to the local time of `asOf`. */
   usualSoFar: activityTotalsSchema.nullable(),
   /** `insufficientData`: today has too few samples so far to be compared. */
   comparison: z.enum(['collecting', 'insufficientData', 'lessActive', 'usual', 'moreActive']),

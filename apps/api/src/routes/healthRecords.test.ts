@@ -121,6 +121,7 @@ describe('report', () => {
     await sendDays(RAISED_REST_PLANS);
     await runHealthJob(server.context);
     await saveWeight('2027-02-09', 10);
+    await updateDog({ sex: 'female', neutered: true });
     await owner.call(accountEndpoints.updateUser, { body: { units: 'imperial' } });
     const [html, csv] = [await getReport('html'), await getReport('csv')];
 
@@ -130,6 +131,9 @@ describe('report', () => {
     });
     expect(html.content).toContain('Biscuit rested more than usual');
     expect(html.content).toContain('26.5 lb');
+    expect(html.content).toContain('Female, spayed');
+    expect(html.content).toContain('Baseline 12 h (Jan 27, 2027 – Feb 7, 2027)');
+    expect(html.content).toContain('Warning level 15 h 36 min');
     expect(html.content.match(/role="img"/g)).toHaveLength(4);
     expect(html.content).not.toMatch(/NaN|undefined|https?:|src=|href=/);
     const rows = csv.content.trimEnd().split('\r\n');
@@ -155,6 +159,7 @@ describe('report', () => {
 
     expect(fileName).toBe('img-src-x-health-2027-02-10.html');
     expect(content).not.toMatch(/<script|<img|<u>|NaN/);
+    expect(content).toContain('too few recent complete days to notice a change');
     expect(content).toContain('&lt;script&gt;alert(1)&lt;&#x2F;script&gt; {{dogName}}');
   });
 

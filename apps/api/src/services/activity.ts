@@ -1,6 +1,8 @@
 import {
   type Activity,
   type ActivityQuery,
+  type BaselineStatus,
+  type ChartGuide,
   type DaySummary,
   type HealthMarker,
   type HealthOverview,
@@ -19,8 +21,8 @@ import {
   getEpochMinute,
   getRequiredRange,
   listLocalHours,
+  mergeUsualValues,
   type MinuteSeries,
-  selectBaselineDays,
   summarizeDay,
   WINDOW_DAY_COUNT,
 } from '@roamwell/domain/health';
@@ -44,6 +46,8 @@ type Subject = {
   today: string;
 };
 
+type LoadedDays = { series: MinuteSeries; days: DaySummary[] };
+
 async function requireSubject(
   context: ServiceContext,
   actor: Actor,
@@ -61,11 +65,54 @@ export async function loadDays(
   { dogId, timeZone, now }: Pick<Subject, 'dogId' | 'timeZone' | 'now'>,
   endDate: string,
   dayCount: number,
-): Promise<{ series: MinuteSeries; days: DaySummary[] }> {
+): Promise<LoadedDays> {
   const localDays = listLocalDays(addDays(endDate, 1 - dayCount), endDate, timeZone);
   const range = { dogId, ...getRequiredRange(localDays) };
   const [series] = await loadSeries(context, [range], { includesSteps: true });
   return { series, days: localDays.map((day) => summarizeDay(series, day, now.getTime())) };
+}
+
+/** Returns the days that `guide` averages. Those of a frozen baseline can predate `recent`. */
+async function loadGuideDays(
+  context: ServiceContext,
+  subject: Subject,
+  recent: LoadedDays,
+  guide: ChartGuide | null,
+): Promise<LoadedDays> {
+  if (!guide) return { ...recent, days: [] };
+  const { startDate, endDate } = guide;
+  const { series, days } =
+    startDate >= recent.days[0].date
+      ? recent
+      : await loadDays(context, subject, endDate, WINDOW_DAY_COUNT);
+  return {
+    series,
+    days: days.filter(({ date, isValid }) => isValid && date >= startDate && date <= endDate),
+  };
+}
+
+/** The source of every "usual" figure. `recent` must cover the baseline window. */
+async function loadBaselines(
+  context: ServiceContext,
+  subject: Subject,
+  recent: LoadedDays,
+  reminders: ReminderRow[],
+): Promise<
+  Pick<Activity, 'guides' | 'usualDay'> & { status: BaselineStatus; guideDays: LoadedDays[] }
+> {
+  const lastDate = addDays(subject.today, -1);
+  const status = computeBaseline(recent.days, lastDate);
+  const [activity, rest] = (['activity', 'rest'] as const).map((metric) =>
+    buildChartGuide({ days: recent.days, reminders }, metric, lastDate),
+  );
+  const guideDays = await Promise.all(
+    [activity, rest].map((guide) =>
+      loadGuideDays(context, subject, recent, status.baseline && guide),
+    ),
+  );
+  const [activityMeans, restMeans] = guideDays.map(({ days }) => computeDayMeans(days));
+  const usualDay = mergeUsualValues(activityMeans, restMeans);
+  return { status, guides: { activity, rest }, guideDays, usualDay };
 }
 
 async function listMarkers(
@@ -133,7 +180,8 @@ export async function getActivity(
     findFirstSampleTime(context, dogId),
   ]);
   const days = periods.days.slice(dayCount);
-  const history = { days: (separateWindow ?? periods).days, reminders };
+  const recent = separateWindow ?? periods;
+  const { status, guides, usualDay } = await loadBaselines(context, subject, recent, reminders);
   return {
     range,
     timeZone,
@@ -144,13 +192,11 @@ export async function getActivity(
     ...(range === 'day'
       ? buildDayDetail(periods.series, endDate, subject)
       : { buckets: days, timeline: [] }),
-    ...computeBaseline(history.days, lastDate),
+    ...status,
+    usualDay,
     means: computeDayMeans(days),
     previousMeans: computeDayMeans(periods.days.slice(0, dayCount)),
-    guides: {
-      activity: buildChartGuide(history, 'activity', lastDate),
-      rest: buildChartGuide(history, 'rest', lastDate),
-    },
+    guides,
     goalMinutes,
     markers: await listMarkers(context, subject, days, reminders),
   };
@@ -163,14 +209,20 @@ export async function getHealthOverview(
 ): Promise<HealthOverview> {
   const subject = await requireSubject(context, actor, dogId);
   const { timeZone, now, goalMinutes } = subject;
-  const { series, days } = await loadDays(context, subject, subject.today, WINDOW_DAY_COUNT + 1);
-  const [{ date: lastDate }, today] = days.slice(-2);
-  const baselineDays = selectBaselineDays(days, lastDate).map(({ date }) =>
-    getLocalDay(date, timeZone),
-  );
-  const usualSoFar = computeUsualSoFar(series, baselineDays, timeZone, now.getTime());
+  const [recent, reminders] = await Promise.all([
+    loadDays(context, subject, subject.today, WINDOW_DAY_COUNT + 1),
+    listRecentReminders(context.db, [dogId], addDays(subject.today, -WINDOW_DAY_COUNT)),
+  ]);
+  const today = recent.days.at(-1)!;
+  const { status, guideDays, usualDay } = await loadBaselines(context, subject, recent, reminders);
+  const [activitySoFar, restSoFar] = guideDays.map(({ series, days }) => {
+    const localDays = days.map(({ date }) => getLocalDay(date, timeZone));
+    return computeUsualSoFar(series, localDays, timeZone, now.getTime());
+  });
+  const usualSoFar = mergeUsualValues(activitySoFar, restSoFar);
   return {
-    ...computeBaseline(days, lastDate),
+    ...status,
+    usualDay,
     asOf: now.toISOString(),
     timeZone,
     today,

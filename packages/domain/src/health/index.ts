@@ -23,4 +23,9 @@ export {
 export { buildReminderText, formatMinutes } from './reminderText';
 export { getMetricValue, RULES } from './rules';
 export { buildTimeline, createSeries, GAP_CODE, getStateCode, type MinuteSeries } from './series';
-export { compareWithUsualDay, computeUsualSoFar, DEFAULT_GOAL_MINUTES } from './usualDay';
+export {
+  compareWithUsualDay,
+  computeUsualSoFar,
+  DEFAULT_GOAL_MINUTES,
+  mergeUsualValues,
+} from './usualDay';

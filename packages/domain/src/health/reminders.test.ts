@@ -85,6 +85,8 @@ describe('baseline', () => {
       usualHigh: 750,
       warningThreshold: 936,
       isFrozen: false,
+      startDate: getDate(0),
+      endDate: getDate(5),
     });
   });
 });

@@ -151,6 +151,8 @@ export function buildChartGuide(
       usualHigh: baseline.usualHigh,
       warningThreshold: RULES[metric].getThreshold(baseline.value),
       isFrozen: frozenBaseline !== undefined,
+      startDate: baseline.startDate,
+      endDate: baseline.endDate,
     }
   );
 }

@@ -29,6 +29,16 @@ export function computeUsualSoFar(
   );
 }
 
+/** Each rule has its own baseline days. Rest figures come from `rest`, the others from `activity`. */
+export function mergeUsualValues<Values extends ActivityTotals>(
+  activity: Values | null,
+  rest: Values | null,
+): Values | null {
+  if (!activity || !rest) return null;
+  const { runMinutes, walkMinutes, jumpMinutes, activeMinutes, wearMinutes, steps } = activity;
+  return { ...rest, runMinutes, walkMinutes, jumpMinutes, activeMinutes, wearMinutes, steps };
+}
+
 export function compareWithUsualDay(
   today: ActivityTotals,
   usualSoFar: ActivityTotals | null,

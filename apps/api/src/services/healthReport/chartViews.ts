@@ -1,11 +1,13 @@
 import type { Activity, ChartGuide, DaySummary } from '@roamwell/contracts/healthActivity';
-import { MINUTES_PER_DAY } from '@roamwell/domain/health';
+import { type DateRange, formatMinutes, MINUTES_PER_DAY } from '@roamwell/domain/health';
 import { scaleBand, type ScaleLinear, scaleLinear } from 'd3-scale';
 import { DateTime } from 'luxon';
 
 /** The plot area within the template's 700 × 190 view box. */
 const PLOT = { left: 44, right: 696, top: 26, bottom: 168 };
 const TICK_COUNT = 4;
+/** A recorded zero stays visible. */
+const MIN_BAR_HEIGHT = 2;
 const DATE_LABEL_INTERVAL = 4;
 const WEIGHT_INSET = 40;
 /** Pads the weight axis, so that a small change does not look large. */
@@ -17,6 +19,8 @@ type BarChartOptions = {
   unit: string;
   /** Divides each value for the axis: 60 shows minutes as hours. */
   divisor: number;
+  /** Fixes the axis, which otherwise fits the values. */
+  tickValues?: number[];
   layers: { label: string; color: string; getValue: (day: DaySummary) => number | null }[];
   guide: ChartGuide | null;
 };
@@ -25,17 +29,24 @@ export function formatDate(date: string, format = 'MMM d, yyyy'): string {
   return DateTime.fromISO(date, { zone: 'utc', locale: 'en-US' }).toFormat(format);
 }
 
+export function formatDateRange({ startDate, endDate }: DateRange): string {
+  return `${formatDate(startDate)} – ${formatDate(endDate)}`;
+}
+
 function createValueScale(min: number, max: number): ScaleLinear<number, number> {
   return scaleLinear().domain([min, max]).rangeRound([PLOT.bottom, PLOT.top]).nice(TICK_COUNT);
 }
 
-function listTicks(scaleY: ScaleLinear<number, number>): object[] {
-  return scaleY.ticks(TICK_COUNT).map((value) => ({ y: scaleY(value), label: value }));
+function listTicks(
+  scaleY: ScaleLinear<number, number>,
+  values = scaleY.ticks(TICK_COUNT),
+): object[] {
+  return values.map((value) => ({ y: scaleY(value), label: value }));
 }
 
 export function buildBarChartView(
   { days, markers }: Pick<Activity, 'days' | 'markers'>,
-  { title, unit, divisor, layers, guide }: BarChartOptions,
+  { title, unit, divisor, tickValues, layers, guide }: BarChartOptions,
 ): object {
   const getTotal = (day: DaySummary, layerCount = layers.length): number =>
     layers.slice(0, layerCount).reduce((sum, { getValue }) => sum + (getValue(day) ?? 0), 0);
@@ -48,6 +59,7 @@ export function buildBarChartView(
     guide?.usualHigh ?? 0,
   );
   const scaleY = createValueScale(0, Math.max(maxValue / divisor, TICK_COUNT));
+  if (tickValues) scaleY.domain([0, Math.max(...tickValues, maxValue / divisor)]);
   const getY = (value: number): number => scaleY(value / divisor);
   const dates = days.map(({ date }) => date);
   const scaleX = scaleBand(dates, [PLOT.left, PLOT.right]).padding(0.3).round(true);
@@ -55,6 +67,9 @@ export function buildBarChartView(
     const kinds = new Set(markers.filter(({ date }) => date === day.date).map(({ kind }) => kind));
     const getExtent = (firstLayerIndex: number, layerCount: number): object => {
       const y = getY(getTotal(day, layerCount));
+      if (firstLayerIndex === 0 && getTotal(day) === 0) {
+        return { y: y - MIN_BAR_HEIGHT, height: MIN_BAR_HEIGHT };
+      }
       return { y, height: getY(getTotal(day, firstLayerIndex)) - y };
     };
     const isMissing = day.wearMinutes === 0 || layers[0].getValue(day) === null;
@@ -66,7 +81,8 @@ export function buildBarChartView(
       segments: isMissing
         ? []
         : layers.map(({ color }, index) => ({ color, ...getExtent(index, index + 1) })),
-      hatch: !day.isValid && getExtent(0, layers.length),
+      isShaded: isMissing || !day.isValid,
+      hatch: !isMissing && !day.isValid && getExtent(0, layers.length),
       symbols: [...kinds].map((kind) => MARKER_SYMBOLS[kind]).join(''),
       dateLabel: hasLabel && formatDate(day.date, 'MMM d'),
     };
@@ -78,8 +94,11 @@ export function buildBarChartView(
     columns,
     plot: PLOT,
     barWidth: scaleX.bandwidth(),
-    ticks: listTicks(scaleY),
+    ticks: listTicks(scaleY, tickValues),
     guide: guide && {
+      baselineText: `${formatMinutes(guide.baseline)} (${formatDateRange(guide)})`,
+      rangeText: `${formatMinutes(guide.usualLow)} – ${formatMinutes(guide.usualHigh)}`,
+      thresholdText: formatMinutes(guide.warningThreshold),
       baselineY: getY(guide.baseline),
       thresholdY: threshold && getY(threshold),
       lowY: getY(guide.usualLow),

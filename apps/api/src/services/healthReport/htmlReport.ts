@@ -3,7 +3,7 @@ import type { HealthReminder } from '@roamwell/contracts/healthReminders';
 import { formatMinutes, MIN_VALID_DAY_SAMPLES } from '@roamwell/domain/health';
 import Mustache from 'mustache';
 
-import { buildBarChartView, buildWeightChartView, formatDate } from './chartViews';
+import { buildBarChartView, buildWeightChartView, formatDate, formatDateRange } from './chartViews';
 import { REPORT_PARTIALS, REPORT_TEMPLATE } from './htmlTemplate';
 import { convertWeight, type ReportData, WEIGHT_UNITS } from './reportData';
 
@@ -14,8 +14,9 @@ function formatCount(count: number): string {
   return Math.round(count).toLocaleString('en-US');
 }
 
-function formatDateRange({ startDate, endDate }: { startDate: string; endDate: string }): string {
-  return `${formatDate(startDate)} – ${formatDate(endDate)}`;
+function formatSex({ sex, neutered }: ReportData['dog']): string {
+  const [label, neuteredLabel] = sex === 'male' ? ['Male', 'neutered'] : ['Female', 'spayed'];
+  return typeof neutered === 'boolean' ? `${label}, ${neutered ? neuteredLabel : 'intact'}` : label;
 }
 
 function buildTiles({ activity: { means, previousMeans } }: ReportData): object[] {
@@ -49,6 +50,7 @@ function buildCharts({ activity }: ReportData): object[] {
       title: 'Rest',
       unit: 'hours a day',
       divisor: 60,
+      tickValues: [0, 6, 12, 18, 24],
       guide: activity.guides.rest,
       layers: [
         { label: 'Night', color: '#2F62AD', getValue: (day) => day.nightRestMinutes },
@@ -111,7 +113,7 @@ export function renderHtmlReport(data: ReportData): string {
   }));
   const details = [
     dog.breed,
-    dog.sex === 'male' ? 'Male' : 'Female',
+    formatSex(dog),
     `Born ${formatDate(dog.birthDate)}`,
     weightRows.at(-1)?.value,
   ];
@@ -121,7 +123,8 @@ export function renderHtmlReport(data: ReportData): string {
     period: formatDateRange(activity),
     validDayCount: activity.means?.dayCount ?? 0,
     minWearTime: formatMinutes(MIN_VALID_DAY_SAMPLES),
-    baselineDates: activity.baseline && formatDateRange(activity.baseline),
+    previousDayCount: activity.previousMeans?.dayCount,
+    hasBaseline: activity.baseline !== null,
     tiles: buildTiles(data),
     charts: buildCharts(data),
     reminders: reminders.map(buildReminderView),

@@ -23,7 +23,7 @@ const STYLES = `
   .scroll { overflow-x: auto; }
   .chart { display: block; width: 100%; overflow: visible; fill: #5C6663; font-size: 11px; text-anchor: middle; }
   @media screen and (max-width: 520px) { .chart { font-size: 19px; } }
-  figcaption { display: flex; flex-wrap: wrap; gap: 2px 10px; margin-top: 4px; color: #5C6663; font-size: 11px; }
+  figcaption, figcaption div { display: flex; flex-wrap: wrap; width: 100%; gap: 2px 10px; margin-top: 4px; color: #5C6663; font-size: 11px; }
   figcaption i { display: inline-block; width: 12px; height: 10px; margin-right: 5px; border-radius: 2px; }
   figcaption .line { width: 18px; height: 5px; border-top: 2px solid #24302E; border-radius: 0; }
   figcaption .threshold { border-top: 2px dashed #8A5300; }
@@ -48,6 +48,7 @@ const BAR_CHART = `
 <figure>
   <h2>{{title}} <small>{{unit}}</small></h2>
   <svg class="chart" viewBox="0 0 700 190" role="img" aria-label="{{title}}, {{unit}}. The values are in the daily table.">
+    {{#columns}}{{#isShaded}}<path d="M{{x}} {{plot.top}}h{{barWidth}}V{{plot.bottom}}H{{x}}Z" fill="#F0EFEB"/>{{/isShaded}}{{/columns}}
     {{#guide}}<path d="M{{plot.left}} {{lowY}}H{{plot.right}}V{{highY}}H{{plot.left}}Z" fill="#E3F5F2"/>{{/guide}}
     {{> valueAxis}}
     {{#columns}}
@@ -64,13 +65,15 @@ const BAR_CHART = `
   </svg>
   <figcaption>
     {{#layers}}<span><i style="background: {{color}}"></i>{{label}}</span>{{/layers}}
-    {{#guide}}
-    <span><i class="line"></i>Baseline</span>
-    <span><i style="background: #E3F5F2"></i>Usual range</span>
-    {{#thresholdY}}<span><i class="line threshold"></i>Warning level</span>{{/thresholdY}}
-    {{/guide}}
-    <span>▨ Incomplete</span><span>× No data</span>
+    <span><i class="incomplete"></i>Incomplete day</span><span>× No data</span>
     <span>▲ Reminder</span><span>● Note</span><span>◆ Danger</span>
+    {{#guide}}
+    <div>
+      <span><i class="line"></i>Baseline {{baselineText}}</span>
+      <span><i style="background: #E3F5F2"></i>Usual range {{rangeText}}</span>
+      {{#thresholdY}}<span><i class="line threshold"></i>Warning level {{thresholdText}}</span>{{/thresholdY}}
+    </div>
+    {{/guide}}
   </figcaption>
 </figure>
 `;
@@ -130,6 +133,7 @@ export const REPORT_TEMPLATE = `<!doctype html>
 </div></div>
 {{/reminders}}
 {{^reminders}}<p class="empty">No reminders in this period.</p>{{/reminders}}
+{{^hasBaseline}}<p class="empty">There are too few recent complete days to notice a change.</p>{{/hasBaseline}}
 
 {{#charts}}{{> barChart}}{{/charts}}
 
@@ -165,11 +169,12 @@ export const REPORT_TEMPLATE = `<!doctype html>
   <h2>How to read this report</h2>
   <p>The collar labels each minute as rest, walk, run or jump. Active time is walk, run and jump together.
   Minutes off the dog count as neither. A day is incomplete until it ends, or with under {{minWearTime}} of
-  data, and is then left out of averages. “Previous” is the average of the 30 days before this period.
-  Night is 10 PM to 6 AM, and an interruption is activity between two stretches of rest.</p>
-  <p>{{#baselineDates}}The baseline is this dog's own average for {{.}}, or the one from before a change
-  while its reminder is open.{{/baselineDates}}{{^baselineDates}}There are too few recent complete days
-  for a baseline.{{/baselineDates}} These figures come from a motion sensor and are not a diagnosis.</p>
+  data, and is then left out of averages.
+  {{#previousDayCount}}“Previous” is the average from {{.}} of the 30 days before this period.{{/previousDayCount}}
+  Night is 10 PM to 6 AM, and an interruption is activity between two stretches of rest. A day's
+  interruptions and longest rest include the evening before.</p>
+  <p>A baseline is this dog's own average for the dates given. It stays fixed while its reminder is open.
+  These figures come from a motion sensor and are not a diagnosis.</p>
 </footer>
 </body>
 </html>

@@ -17,7 +17,7 @@ export async function getHealthReport(
   dogId: string,
   { format, date }: ReportQuery,
 ): Promise<ReportFile> {
-  const { name, breed, birthDate, sex } = await getDog(context, actor, dogId);
+  const { name, breed, birthDate, sex, neutered } = await getDog(context, actor, dogId);
   const activity = await getActivity(context, actor, dogId, { range: 'month', date });
   const { startDate, endDate } = activity;
   const [reminderRows, weights, { units }] = await Promise.all([
@@ -26,7 +26,7 @@ export async function getHealthReport(
     getUserRow(context.db, actor.userId),
   ]);
   const data: ReportData = {
-    dog: { name, breed, birthDate, sex },
+    dog: { name, breed, birthDate, sex, neutered },
     activity,
     reminders: reminderRows
       .filter((row) => row.date <= endDate && row.status !== 'corrected')

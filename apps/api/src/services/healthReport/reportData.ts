@@ -6,7 +6,7 @@ import type { HealthReminder } from '@roamwell/contracts/healthReminders';
 
 /** Everything that a report may show. It has no position, fence or time zone. */
 export type ReportData = {
-  dog: Pick<DogProfile, 'name' | 'breed' | 'birthDate' | 'sex'>;
+  dog: Pick<DogProfile, 'name' | 'breed' | 'birthDate' | 'sex' | 'neutered'>;
   activity: Omit<Activity, 'timeZone'>;
   reminders: HealthReminder[];
   /** Up to the end of the period, oldest first. */

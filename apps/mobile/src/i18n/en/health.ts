@@ -98,13 +98,15 @@ export const health = {
     usualRange: 'Usual range',
     warn: { increase: 'Warning above', decrease: 'Warning below' },
     info: { increase: 'Reminder at or above', decrease: 'Reminder at or below' },
-    frozen: 'The baseline stays fixed while its reminder is open.',
+    rolling: 'The baseline is the average for {{dates}}.',
+    frozen: 'The baseline is the average for {{dates}}. It stays fixed while its reminder is open.',
+    unreachable: "The warning level isn't shown, because it's over 24 h.",
   },
   markers: { title: 'In this period', reminder: 'Reminder', danger: 'Danger', note: 'Note' },
   method: {
-    day: 'Time on the charger or without the collar shows as no data, never as rest.',
+    day: 'Time on the charger or without the collar shows as no data, never as rest. The longest stretch and night interruptions include the evening before.',
     period:
-      'Averages use full days only: finished, with at least {{duration}} recorded. The baseline is the average of the two weeks before the last two days, and most of those days fall in the usual range.',
+      'Averages use full days only: finished, with at least {{duration}} recorded. Most baseline days fall in the usual range.',
   },
   reminders: {
     loadFailed: "Reminders didn't load",

@@ -27,7 +27,7 @@ export function ComparisonCard({ dog, overview }: Props): ReactElement {
   const colors = useColors();
   const { asOf, timeZone, comparison, today, usualSoFar, validDayCount, requiredDayCount } =
     overview;
-  const maxMinutes = Math.max(today.activeMinutes, overview.baseline?.activeMinutes ?? 0, 1);
+  const maxMinutes = Math.max(today.activeMinutes, overview.usualDay?.activeMinutes ?? 0, 1);
   return (
     <Card>
       <View style={styles.heading}>

@@ -29,7 +29,7 @@ type Props = { dog: DogRecord; overview: HealthOverview; onClose: () => void };
 
 export function GoalSheet({
   dog,
-  overview: { goalMinutes, baseline },
+  overview: { goalMinutes, usualDay },
   onClose,
 }: Props): ReactElement {
   const { t } = useTranslation(['health', 'common']);
@@ -41,9 +41,9 @@ export function GoalSheet({
   const submitForm = useFormSubmit(form, (goal) => setGoal.mutateAsync(goal).then(onClose));
   return (
     <ModalSheet onClose={onClose} title={t('goal.title')}>
-      {baseline && (
+      {usualDay && (
         <Text>
-          {t('goal.usual', { name: dog.name, value: formatMinuteCount(baseline.activeMinutes) })}
+          {t('goal.usual', { name: dog.name, value: formatMinuteCount(usualDay.activeMinutes) })}
         </Text>
       )}
       <FormTextField

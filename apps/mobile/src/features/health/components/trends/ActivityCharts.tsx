@@ -1,4 +1,5 @@
 import type { Activity, ActivityTotals, DaySummary } from '@roamwell/contracts/healthActivity';
+import { MINUTES_PER_DAY } from '@roamwell/domain/health';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,7 +19,7 @@ import {
   summarizePeriod,
 } from '../../utils/chartData';
 import { getChartUnit, type UnitName } from '../../utils/chartUnits';
-import { formatHoursMinutes, formatMinuteCount } from '../../utils/formatHealth';
+import { formatDateRange, formatHoursMinutes, formatMinuteCount } from '../../utils/formatHealth';
 import { createClockAxis, createDateAxis, getIntervalDate } from '../../utils/timeAxes';
 import { StatisticGrid } from '../StatisticGrid';
 
@@ -40,7 +41,7 @@ export function ActivityCharts({ activity, onOpenDay }: Props): ReactElement {
   const isHourly = activity.range === 'day';
   const periodValues = getPeriodValues(activity);
   // The usual values are those of a whole day, so an incomplete day is not set against them.
-  const usualValues = activity.means && activity.baseline;
+  const usualValues = activity.means && activity.usualDay;
   const axisProps = isHourly
     ? createClockAxis(activity)
     : {
@@ -64,11 +65,18 @@ export function ActivityCharts({ activity, onOpenDay }: Props): ReactElement {
       : [];
   }
 
-  const frozenNotice = !isHourly && (
-    <Text isSecondary variant="caption">
-      {t('guides.frozen')}
-    </Text>
-  );
+  function renderGuideNote(metric: keyof Activity['guides']): ReactElement | null {
+    const guide = activity.guides[metric];
+    if (!guide || isHourly) return null;
+    return (
+      <Text isSecondary variant="caption">
+        {t(guide.isFrozen ? 'guides.frozen' : 'guides.rolling', {
+          dates: formatDateRange(guide),
+        })}
+        {guide.warningThreshold > MINUTES_PER_DAY && ` ${t('guides.unreachable')}`}
+      </Text>
+    );
+  }
 
   return (
     <>
@@ -83,7 +91,7 @@ export function ActivityCharts({ activity, onOpenDay }: Props): ReactElement {
         tone="accent"
         unit={getChartUnit('minutes')}
       >
-        {activity.guides.activity?.isFrozen && frozenNotice}
+        {renderGuideNote('activity')}
       </BarChart>
       <BarChart
         {...axisProps}
@@ -106,7 +114,7 @@ export function ActivityCharts({ activity, onOpenDay }: Props): ReactElement {
         tone="rest"
         unit={getChartUnit(isHourly ? 'minutes' : 'hours')}
       >
-        {activity.guides.rest?.isFrozen && frozenNotice}
+        {renderGuideNote('rest')}
         <View style={styles.divider} />
         <StatisticGrid
           statistics={REST_FIELDS.map(([field, unitName]) => ({
