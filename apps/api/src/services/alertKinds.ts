@@ -100,7 +100,12 @@ const ALERT_KINDS: { [Kind in DogAlertKind]: AlertKindDefinition<Kind> } = {
     isUrgent: false,
     buildText({ payload }, { dogName }) {
       const { title, message } = buildReminderText(payload, dogName);
-      return { title, message };
+      // Late samples can raise a reminder weeks after its days, so the alert's own time misleads.
+      const dates = payload.evidence.days.map(({ date }) =>
+        DateTime.fromISO(date, { zone: 'utc', locale: 'en-US' }).toFormat('MMM d'),
+      );
+      const period = dates.length > 1 ? `${dates[0]} – ${dates.at(-1)}` : dates[0];
+      return { title, message: `${period}: ${message}` };
     },
   },
   lowBattery: {

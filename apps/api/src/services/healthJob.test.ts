@@ -2,6 +2,7 @@ import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
 import { dogEndpoints } from '@roamwell/contracts/dogs';
+import { activityEndpoints } from '@roamwell/contracts/healthActivity';
 import { reminderEndpoints } from '@roamwell/contracts/healthReminders';
 import { createMember, createOwner } from '@roamwell/test/support/accounts';
 import {
@@ -206,6 +207,52 @@ it('lets only the owner accept a new normal, which moves the baseline', async ()
     baseline: 1008,
     isFrozen: false,
   });
+});
+
+it('keeps the usual day at the frozen baseline until the new normal is accepted', async () => {
+  server.clock.setTime('2027-02-10T23:00:00Z');
+  const changedDay = { rest: 1008, walk: 60 };
+  const { owner, params, collar, listReminders, getActivity } = await createEvaluatedDog([
+    ...repeatPlan(10),
+    ...repeatPlan(18, changedDay),
+  ]);
+  const samples = createDaySamples('2027-02-10', 'UTC', changedDay);
+  await collar.sendMessage({ type: 'activitySamples', samples });
+
+  async function expectUsualDay(comparison, usualDay) {
+    expect(await owner.call(activityEndpoints.getHealthOverview, { params })).toMatchObject({
+      comparison,
+      usualDay,
+      usualSoFar: usualDay,
+    });
+    for (const range of ['week', 'month']) {
+      expect(await getActivity(range)).toMatchObject({
+        usualDay,
+        guides: {
+          activity: { baseline: usualDay.activeMinutes },
+          rest: { baseline: usualDay.restMinutes },
+        },
+      });
+    }
+  }
+
+  await expectUsualDay('lessActive', { activeMinutes: 200, restMinutes: 720 });
+  const acceptNewNormal = async (metric) => {
+    const { id } = (await listReminders()).find((reminder) => reminder.metric === metric);
+    await owner.call(reminderEndpoints.acceptNewNormal, { params: { id } });
+  };
+  await acceptNewNormal('activity');
+  await expectUsualDay('usual', { activeMinutes: 60, restMinutes: 720 });
+  await acceptNewNormal('rest');
+  await expectUsualDay('usual', { activeMinutes: 60, restMinutes: 1008 });
+});
+
+it('dates the alert of a reminder that late samples raised', async () => {
+  const plans = [...repeatPlan(10), INACTIVE_DAY, ...repeatPlan(9)];
+  const { listHealthAlerts } = await createEvaluatedDog(plans);
+  expect(await listHealthAlerts()).toMatchObject([
+    { message: expect.stringMatching(/^Jan 31: Active time fell to 1 h/) },
+  ]);
 });
 
 it("deletes a dog's health data with the dog", async () => {

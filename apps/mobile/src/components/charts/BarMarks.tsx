@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { G, Path, Rect } from 'react-native-svg';
 
+import { useColors } from '@/src/theme';
+
 import { buildMarkerPath, buildRectanglePath, getMidpointMs } from './geometry';
 import { BAND_OPACITY, Gaps, GuideLine, HatchedPath } from './marks';
 import type { Interval, Marker, Scales, Series } from './types';
@@ -10,6 +12,9 @@ const MAX_BAR_WIDTH = 28;
 const BAR_RADIUS = 5;
 /** A recorded zero stays visible. */
 const MIN_BAR_HEIGHT = 2;
+/** Hatching is not visible on a shorter bar. */
+const MIN_HATCHED_HEIGHT = 8;
+const HATCHED_COLUMN_OPACITY = 0.4;
 const MARKER_SPACING = 11;
 
 export type Bar = Interval & {
@@ -50,9 +55,24 @@ function buildSegmentPath(bar: Bar, seriesIndex: number, { xScale, yScale }: Sca
   return buildRectanglePath(x, bottom - height, width, height, isTopSegment ? BAR_RADIUS : 0);
 }
 
+/** Spans the column of each incomplete bar that would otherwise read as a recorded zero. */
+function buildIncompleteColumnPath(bars: Bar[], { xScale, yScale }: Scales): string {
+  const [bottom, top] = yScale.range();
+  return bars
+    .filter(
+      ({ values, isIncomplete }) =>
+        values && isIncomplete && bottom - yScale(sumValues(values)) < MIN_HATCHED_HEIGHT,
+    )
+    .map(({ startMs, endMs }) =>
+      buildRectanglePath(xScale(startMs), top, xScale(endMs) - xScale(startMs), bottom - top, 0),
+    )
+    .join('');
+}
+
 type Props = BarLayers & { bars: Bar[]; scales: Scales };
 
 export function BarMarks({ bars, series, guides = [], highlight, scales }: Props): ReactElement {
+  const colors = useColors();
   const { xScale, yScale } = scales;
   const [left, right] = xScale.range();
   const [bottom, top] = yScale.range();
@@ -67,6 +87,9 @@ export function BarMarks({ bars, series, guides = [], highlight, scales }: Props
   return (
     <>
       <Gaps {...scales} intervals={bars.filter(({ values }) => !values)} />
+      <G opacity={HATCHED_COLUMN_OPACITY}>
+        <HatchedPath color={colors.controlBorder} path={buildIncompleteColumnPath(bars, scales)} />
+      </G>
       {highlight && (
         <Rect
           fill={highlight.color}
