@@ -42,6 +42,7 @@ export function runDangerScenario(scenario: Scenario) {
   });
   let downlinks: DownlinkMessage[] = [config];
   let eastM = 90.5;
+  let lastSprintMs = -Infinity;
 
   const isInDanger = () => collar.getNowMs() < model.endsAtMs;
 
@@ -60,7 +61,9 @@ export function runDangerScenario(scenario: Scenario) {
 
   function takeFix(fields, stress) {
     collar.takeFix(eastM, 50, fields, stress);
-    if (!isInDanger() && eastM < 100 && fields.accuracyM <= 25) model.isAwaitingReturn = false;
+    if (stress.motionStress) lastSprintMs = collar.getNowMs();
+    const isEventOver = !isInDanger() && collar.getNowMs() - lastSprintMs >= 30_000;
+    if (isEventOver && eastM < 100 && fields.accuracyM <= 25) model.isAwaitingReturn = false;
     recordEvents();
   }
 

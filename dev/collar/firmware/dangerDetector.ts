@@ -13,6 +13,8 @@ export type StressReading = { heartRateBpm: number; motionStress: boolean };
 type DangerVerdict = 'none' | 'suspected' | 'detected';
 type DangerDetector = {
   evaluateSample: (speedMps: number, stress: StressReading, nowMs: number) => DangerVerdict;
+  /** False while another stressed sprint would continue the previous one. */
+  isRearmed: (nowMs: number) => boolean;
 };
 
 /** Expects one sample a second. */
@@ -20,12 +22,14 @@ export function createDangerDetector(): DangerDetector {
   let matchCount = 0;
   let lastMatchMs = -Infinity;
   let lastEventMs = -Infinity;
+  const isRearmed = (nowMs: number): boolean => nowMs - lastMatchMs >= REARM_DELAY_MS;
   return {
+    isRearmed,
     evaluateSample(speedMps, { heartRateBpm, motionStress }, nowMs) {
       const isStressed = motionStress || heartRateBpm >= MIN_STRESS_HEART_RATE_BPM;
       matchCount = speedMps >= MIN_SPRINT_SPEED_MPS && isStressed ? matchCount + 1 : 0;
       if (matchCount === 0) return 'none';
-      if (nowMs - lastMatchMs >= REARM_DELAY_MS) lastEventMs = -Infinity;
+      if (isRearmed(nowMs)) lastEventMs = -Infinity;
       lastMatchMs = nowMs;
       if (matchCount < CONFIRMATION_SAMPLE_COUNT || nowMs - lastEventMs < RENEWAL_INTERVAL_MS)
         return 'suspected';

@@ -92,6 +92,32 @@ it('refuses Static with a reason, and does not run its redelivery after Resume',
   ]);
 });
 
+it('gives only tones to a dog that flees again too soon after Resume for a new event', () => {
+  const collar = createCollar();
+  const [{ eventId }] = collar.takeSamples();
+  collar.sendConfig({ resumedDangerEventId: eventId });
+  collar.walkPath(50, 50);
+  expect(collar.takeSamples()).toEqual([]);
+  expect(collar.walkPath(90, 98, 110)).toEqual([null, 'tone', null]);
+  collar.advanceTime(30_000);
+  expect(collar.walkPath(50, 98, 110)).toEqual([null, 'tone', 'vibrate']);
+});
+
+it('refuses Static during a stressed sprint, before its event and after Resume', () => {
+  const collar = createCollar();
+  function sendStatic() {
+    collar.sendDownlink(collar.createCommand('static'));
+    return collar.events.at(-1).type;
+  }
+  collar.takeSamples(1);
+  expect(sendStatic()).toBe('commandRefused');
+  const [{ eventId }] = collar.takeSamples(1);
+  collar.sendConfig({ resumedDangerEventId: eventId });
+  expect(sendStatic()).toBe('commandRefused');
+  collar.walkPath(50);
+  expect(sendStatic()).toBe('commandExecuted');
+});
+
 it('forgets Danger when it is released', () => {
   const collar = createCollar();
   collar.takeSamples();

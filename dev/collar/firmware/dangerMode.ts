@@ -7,6 +7,8 @@ import { createDangerDetector, type StressReading } from './dangerDetector';
 
 type DangerMode = {
   isActive: (nowMs: number) => boolean;
+  /** True during Danger, and during a stressed sprint before its event or after Resume. */
+  isStaticBlocked: (nowMs: number) => boolean;
   /** True from the event until the dog is Inside after Danger, unless there is no fence. */
   isAwaitingReturn: (config: StoredConfig) => boolean;
   resumeFeedback: (resumedEventId: string | null) => void;
@@ -22,6 +24,7 @@ export function createDangerMode(createEventId: () => string): DangerMode {
   const detector = createDangerDetector();
   /** Kept after `endsAtMs`, until a usable fix is Inside. */
   let danger: { eventId: string; endsAtMs: number } | null = null;
+  let isFleeing = false;
 
   function isActive(nowMs: number): boolean {
     return danger !== null && nowMs < danger.endsAtMs;
@@ -34,6 +37,7 @@ export function createDangerMode(createEventId: () => string): DangerMode {
   return {
     isActive,
     isAwaitingReturn,
+    isStaticBlocked: (nowMs) => isFleeing || isActive(nowMs),
     resumeFeedback(resumedEventId) {
       if (danger?.eventId === resumedEventId) danger.endsAtMs = -Infinity;
     },
@@ -42,13 +46,15 @@ export function createDangerMode(createEventId: () => string): DangerMode {
       const { ts, lat, lng, speedMps } = fix;
       const nowMs = Date.parse(ts);
       const isUsable = isUsableFix(fix);
-      const canReturn = danger !== null && !isActive(nowMs) && isUsable;
+      const verdict = detector.evaluateSample(speedMps, stress, nowMs);
+      isFleeing = dangerModeEnabled && verdict !== 'none';
+      // Until the detector rearms, a second sprint raises no event that would lower feedback again.
+      const canReturn =
+        danger !== null && !isActive(nowMs) && detector.isRearmed(nowMs) && isUsable;
       if (canReturn && classifyPosition(fences, fix).zoneState === 'inside') danger = null;
 
-      const verdict = detector.evaluateSample(speedMps, stress, nowMs);
       // A dog that starts near a boundary can cross it before the event is confirmed.
-      const isToneOnly =
-        isActive(nowMs) || isAwaitingReturn(config) || (dangerModeEnabled && verdict !== 'none');
+      const isToneOnly = isActive(nowMs) || isAwaitingReturn(config) || isFleeing;
       if (verdict !== 'detected') return { event: null, isToneOnly };
 
       const eventId = createEventId();

@@ -149,7 +149,7 @@ export function createFirmware({ createEventId, onEvent }: FirmwareOptions): Fir
     // The first delivery's result is buffered until its PUBACK, so a duplicate needs no reply.
     if (verdict === 'duplicate') return;
     const isExpired = verdict === 'expired';
-    if (isExpired || (kind === 'static' && dangerMode.isActive(nowMs))) {
+    if (isExpired || (kind === 'static' && dangerMode.isStaticBlocked(nowMs))) {
       const reason = isExpired ? EXPIRED_COMMAND_REASON : STATIC_DURING_DANGER_REASON;
       buffer.addMessage({ type: 'commandAck', commandId, status: 'failed', reason });
       onEvent({ type: isExpired ? 'commandExpired' : 'commandRefused', kind, intensity });
