@@ -1,5 +1,6 @@
 import type { ServiceContext } from '@roamwell/api/core/context';
 import { insertMembership } from '@roamwell/api/repositories/households';
+import { updateUserRow } from '@roamwell/api/repositories/users';
 import { provisionCollars } from '@roamwell/api/services/collars';
 import { accountEndpoints, type Session } from '@roamwell/contracts/accounts';
 import { beaconEndpoints } from '@roamwell/contracts/beacons';
@@ -53,11 +54,13 @@ export async function seedDemoHousehold(context: ServiceContext, apiUrl: string)
     .where('email', 'in', [DEMO_OWNER.email, DEMO_MEMBER.email])
     .execute();
 
-  const { token } = await signUpUser(apiUrl, DEMO_OWNER);
+  const { token, user } = await signUpUser(apiUrl, DEMO_OWNER);
   const owner = createApiClient(apiUrl, token);
   const { households } = await owner.call(accountEndpoints.getAccount);
   const { user: member } = await signUpUser(apiUrl, DEMO_MEMBER);
   await insertMembership(db, households[0].id, member.id);
+  // The first magic link of an unverified account would clear the printed password.
+  for (const { id } of [user, member]) await updateUserRow(db, id, { isEmailVerified: true });
   await createFarmFences(owner);
   await owner.call(beaconEndpoints.createBeacon, { body: DEMO_BEACON });
 
