@@ -37,7 +37,7 @@ export function addAccountHandlers({ setHandler }: Router, tables: Tables): void
       hasPassword: password !== null,
       createdAt: new Date().toISOString(),
     };
-    const row = { user, password, isEmailVerified: false };
+    const row = { user, password, isEmailVerified: password === null };
     tables.users.push(row);
     tables.households.push({ id: randomUUID(), ownerId: user.id, memberIds: [], timeZone });
     return row;
@@ -82,14 +82,16 @@ export function addAccountHandlers({ setHandler }: Router, tables: Tables): void
     const row =
       tables.users.find(({ user }) => user.email === email) ??
       insertUser({ ...regionalSettings, email, displayName: getDefaultDisplayName(email) }, null);
-    if (!row.isEmailVerified) {
+    const isFirstUse = !row.isEmailVerified;
+    if (isFirstUse) {
       Object.assign(row, { isEmailVerified: true, password: null });
       row.user.hasPassword = false;
       for (const [sessionToken, userId] of tables.userIdsByToken) {
         if (userId === row.user.id) tables.userIdsByToken.delete(sessionToken);
       }
     }
-    return createSession(row.user);
+    const revokedAccess = isFirstUse ? { memberNames: [], inviteEmails: [] } : null;
+    return { ...createSession(row.user), revokedAccess };
   });
   setHandler(accountEndpoints.signOut, ({ token }) => void tables.userIdsByToken.delete(token));
   setHandler(accountEndpoints.updateUser, ({ userId, body }) =>

@@ -93,6 +93,19 @@ const magicLinkRedemptionSchema = z.object({
 });
 export type MagicLinkRedemption = z.infer<typeof magicLinkRedemptionSchema>;
 
+/** The members and open invites that an account's first link ended, besides its other sessions. */
+const revokedAccessSchema = z.object({
+  memberNames: z.array(z.string()),
+  inviteEmails: z.array(z.string()),
+});
+export type RevokedAccess = z.infer<typeof revokedAccessSchema>;
+
+/** `revokedAccess` is null for a new or already verified account. */
+const magicLinkSessionSchema = sessionSchema.extend({
+  revokedAccess: revokedAccessSchema.nullable(),
+});
+export type MagicLinkSession = z.infer<typeof magicLinkSessionSchema>;
+
 export const reauthenticationSchema = z.object({ currentPassword: passwordSchema.optional() });
 export type Reauthentication = z.infer<typeof reauthenticationSchema>;
 
@@ -142,7 +155,7 @@ export const accountEndpoints = {
     summary: "Sign in with a link's token, creating the account if the address has none",
     isPublic: true,
     body: magicLinkRedemptionSchema,
-    response: sessionSchema,
+    response: magicLinkSessionSchema,
   },
   signOut: { method: 'POST', path: '/auth/logout', summary: 'Revoke the bearer token' },
   getAccount: {

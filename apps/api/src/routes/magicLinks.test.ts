@@ -91,6 +91,7 @@ test('sends one address at most 10 open links', async () => {
 test('creates the account of an unknown address when its link is used', async () => {
   const token = await requestMagicToken(server, 'new.owner@roamwell.test');
   const { body } = await redeemToken(token, { timeZone: 'Asia/Tokyo', units: 'imperial' });
+  expect(body.revokedAccess).toBeNull();
   expect(
     await createApiClient(server.baseUrl, body.token).call(accountEndpoints.getAccount),
   ).toMatchObject({
@@ -100,14 +101,18 @@ test('creates the account of an unknown address when its link is used', async ()
   });
 });
 
-test('leaves no access to someone who registered the address first', async () => {
+test('leaves no access to someone who registered the address first, and lists what it revoked', async () => {
   const registrant = await createOwner(server);
-  await createMember(server, registrant);
+  const member = await createMember(server, registrant);
   const invite = await createInvite(registrant);
   const connection = await connectApp(server, registrant);
 
   const addressOwner = await signInByLink(registrant.user);
 
+  expect(addressOwner.revokedAccess).toEqual({
+    memberNames: [member.user.displayName],
+    inviteEmails: [invite.email],
+  });
   await connection.closed;
   expect(await getSessionStatus(registrant)).toBe(401);
   expect(await getSignInStatus(registrant.user, registrant.password)).toBe(401);
@@ -124,8 +129,10 @@ test('keeps the members of a household with a paired collar', async () => {
   const owner = await createOwner(server);
   const member = await createMember(server, owner);
   await createPairedDog(server, owner);
-  const { households } = await (await signInByLink(owner.user)).call(accountEndpoints.getAccount);
+  const session = await signInByLink(owner.user);
+  const { households } = await session.call(accountEndpoints.getAccount);
   expect(households[0].memberIds).toEqual([member.user.id]);
+  expect(session.revokedAccess.memberNames).toEqual([]);
 });
 
 test('keeps the password and sessions on a later link, which waives the current password for 15 min', async () => {
@@ -134,6 +141,7 @@ test('keeps the password and sessions on a later link, which waives the current 
   expect((await setPassword(firstSession, { newPassword: 'first password' })).status).toBe(204);
 
   const secondSession = await signInByLink(user);
+  expect(secondSession.revokedAccess).toBeNull();
   expect(await getSessionStatus(firstSession)).toBe(200);
   expect(await getSignInStatus(user, 'first password')).toBe(200);
   expect((await setPassword(secondSession, { newPassword: 'second password' })).status).toBe(204);

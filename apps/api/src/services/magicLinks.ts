@@ -2,7 +2,8 @@ import {
   getDefaultDisplayName,
   MAGIC_LINK_LIFETIME_MINUTES,
   type MagicLinkRedemption,
-  type Session,
+  type MagicLinkSession,
+  type RevokedAccess,
 } from '@roamwell/contracts/accounts';
 
 import type { ServiceContext } from '../core/context';
@@ -11,7 +12,7 @@ import { generateSecret, hashSecret } from '../core/secrets';
 import { runTransaction, type Transaction } from '../core/transaction';
 import { listDogRows } from '../repositories/dogs';
 import { insertHousehold } from '../repositories/households';
-import { deleteInvites } from '../repositories/invites';
+import { deleteInvites, listOpenInvites } from '../repositories/invites';
 import {
   consumeMagicLink,
   deleteExpiredMagicLinks,
@@ -33,6 +34,8 @@ const SEND_BATCH_SIZE = 10;
 /** Longer than the slowest send, so that another replica takes over only after a crash. */
 const SEND_LEASE_MS = 2 * MINUTE_MS;
 const RETRY_DELAY_MS = 10_000;
+
+type Verification = { user: UserRow; revokedAccess: RevokedAccess | null };
 
 /** Does the same work for every address, so neither the reply nor its timing reveals an account. */
 export function requestMagicLink({ db, clock }: ServiceContext, email: string): Promise<void> {
@@ -71,18 +74,19 @@ export async function sendDueMagicLinks(context: ServiceContext): Promise<void> 
 }
 
 /** Anyone can sign up with any address, so whatever access was set up before this proof ends. */
-async function verifyEmail(transaction: Transaction, userId: string): Promise<UserRow> {
-  const { db } = transaction;
-  const { id: householdId, memberIds } = await lockOwnedHousehold(transaction, userId);
+async function verifyEmail(transaction: Transaction, userId: string): Promise<Verification> {
+  const { db, now } = transaction;
+  const { id: householdId, people } = await lockOwnedHousehold(transaction, userId);
   const user = await updateUserRow(db, userId, { isEmailVerified: true, passwordHash: null });
   await revokeSessions(transaction, userId);
+  const inviteEmails = (await listOpenInvites(db, householdId, now)).map(({ email }) => email);
   await deleteInvites(db, { householdId });
   // Members rely on a paired collar's alerts, so they stay, and the app names them to the owner.
   const hasCollar = (await listDogRows(db, { householdId })).some(({ collar }) => collar);
-  if (!hasCollar) {
-    for (const memberId of memberIds) await revokeMembership(transaction, householdId, memberId);
-  }
-  return user;
+  const revokedMembers = hasCollar ? [] : people.filter(({ role }) => role === 'member');
+  for (const { id } of revokedMembers) await revokeMembership(transaction, householdId, id);
+  const memberNames = revokedMembers.map(({ displayName }) => displayName);
+  return { user, revokedAccess: { memberNames, inviteEmails } };
 }
 
 function createExpiredLinkError(): RequestError {
@@ -97,7 +101,7 @@ async function upsertVerifiedUser(
   transaction: Transaction,
   email: string,
   { timeZone, units }: MagicLinkRedemption,
-): Promise<UserRow> {
+): Promise<Verification> {
   const { db, now } = transaction;
   const displayName = getDefaultDisplayName(email);
   const newUser = await insertUser(db, {
@@ -109,17 +113,17 @@ async function upsertVerifiedUser(
   });
   if (newUser) {
     await insertHousehold(db, newUser.id, timeZone);
-    return newUser;
+    return { user: newUser, revokedAccess: null };
   }
   const user = await findUserByEmail(db, email);
   if (!user) throw createExpiredLinkError();
-  return user.isEmailVerified ? user : verifyEmail(transaction, user.id);
+  return user.isEmailVerified ? { user, revokedAccess: null } : verifyEmail(transaction, user.id);
 }
 
 export function redeemMagicLink(
   context: ServiceContext,
   redemption: MagicLinkRedemption,
-): Promise<Session> {
+): Promise<MagicLinkSession> {
   return runTransaction(context, async (transaction) => {
     const email = await consumeMagicLink(
       transaction.db,
@@ -127,8 +131,9 @@ export function redeemMagicLink(
       transaction.now,
     );
     if (!email) throw createExpiredLinkError();
-    const user = await upsertVerifiedUser(transaction, email, redemption);
+    const { user, revokedAccess } = await upsertVerifiedUser(transaction, email, redemption);
     await deleteMagicLinks(transaction.db, email);
-    return createSession(transaction, user, { isFromMagicLink: true });
+    const session = await createSession(transaction, user, { isFromMagicLink: true });
+    return { ...session, revokedAccess };
   });
 }

@@ -49,8 +49,12 @@ export const auth = {
     screenTitle: 'Set a new password',
     message: "Your other devices will be signed out. You'll stay signed in here.",
     firstTitle: 'Choose a password',
-    firstMessage:
-      "You're signed in. Any password from before you confirmed your e-mail address no longer works.",
+    firstMessage: "You're signed in. With a password, you won't need a link next time.",
+    confirmedMessage:
+      'Your e-mail address is confirmed. For safety, your old password no longer works and your other devices are signed out. Sign in on them again to get alerts there.',
+    revokedTitle: 'Sharing stopped for {{names}}',
+    revokedMessage:
+      'They were invited before your address was confirmed. If you know them, invite them again under More, Household.',
     membersTitle: 'Your dogs are shared with {{names}}',
     membersMessage: "If you didn't invite them, remove them under More, Household.",
     label: 'New password',

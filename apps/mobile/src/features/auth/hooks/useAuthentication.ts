@@ -1,6 +1,7 @@
 import {
   accountEndpoints,
   type MagicLinkRequest,
+  type MagicLinkSession,
   type PasswordChange,
   type Reauthentication,
   type Session,
@@ -39,7 +40,7 @@ export function useRequestMagicLink(): UseMutationResult<void, Error, MagicLinkR
   });
 }
 
-export function useRedeemMagicLink(): UseMutationResult<Session, Error, string> {
+export function useRedeemMagicLink(): UseMutationResult<MagicLinkSession, Error, string> {
   return useMutation({
     mutationFn: (token) =>
       callApi(accountEndpoints.redeemMagicLink, { body: { token, ...getRegionalSettings() } }),

@@ -50,7 +50,8 @@ function RedemptionView({ token }: { token: string }): ReactElement {
     );
   }, [isFinished, t]);
 
-  if (session && !session.user.hasPassword) return <FirstPasswordView onDone={openMap} />;
+  if (session && !session.user.hasPassword)
+    return <FirstPasswordView onDone={openMap} revokedAccess={session.revokedAccess} />;
   if (!token || (error instanceof ApiError && !error.isTransient)) {
     return (
       <MessageView
