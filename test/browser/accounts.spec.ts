@@ -13,7 +13,7 @@ const test = baseTest.extend<{ smtpSink: SmtpSink }>({
   smtpSink: async ({ server: { baseUrl, clock, context } }, provide) => {
     const smtpSink = await startSmtpSink(clock);
     context.settings.publicUrl = baseUrl;
-    context.mailer = createSmtpMailer(smtpSink.url, context.settings.mailFrom);
+    context.mailer.sendMail = createSmtpMailer(smtpSink.url, context.settings.mailFrom).sendMail;
     await provide(smtpSink);
     await smtpSink.close();
   },

@@ -35,6 +35,9 @@ export type Server = {
   close: () => Promise<void>;
 };
 
+/** For the sweep and the notification worker, in addition to one per ingest partition. */
+const WORKER_CONNECTION_COUNT = 4;
+
 type Cleanup = () => Promise<unknown>;
 
 /** Pushes a cleanup for each resource that it opens. */
@@ -43,14 +46,17 @@ async function startComponents(
   { createPushGateway, ...integrations }: Integrations,
   cleanups: Cleanup[],
 ): Promise<Omit<Server, 'close'>> {
-  const { databaseUrl, databaseTimeoutMs } = settings;
+  const { databaseUrl, databaseTimeoutMs: timeoutMs } = settings;
   const migrationDb = await connectDatabase(databaseUrl);
   await migrateDatabase(migrationDb).finally(() => migrationDb.destroy());
-  const db = await connectDatabase(databaseUrl, databaseTimeoutMs);
+  const db = await connectDatabase(databaseUrl, { timeoutMs });
   cleanups.push(() => db.destroy());
-  // Ingest has its own pool, which requests that wait for a lock cannot exhaust.
-  const ingestDb = await connectDatabase(databaseUrl, databaseTimeoutMs);
-  cleanups.push(() => ingestDb.destroy());
+  // Ingest and the workers have their own pool, which requests that wait for a lock cannot exhaust.
+  const workerDb = await connectDatabase(databaseUrl, {
+    timeoutMs,
+    poolSize: settings.ingestConcurrency + WORKER_CONNECTION_COUNT,
+  });
+  cleanups.push(() => workerDb.destroy());
 
   const { host, port, rabbitmqUrl } = settings;
   const broker = rabbitmqUrl ? createRabbitmqBroker(rabbitmqUrl) : createEmbeddedBroker();
@@ -66,7 +72,8 @@ async function startComponents(
   const app = await createHttpServer(context);
   cleanups.push(() => app.close());
 
-  const ingest = createIngestPipeline({ ...context, db: ingestDb });
+  const workerContext = { ...context, db: workerDb };
+  const ingest = createIngestPipeline(workerContext);
   const internal = createInternalServer(context, app, ingest);
   const { handleUplink } = internal ?? ingest;
   const mqttListener = await broker.listen(context, app.server, handleUplink);
@@ -79,7 +86,7 @@ async function startComponents(
     await internal.listen();
   }
   await waitForListener(app.listen({ host, port }), 'PORT', port);
-  cleanups.push(startNotificationWorker(context).stop, startSweep(context).stop);
+  cleanups.push(startNotificationWorker(workerContext).stop, startSweep(workerContext).stop);
 
   return {
     context,

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { beaconSerialSchema, beaconSettingsSchema } from './beacons';
 import { commandKindSchema } from './commands';
 import {
+  createBoundedArraySchema,
   idSchema,
   latitudeSchema,
   longitudeSchema,
@@ -44,7 +45,7 @@ export const uplinkMessageSchema = z.discriminatedUnion('type', [
   reportedFixSchema.extend({ type: z.literal('fix') }),
   z.object({
     type: z.literal('fixBatch'),
-    fixes: z.array(reportedFixSchema).max(MAX_FIX_BATCH_SIZE),
+    fixes: createBoundedArraySchema(reportedFixSchema, MAX_FIX_BATCH_SIZE),
   }),
   z.object({
     type: z.literal('collarStatus'),
@@ -67,7 +68,7 @@ export const uplinkMessageSchema = z.discriminatedUnion('type', [
   }),
   z.object({
     type: z.literal('activitySamples'),
-    samples: z.array(activitySampleSchema).max(MAX_SAMPLE_BATCH_SIZE),
+    samples: createBoundedArraySchema(activitySampleSchema, MAX_SAMPLE_BATCH_SIZE),
   }),
   feedbackEventSchema.extend({ type: z.literal('feedback') }),
   z.object({

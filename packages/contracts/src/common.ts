@@ -36,6 +36,22 @@ export function createListSchema<Item extends z.ZodType>(itemSchema: Item): List
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullish() });
 }
 
+const DEFAULT_MAX_ARRAY_LENGTH = 100;
+
+/**
+ * For input only, since zod cannot encode it. `z.array().max()` alone would first build an issue
+ * for each item of an oversized array.
+ */
+export function createBoundedArraySchema<Item extends z.ZodType>(
+  itemSchema: Item,
+  maxLength = DEFAULT_MAX_ARRAY_LENGTH,
+): z.ZodType<z.output<Item>[], z.input<Item>[]> {
+  return z.preprocess(
+    (items: z.input<Item>[]) => (Array.isArray(items) ? items.slice(0, maxLength + 1) : items),
+    z.array(itemSchema).max(maxLength),
+  ) as z.ZodType<z.output<Item>[], z.input<Item>[]>;
+}
+
 /** NUL and unpaired surrogates, which PostgreSQL cannot store, and invisible paste artifacts. */
 const UNSTORABLE_CHARACTERS = /[\0\u200B\uFEFF\uD800-\uDFFF]/gu;
 

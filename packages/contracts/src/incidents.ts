@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { commandSchema } from './commands';
 import {
+  createBoundedArraySchema,
   createListSchema,
   idParamsSchema,
   idSchema,
@@ -152,7 +153,9 @@ export const incidentReviewSchema = z
       .string()
       .overwrite(normalizeText)
       .max(MAX_INCIDENT_NOTE_LENGTH, `Use ${MAX_INCIDENT_NOTE_LENGTH} characters or fewer`),
-    injurySigns: z.array(injurySignSchema).overwrite((signs) => [...new Set(signs)]),
+    injurySigns: createBoundedArraySchema(injurySignSchema).overwrite((signs) => [
+      ...new Set(signs),
+    ]),
   })
   .partial();
 export type IncidentReview = z.infer<typeof incidentReviewSchema>;

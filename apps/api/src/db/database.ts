@@ -16,6 +16,7 @@ import type { Tables } from './tables';
 export type Database = Kysely<Tables>;
 
 const CONNECTION_TIMEOUT_MS = 5000;
+const DEFAULT_POOL_SIZE = 10;
 const IDLE_TIMEOUT_MS = 10_000;
 /** Lets the reply to a statement timeout arrive before the socket counts as stalled. */
 const SOCKET_TIMEOUT_FACTOR = 1.2;
@@ -70,11 +71,15 @@ function wrapPool(pool: pg.Pool): PostgresPool {
 }
 
 /** Without `timeoutMs`, as for a migration, a statement may take any time. */
-export async function connectDatabase(databaseUrl: string, timeoutMs?: number): Promise<Database> {
+export async function connectDatabase(
+  databaseUrl: string,
+  { timeoutMs, poolSize = DEFAULT_POOL_SIZE }: { timeoutMs?: number; poolSize?: number } = {},
+): Promise<Database> {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    max: poolSize,
     types: typeParsers,
     ...(timeoutMs && buildTimeoutOptions(timeoutMs)),
   });

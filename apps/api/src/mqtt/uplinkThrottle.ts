@@ -3,8 +3,8 @@ import type { PausableConnection } from './pausableConnection';
 
 /** A full backlog of 100,000 fixes and 30 days of samples is about 18 MB. */
 export const BURST_BYTES = 32 * 1024 * 1024;
-export const REFILL_BYTES_PER_SECOND = 64 * 1024;
-export const MAX_PENDING_BYTES = 256 * 1024;
+const REFILL_BYTES_PER_SECOND = 64 * 1024;
+const MAX_PENDING_BYTES = 256 * 1024;
 /** A smaller message is charged this much, since it has a fixed cost. */
 const MIN_CHARGED_BYTES = 1024;
 const REFILL_CHECK_INTERVAL_MS = 250;

@@ -11,17 +11,25 @@ import { deleteDogPhoto, getDogPhoto, setDogPhoto } from '../services/dogPhotos'
 import { registerEndpoint } from './registerEndpoint';
 
 const MAX_MULTIPART_OVERHEAD_BYTES = 64 * 1024;
+/** Text fields are ignored, but the parser buffers them. */
+const FIELD_LIMITS = { fields: 32, fieldSize: 1024 };
 const SECURITY = [{ bearerToken: [] }];
 const binarySchema = z.unknown().meta({ type: 'string', format: 'binary' });
 
 async function readUpload(request: FastifyRequest): Promise<Buffer> {
-  // The parser reports an oversized file only after it has received all of it.
+  const { RequestFileTooLargeError } = request.server.multipartErrors;
   if (Number(request.headers['content-length']) > MAX_PHOTO_BYTES + MAX_MULTIPART_OVERHEAD_BYTES) {
-    throw new request.server.multipartErrors.RequestFileTooLargeError();
+    throw new RequestFileTooLargeError();
   }
   try {
-    const file = request.isMultipart() && (await request.file());
-    if (file) return await file.toBuffer();
+    const part = request.isMultipart() && (await request.file());
+    if (part) {
+      // Without a declared length, `toBuffer` reports an oversized file only after its last byte.
+      return await new Promise<Buffer>((resolve, reject) => {
+        part.file.once('limit', () => reject(new RequestFileTooLargeError()));
+        part.toBuffer().then(resolve, reject);
+      });
+    }
   } catch (error) {
     if ((error as FastifyError).statusCode === 413) throw error;
     throw new RequestError(
@@ -38,7 +46,7 @@ export async function registerDogPhotoRoutes(
   app: FastifyInstance,
   context: ServiceContext,
 ): Promise<void> {
-  await app.register(multipart, { limits: { fileSize: MAX_PHOTO_BYTES } });
+  await app.register(multipart, { limits: { fileSize: MAX_PHOTO_BYTES, ...FIELD_LIMITS } });
   const typedApp = app.withTypeProvider<ZodTypeProvider>();
 
   typedApp.put(DOG_PHOTO_PATH, {

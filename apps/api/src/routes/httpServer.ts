@@ -18,11 +18,15 @@ import { registerWebApp } from './webApp';
 
 const DEFAULT_BODY_LIMIT_BYTES = 256 * 1024;
 const PREFLIGHT_MAX_AGE_S = 7200;
+/** Enough for a 16 MB fence at 0.5 Mbit/s. */
+const REQUEST_TIMEOUT_MS = 300_000;
+const SHUTDOWN_TIMEOUT_MS = 10_000;
 
 export async function createHttpServer(context: ServiceContext): Promise<FastifyInstance> {
   const app = fastify({
     loggerInstance: context.logger as FastifyBaseLogger,
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: handleError,
     trustProxy: context.settings.trustedProxies,
   });
@@ -31,6 +35,12 @@ export async function createHttpServer(context: ServiceContext): Promise<Fastify
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(() => {
     throw new NotFoundError('address');
+  });
+  // Node caches the address on first use. After a disconnect, the rate limiter could not read it.
+  app.server.on('connection', (socket) => socket.remoteAddress);
+  // A client that never finishes its request would otherwise block the shutdown.
+  app.addHook('preClose', async () => {
+    setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS).unref();
   });
   // Many clients send a JSON content type on every call, and Fastify refuses one with no body.
   app.addHook('onRequest', async ({ headers }) => {
