@@ -51,6 +51,8 @@ export function buildNutritionPlan(dog: DogData, units: Units): string {
         !profile.neutered &&
         `The profile doesn't say whether ${name} is neutered or spayed, so this assumes yes. Edit the profile if not.`,
       !isPuppy && describeActivity(summary),
+      need.category === 'youngPuppy' &&
+        'Your puppy is fully weaned. If not, ask your vet what to feed.',
       `There is no illness${profile.sex === 'female' && !profile.neutered && !isPuppy ? ', pregnancy' : ''} or diet from your vet to allow for.`,
     ),
     '### Adjust as you go',

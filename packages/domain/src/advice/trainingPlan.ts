@@ -24,16 +24,14 @@ const SCHEDULES: Record<LifeStage, Schedule> = {
     sessionMinutes: 2,
     sessionsPerDay: 4,
     recallDistanceSteps: 8,
-    advice:
-      'At this age it is all play. Keep boundary feedback on Tone, and follow each session with a nap.',
+    advice: 'At this age it is all play. Follow each session with a nap.',
   },
   puppy: {
     weeksPerPhase: 2,
     sessionMinutes: 4,
     sessionsPerDay: 3,
     recallDistanceSteps: 16,
-    advice:
-      'Puppies lose focus quickly. Keep boundary feedback on Tone, and skip jumps while joints are growing.',
+    advice: 'Puppies lose focus quickly. Skip jumps while joints are growing.',
   },
   adult: {
     weeksPerPhase: 1,
@@ -116,6 +114,7 @@ export function buildTrainingPlan(dog: DogData): string {
     summary.openReminders.length > 0 &&
       '**Health shows a recent change.** Run a Condition check first, and wait if your dog seems unwell.',
     formatList(
+      "Keep your dog's feedback set to Tone while you train.",
       schedule.advice,
       advice,
       `Reward with praise, play and up to ${computeEnergyNeed(dog).treatKcal} kcal of treats a day.`,
