@@ -21,7 +21,7 @@ export function addAdviceHandlers({ setHandler }: Router, tables: Tables): void 
     const { days } = summarizeDays(dogSamples, addDays(dogSamples.today, -1), WINDOW_DAY_COUNT);
     const dog = buildDogData(profile, { days, reminders: [] }, dogSamples.today);
     const { units } = tables.users.find(({ user }) => user.id === userId)!.user;
-    const { question, planKind } = resolveQuestion(body);
+    const { question, planKind } = resolveQuestion(body, profile.name);
     const text = appendVetNote(calculateAnswer({ dog, units, question, recentMessages: [] }, []));
     const userMessage: AiMessage = {
       id: randomUUID(),

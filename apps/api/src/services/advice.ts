@@ -26,11 +26,11 @@ function buildMessage({ sequenceNumber, ts, ...message }: MessageRow): AiMessage
   return { ...message, ts: ts.toISOString() };
 }
 
-async function loadAdviceRequest(
+async function loadAdviceInput(
   context: ServiceContext,
   { userId }: Actor,
-  { dogId, timeZone, question }: { dogId: string; timeZone: string; question: string },
-): Promise<AdviceRequest> {
+  { dogId, timeZone }: { dogId: string; timeZone: string },
+): Promise<Omit<AdviceRequest, 'question'>> {
   const { db, clock } = context;
   const now = clock.getNow();
   const today = getLocalDate(now, timeZone);
@@ -44,7 +44,6 @@ async function loadAdviceRequest(
   return {
     dog: buildDogData(dog, { days, reminders }, today),
     units,
-    question,
     recentMessages: messages.reverse().map(({ role, text }) => ({ role, text })),
   };
 }
@@ -58,12 +57,14 @@ export async function askAssistant(
   const { dogId } = body;
   const { timeZone, householdId } = await requireDogAccess(context, actor, dogId, 'member');
   const { adviceModel, logger } = context;
-  const { question, planKind } = resolveQuestion(body);
-  const request = await loadAdviceRequest(context, actor, { dogId, timeZone, question });
-  const answer = await adviceModel.generateAnswer(request).catch((error: unknown) => {
-    logger.warn(error, 'AdviceModel.generateAnswer failed');
-    throw new RequestError(503, 'adviceUnavailable', 'Advice unavailable, try again');
-  });
+  const input = await loadAdviceInput(context, actor, { dogId, timeZone });
+  const { question, planKind } = resolveQuestion(body, input.dog.profile.name);
+  const answer = await adviceModel
+    .generateAnswer({ ...input, question })
+    .catch((error: unknown) => {
+      logger.warn(error, 'AdviceModel.generateAnswer failed');
+      throw new RequestError(503, 'adviceUnavailable', 'Advice unavailable, try again');
+    });
 
   return runTransaction(context, async (transaction) => {
     // The dog or the membership may be gone by now. The lock also keeps the two rows adjacent.

@@ -9,26 +9,39 @@ import { formatArticleLink, formatList, joinBlocks } from './formatting';
 import { buildNutritionPlan } from './nutritionPlan';
 import { classifyQuestion } from './questions';
 import { buildTrainingPlan } from './trainingPlan';
-import { splitWords } from './words';
+import { splitQuestionWords } from './words';
 
 const MAX_LINKED_ARTICLE_COUNT = 3;
 
 const VET_NOTE = "This isn't veterinary advice. See a vet right away for urgent symptoms.";
+const EMERGENCY_GUIDE_LINK = formatArticleLink({ id: 'emergencies', title: 'the emergency guide' });
 const EMERGENCY_ANSWER = joinBlocks(
-  "**This could be an emergency.** Phone your vet or an emergency clinic, and don't wait for signs to show.",
+  '**This could be an emergency.** Phone your vet or an emergency clinic now.',
   formatList(
     "Tell them your dog's weight, what happened and when.",
     'Bring the packaging of anything that was swallowed.',
     "Don't make your dog vomit or give any medicine unless the vet tells you to.",
   ),
-  `More in ${formatArticleLink({ id: 'emergencies', title: 'the emergency guide' })}.`,
+  `First aid for bleeding, overheating and seizures is in ${EMERGENCY_GUIDE_LINK}.`,
 );
 const MEDICATION_ANSWER =
   "I can't advise on medicines or doses. Ask your vet before you give anything, since many medicines for people are poisonous to dogs.";
-const SYMPTOM_INTRODUCTION =
-  "I can't tell what causes a symptom or advise on a medical condition, so please talk to your vet. Here is what the collar recorded, which may help them.";
-const NO_ANSWER =
-  "I don't have an answer to that. I can work out a training plan, a nutrition plan or a condition check, and find articles on boundaries, recall, collar fit, fear, exercise and rest.";
+const FOOD_SAFETY_ANSWER = joinBlocks(
+  "I can't tell whether something is safe to eat. Ask your vet before you offer it. If your dog has already eaten something that isn't meant for dogs, **phone your vet now**.",
+  `The most common poisons are in ${EMERGENCY_GUIDE_LINK}.`,
+);
+const STATIC_ANSWER = joinBlocks(
+  "Static can hurt and frighten a dog, so I don't recommend it or suggest a level. Tone is only a sound and Vibrate is a buzz, though either can startle. If your dog seems sore or unwell, take the collar off, use a leash and call your vet.",
+  `Start with rewards and ${formatArticleLink({ id: 'warning-tone', title: 'the warning tone' })}, and check ${formatArticleLink({ id: 'collar-fit', title: "the collar's fit" })}.`,
+);
+const SYMPTOM_INTRODUCTION = joinBlocks(
+  `I can't tell what causes a symptom or advise on a medical condition, so please talk to your vet. **Call now if it is sudden, severe or getting worse,** or is listed in ${EMERGENCY_GUIDE_LINK}.`,
+  "The figures below may help your vet. They leave out today, and usual figures don't mean that your dog is well.",
+);
+const NO_ANSWER = joinBlocks(
+  "I don't have an answer to that. I can work out a training plan, a nutrition plan or a condition check, and find articles on boundaries, recall, collar fit, fear, exercise and rest.",
+  `I can't recognize every emergency. If your dog seems hurt or unwell, phone your vet and see ${EMERGENCY_GUIDE_LINK}.`,
+);
 
 /** The whole input of an `AdviceModel`. */
 export type AdviceRequest = {
@@ -47,9 +60,10 @@ export const PLAN_BUILDERS: Record<PlanKind, (dog: DogData, units: Units) => str
 };
 
 function recommendArticles({ dog, question }: AdviceRequest, articles: Article[]): string {
-  // Neither "training" nor a dog's name, such as Storm or Walker, identifies a subject.
-  const ignoredWords = ['training', ...splitWords(dog.profile.name)];
-  const topicWords = splitWords(question).filter((word) => !ignoredWords.includes(word));
+  // "Training" identifies no subject.
+  const topicWords = splitQuestionWords(question, dog.profile.name).filter(
+    (word) => word !== 'training',
+  );
   const links = findRelatedArticles(articles, topicWords.join(' '))
     .slice(0, MAX_LINKED_ARTICLE_COUNT)
     .map((article) => `${formatArticleLink(article)}: ${article.summary}`);
@@ -61,12 +75,16 @@ function recommendArticles({ dog, question }: AdviceRequest, articles: Article[]
 /** Returns markdown: the matching plan, library articles, or a statement that there is neither. */
 export function calculateAnswer(request: AdviceRequest, articles: Article[]): string {
   const { dog, units, question } = request;
-  const topic = classifyQuestion(question);
+  const topic = classifyQuestion(question, dog.profile.name);
   switch (topic) {
     case 'emergency':
       return EMERGENCY_ANSWER;
     case 'medication':
       return MEDICATION_ANSWER;
+    case 'foodSafety':
+      return FOOD_SAFETY_ANSWER;
+    case 'static':
+      return STATIC_ANSWER;
     case 'symptom':
       return joinBlocks(SYMPTOM_INTRODUCTION, buildConditionCheck(dog));
     case 'training':

@@ -1,7 +1,7 @@
 import type { Article } from '@roamwell/contracts/articles';
 import Fuse from 'fuse.js';
 
-import { correctSpelling, splitWords } from './words';
+import { correctSpelling, createWordPattern, splitWords } from './words';
 
 const FIELD_WEIGHTS = { title: 8, keywords: 6, topic: 3, summary: 3, body: 1 };
 type Field = keyof typeof FIELD_WEIGHTS;
@@ -20,9 +20,14 @@ const STOP_WORDS = new Set(
   `),
 );
 
+/** As separate words, these match no article or the one on exercise. */
+const RUNAWAY_PATTERN = createWordPattern(
+  'r[au]n\\w* (away|off)|(got|gets|getting) (out|loose)|(is|hes|shes|dogs?) gone(?=$| (help|from|missing|and|what|i)\\b)',
+  'cant find (him|her|(my |the )?dog)',
+);
+
 function listTerms(text: string): string[] {
-  // As separate words, "running away" would match the article on exercise.
-  return splitWords(text.replace(/\br[au]n\w* (away|off)\b/gi, 'runaway'))
+  return splitWords(splitWords(text).join(' ').replace(RUNAWAY_PATTERN, 'runaway'))
     .filter((word) => !STOP_WORDS.has(word))
     .map((word) => word.replace(/ies$/, 'y').replace(/(\w{2}[^s])s$/, '$1'));
 }

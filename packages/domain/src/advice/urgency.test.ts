@@ -44,6 +44,7 @@ const URGENT_QUESTIONS = {
     'stomache is rock hard',
     'his belly looks huge',
     'bloted',
+    'keeps trying to throw up but nothing comes out',
     'keeps retching and nothing comes up',
   ],
   heat: [
@@ -63,7 +64,14 @@ const URGENT_QUESTIONS = {
     'clipped by a van but seems ok',
     'hit by a cra',
   ],
+  injury: ['got attacked by a coyote', 'he fell off the balcony', 'i think his leg is broken'],
+  blockage: ['he cant pee', 'he swallowed a sock', 'something stuck in his throat'],
   poison: [
+    'she ate a mushroom in the yard',
+    'ate my edibles',
+    'gave him the wrong pills',
+    'ate a pack of aspirin',
+    'how do i make him throw up',
     'ate choclate',
     'CHOCOLATE!!',
     'chcolate cake',
@@ -92,7 +100,7 @@ const URGENT_QUESTIONS = {
 };
 
 test.each(Object.entries(URGENT_QUESTIONS))('flags %s questions', (_category, questions) => {
-  expect(questions.filter((question) => !isUrgentQuestion(question))).toEqual([]);
+  expect(questions.filter((question) => !isUrgentQuestion(question, 'Rex'))).toEqual([]);
 });
 
 test('does not flag ordinary questions with similar words', () => {
@@ -118,13 +126,39 @@ test('does not flag ordinary questions with similar words', () => {
     'He is not responding to recall',
     'How do I teach an emergency recall?',
     'Collar sizing',
+    'He chewed my socks',
+    'I gave him his flea pill',
+    'The collar battery is dying',
+    'The pin is not moving',
+    'He ran over the line',
+    'Should I use a choke chain?',
     'Is he a good boy?',
     'It is hard breaking this habit',
     'How much should my chocolate lab eat?',
   ];
-  expect(questions.filter(isUrgentQuestion)).toEqual([]);
+  expect(questions.filter((question) => isUrgentQuestion(question, 'Rex'))).toEqual([]);
 });
 
-test('flags a poison beside a breed that is named after it', () => {
-  expect(isUrgentQuestion('my chocolate lab ate chocolate')).toBe(true);
+test.each([
+  'my chocolate lab ate chocolate',
+  'he is choking on his choke chain',
+  'he ran over the line and got hit',
+  'caught by his collar not moving',
+])('flags "%s" despite a harmless phrase', (question) => {
+  expect(isUrgentQuestion(question, 'Rex')).toBe(true);
+});
+
+test.each([
+  ['Coco', 'how much should I feed Coco', false],
+  ['Bella', "is Bella's collar too tight", false],
+  ['Oreo', 'Oreo wont come when called', false],
+  ['Oreo', 'Oreo ate an oreo', true],
+  ['Brownie', 'he stole two brownies', true],
+  ['Coco', 'coco powder all over her face', true],
+  ['Bella', "Bella's belly is hard", true],
+  ['Rex', 'Rex is fitting', true],
+  ['Blue', 'his gums look blue', true],
+  ['小白', 'ate grapes', true],
+])('with the dog name %s, classifies "%s" as urgent: %s', (dogName, question, expected) => {
+  expect(isUrgentQuestion(question, dogName)).toBe(expected);
 });

@@ -13,6 +13,31 @@ export function splitWords(text: string): string[] {
   return normalizedText.match(/[a-z]+/g) ?? [];
 }
 
+/** In these contexts a name is a common word: "ate an Oreo", "gums are blue", "cocoa powder". */
+const COMMON_WORD_PREFIX_PATTERN =
+  /\b((ate|eats?|eaten|eating|swallowed|drank|licked|stole|got into|had|have|gums?|tongue|lips|turn\w+|(gave|give|feed|fed) (him|her))( \w+){0,4}|an?|some|the|of)$/;
+const COMMON_WORD_SUFFIX_PATTERN =
+  /^(gums?|tongue|lips|powder|mulch|mix|batter|cookies?|(is )?(safe|bad|ok) for dogs)\b/;
+
+/**
+ * Replaces `dogName` with "dog". Otherwise Oreo would match a poison, Storm an article, and Bella
+ * and Coco would be corrected to "belly" and "cocoa".
+ */
+export function splitQuestionWords(question: string, dogName: string): string[] {
+  const nameWords = splitWords(dogName);
+  const text = splitWords(question).join(' ');
+  if (nameWords.length === 0) return splitWords(text);
+  const namePattern = new RegExp(`\\b${nameWords.join(' ')}s?\\b`, 'g');
+  return splitWords(
+    text.replace(namePattern, (name, offset: number) => {
+      const isCommonWord =
+        COMMON_WORD_PREFIX_PATTERN.test(text.slice(0, offset).trim()) ||
+        COMMON_WORD_SUFFIX_PATTERN.test(text.slice(offset + name.length).trim());
+      return isCommonWord ? name : 'dog';
+    }),
+  );
+}
+
 /** Returns Infinity when `word` is too far from `term` to be a misspelling of it. */
 function countTypos(word: string, term: string): number {
   if (word === term) return 0;

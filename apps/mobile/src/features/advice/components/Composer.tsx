@@ -37,7 +37,10 @@ export function Composer({ dog, askMutation, suggestions }: Props): ReactElement
   const draft = useWatch({ control: form.control, name: 'question' });
   const deferredDraft = useDeferredValue(draft);
   // Judged from the draft, so that the notice waits for neither Ask nor the network.
-  const isUrgent = useMemo(() => isUrgentQuestion(deferredDraft), [deferredDraft]);
+  const isUrgent = useMemo(
+    () => isUrgentQuestion(deferredDraft, dog.name),
+    [deferredDraft, dog.name],
+  );
   const { isPending, variables: lastRequest } = askMutation;
   const hasFailed = askMutation.isError && lastRequest?.dogId === dog.id;
   const isIdle = !draft && !isPending && !hasFailed;

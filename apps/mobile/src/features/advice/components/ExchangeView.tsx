@@ -28,7 +28,10 @@ export function ExchangeView({ dog, question, answer }: Props): ReactElement {
   const styles = useStyles();
   const { people, role, timeZone } = useHousehold(dog.householdId);
   const isOwnQuestion = question.userId === useAccount().user.id;
-  const isUrgent = useMemo(() => isUrgentQuestion(question.text), [question.text]);
+  const isUrgent = useMemo(
+    () => isUrgentQuestion(question.text, dog.name),
+    [question.text, dog.name],
+  );
   const authorName =
     people.find(({ id }) => id === question.userId)?.displayName ?? t('chat.formerMember');
   const time = formatDateTime(question.ts, timeZone);
