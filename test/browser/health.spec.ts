@@ -44,9 +44,9 @@ test('acceptance check 10: two days of 40% more rest raise a warning in Health',
   await getButton(page, 'Biscuit rested more than usual').click();
   await expect(getCard(page, 'Rest')).toContainText(/Warning above\s*15 h 36 min/);
   await expect(page.getByRole('row')).toContainText([
-    /Tue, May 14.*16 h 48 min/,
-    /Wed, May 15.*16 h 48 min/,
-    /12 full days, May 2 – May 13.*12 h/,
+    /Tue, May 14.*16\sh 48\smin/,
+    /Wed, May 15.*16\sh 48\smin/,
+    /12 full days, May 2 – May 13.*12\sh/,
   ]);
   await expect(page.getByText('Stiffness, or being slow to get up')).toBeVisible();
   await expect(page.getByText('Call your vet if this lasts another day')).toBeVisible();

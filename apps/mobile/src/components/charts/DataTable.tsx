@@ -19,6 +19,11 @@ type Props<Item> = {
   buildRow: (item: Item) => TableRow;
 };
 
+/** A narrow cell then wraps "13 h 10 min" after "13 h", not after "10". */
+function joinNumbersToUnits(text: string): string {
+  return text.replace(/(\d) /g, '$1\u00A0');
+}
+
 export function DataTable<Item>({ label, columns, items, buildRow }: Props<Item>): ReactElement {
   const { t } = useTranslation('charts');
   const styles = useStyles();
@@ -70,7 +75,7 @@ export function DataTable<Item>({ label, columns, items, buildRow }: Props<Item>
               {(row.cells ?? [t('noData')]).map((cell, index) => (
                 <View key={index} role="cell" style={styles.cell}>
                   <Text isSecondary={!row.cells} style={styles.value} variant="caption">
-                    {cell}
+                    {joinNumbersToUnits(cell)}
                   </Text>
                 </View>
               ))}
