@@ -1,5 +1,6 @@
 import { accountEndpoints } from '@roamwell/contracts/accounts';
 import { alertEndpoints } from '@roamwell/contracts/alerts';
+import { MAX_UPLINK_BYTES } from '@roamwell/contracts/collarMessages';
 import { pauseEndpoints } from '@roamwell/contracts/pauses';
 import { getDownlinkTopic, getFixTopic, getPushTopic } from '@roamwell/contracts/topics';
 import { createApiClient } from '@roamwell/dev/apiClient';
@@ -27,10 +28,10 @@ function createTrackedDogs(dogCount) {
 }
 
 /** Publishes without waiting for each PUBACK, so that a collar has many messages in flight. */
-function sendFixes(trackedDogs, fixCount) {
+function sendFixes(trackedDogs, fixCount, overrides = {}) {
   return Promise.all(
     trackedDogs.flatMap(({ collar }) =>
-      Array.from({ length: fixCount }, () => collar.sendFix(getPosition(50, 50))),
+      Array.from({ length: fixCount }, () => collar.sendFix(getPosition(50, 50), overrides)),
     ),
   );
 }
@@ -118,7 +119,7 @@ describe('two replicas', () => {
     let timeMs = Date.now();
     async function walkTo(eastM) {
       for (let index = 0; index < 4; index++) {
-        timeMs += 2000;
+        timeMs += 1500;
         await collar.sendFix(getPosition(eastM, 50), { ts: new Date(timeMs).toISOString() });
       }
       await expect.poll(async () => (await getStatus()).lastFix?.id).toBe(timeMs);
@@ -202,6 +203,20 @@ describe('two replicas', () => {
     for (; !isStarted && fixCount < 2000; fixCount++) await sendFixes(trackedDogs, 1);
     await started;
     await expectOrderedFixes(trackedDogs, fixCount);
+  });
+
+  test("drain a backlog that is larger than the pipeline's queues", async () => {
+    const trackedDogs = await createTrackedDogs(3);
+    const padding = ' '.repeat(MAX_UPLINK_BYTES - 1000);
+    await db.transaction().execute(async (transaction) => {
+      await sql`LOCK TABLE fixes`.execute(transaction);
+      await sendFixes(trackedDogs.slice(0, 1), 300, { padding });
+      await sendFixes(trackedDogs.slice(1), 20, { padding });
+    });
+
+    await expectOrderedFixes(trackedDogs.slice(0, 1), 300);
+    await expectOrderedFixes(trackedDogs.slice(1), 20);
+    expect(getLogs()).not.toContain('The ingest queue holds');
   });
 
   test("dead-letter an uplink that always fails, and store the collar's later ones", async () => {

@@ -13,6 +13,9 @@ import { declareTopology, UPLINK_QUEUES } from './topology';
 const RETRY_DELAY_MS = 1000;
 const MAX_ATTEMPT_COUNT = 3;
 const MAX_CONSUMER_PRIORITY = 1_000_000;
+/** Prefetch counts messages, not bytes. These two keep a backlog within the pipeline's queue limit. */
+const MAX_IN_FLIGHT_BYTES = 8 * 1024 * 1024;
+const MAX_IN_FLIGHT_MESSAGES_PER_COLLAR = 64;
 
 type Failure = { message: ConsumeMessage; error: unknown };
 
@@ -23,12 +26,18 @@ export async function consumeUplinks(
   handleUplink: UplinkHandler,
 ): Promise<void> {
   const backlogsByCollar = new Map<string, ConsumeMessage[]>();
+  const capacityWaiters: (() => void)[] = [];
+  let inFlightBytes = 0;
 
   /** Returns the failures, in order. After one message fails, `handleUplink` rejects the rest. */
   async function ingestMessages(collarId: string, messages: ConsumeMessage[]): Promise<Failure[]> {
+    const byteCount = messages.reduce((sum, { content }) => sum + content.length, 0);
+    inFlightBytes += byteCount;
     const results = await Promise.allSettled(
       messages.map(({ content }) => handleUplink(collarId, content)),
     );
+    inFlightBytes -= byteCount;
+    for (const resolveWaiter of capacityWaiters.splice(0)) resolveWaiter();
     if (signal.aborted) return [];
     return results.flatMap((result, index) => {
       const message = messages[index];
@@ -41,7 +50,11 @@ export async function consumeUplinks(
   async function drainBacklog(collarId: string, backlog: ConsumeMessage[]): Promise<void> {
     let attemptCount = 0;
     while (backlog.length > 0 && !signal.aborted) {
-      const messages = backlog.splice(0);
+      if (inFlightBytes >= MAX_IN_FLIGHT_BYTES) {
+        await new Promise<void>((resolve) => capacityWaiters.push(resolve));
+        continue;
+      }
+      const messages = backlog.splice(0, MAX_IN_FLIGHT_MESSAGES_PER_COLLAR);
       const failures = await ingestMessages(collarId, messages);
       if (failures.length < messages.length) attemptCount = 0;
       if (failures.length === 0) continue;
