@@ -140,6 +140,9 @@ describe.each([
     expect(await createFence(owner, { id: fence.id, name: 'Replayed' })).toEqual(fence);
     expect((await renameFence('Paddock')).body.version).toBe(2);
     expect((await renameFence('Paddock')).body.version).toBe(2);
+    expect((await member.call(fenceEndpoints.listFenceSyncs)).items).toEqual([
+      { id: fence.id, version: 2, syncState: 'pending', collars: fence.collars },
+    ]);
     expect(await renameFence('Stale')).toMatchObject({
       status: 409,
       body: { code: 'versionConflict' },

@@ -35,6 +35,11 @@ export function addFenceHandlers({ setHandler }: Router, tables: Tables): void {
   setHandler(fenceEndpoints.listFences, ({ userId, query }) => ({
     items: listFences(requireHouseholdId(tables, userId, query.householdId, 'member')),
   }));
+  setHandler(fenceEndpoints.listFenceSyncs, ({ userId, query }) => ({
+    items: listFences(requireHouseholdId(tables, userId, query.householdId, 'member')).map(
+      ({ id, version, syncState, collars }) => ({ id, version, syncState, collars }),
+    ),
+  }));
   setHandler(fenceEndpoints.createFence, ({ userId, body: { id = randomUUID(), ...body } }) => {
     const householdId = requireHouseholdId(tables, userId, body.householdId, 'owner');
     if (!tables.fences.some((fence) => fence.id === id))

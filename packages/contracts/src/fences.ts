@@ -87,6 +87,13 @@ export const fenceEndpoints = {
     query: householdScopeSchema,
     response: createListSchema(fenceSchema),
   },
+  listFenceSyncs: {
+    method: 'GET',
+    path: '/fences/sync',
+    summary: "List the version and sync state of each of a household's fences, for polling",
+    query: householdScopeSchema,
+    response: createListSchema(fenceSyncSchema),
+  },
   createFence: {
     method: 'POST',
     path: '/fences',

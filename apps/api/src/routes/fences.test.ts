@@ -61,7 +61,7 @@ test.each([
   expect(await listFences(owner)).toEqual([]);
 });
 
-test('saves 20,000 vertices exactly, and refuses a request over 16 MB', async () => {
+test('saves 20,000 vertices exactly, lists them compressed, and refuses a request over 16 MB', async () => {
   const angles = Array.from({ length: 20_000 }, (_value, index) => (index * Math.PI) / 10_000);
   const polygon = createPolygon(
     angles.map((angle) => [900 * Math.cos(angle), 900 * Math.sin(angle)]),
@@ -72,6 +72,12 @@ test('saves 20,000 vertices exactly, and refuses a request over 16 MB', async ()
     body: { message: expect.stringContaining('16 MB') },
   });
   expect((await listFences(owner)).map((fence) => fence.polygon)).toEqual([polygon]);
+
+  const response = await fetch(`${server.baseUrl}/fences`, {
+    headers: { authorization: `Bearer ${owner.token}`, 'accept-encoding': 'gzip' },
+  });
+  expect(response.headers.get('content-encoding')).toBe('gzip');
+  expect((await response.json()).items).toHaveLength(1);
 });
 
 test('refuses a restricted fence that leaves its parent, with the offending vertices', async () => {

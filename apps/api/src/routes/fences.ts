@@ -1,14 +1,23 @@
+import compress from '@fastify/compress';
 import { fenceEndpoints, MAX_FENCE_REQUEST_BYTES } from '@roamwell/contracts/fences';
 import type { FastifyInstance } from 'fastify';
 
 import type { ServiceContext } from '../core/context';
 import { createFence, deleteFence, listFences, retrySync, updateFence } from '../services/fences';
+import { listFenceSyncs } from '../services/fenceSyncs';
 import { registerEndpoint } from './registerEndpoint';
 
 export function registerFenceRoutes(app: FastifyInstance, context: ServiceContext): void {
   const saveOptions = { bodyLimitBytes: MAX_FENCE_REQUEST_BYTES };
-  registerEndpoint(app, fenceEndpoints.listFences, ({ actor, query }) =>
-    listFences(context, actor, query.householdId),
+  // Polygons make this response unbounded, so it is compressed.
+  void app.register(async (scope) => {
+    await scope.register(compress);
+    registerEndpoint(scope, fenceEndpoints.listFences, ({ actor, query }) =>
+      listFences(context, actor, query.householdId),
+    );
+  });
+  registerEndpoint(app, fenceEndpoints.listFenceSyncs, ({ actor, query }) =>
+    listFenceSyncs(context, actor, query.householdId),
   );
   registerEndpoint(
     app,

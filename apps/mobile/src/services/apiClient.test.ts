@@ -6,14 +6,14 @@ import { getServerNowMs } from './serverClock';
 import { endSession, startSession, useSessionStore } from './session';
 
 /** Sends a request that stays in flight until the test settles it. */
-function startRequest() {
+function startRequest(options?) {
   let resolveResponse, rejectResponse;
   const response = new Promise((resolve, reject) => {
     resolveResponse = resolve;
     rejectResponse = reject;
   });
   const adapter = jest.fn(() => response);
-  const result = sendRequest({ url: '/dogs', adapter }).catch((error) => error);
+  const result = sendRequest({ url: '/dogs', adapter }, options).catch((error) => error);
   return {
     adapter,
     sendResponse(status = 200, serverTimeMs = Date.now(), data = {}) {
@@ -88,3 +88,21 @@ test('keeps the clock offset of a fast response after a slow one', async () => {
   await slowRequest.sendResponse(200, serverTimeMs);
   expect(getServerNowMs()).toBe(Date.now() + offsetMs);
 });
+
+test('extends the timeout of a large transfer', async () => {
+  const request = startRequest({ transferBytes: 400_000 });
+  await request.sendResponse();
+  expect(request.adapter.mock.calls[0][0].timeout).toBe(115_000);
+});
+
+test.each(['user', 'another user'])(
+  'rejects a response from an ended session after a sign-in as %s, unless it is public',
+  async (userId) => {
+    const [request, publicRequest] = [startRequest(), startRequest({ isPublic: true })];
+    endSession();
+    startSession({ token: 'second', userId });
+    expect(await request.sendResponse()).toMatchObject({ body: { code: 'sessionEnded' } });
+    expect(await publicRequest.sendResponse()).toEqual({});
+    expect(await startRequest().sendResponse()).toEqual({});
+  },
+);

@@ -8,14 +8,25 @@ import {
 import { DATABASE_UNAVAILABLE_CODE, SERVER_TIME_HEADER } from '@roamwell/contracts/service';
 import axios, { type AxiosRequestConfig } from 'axios';
 
+import { i18n } from '@/src/i18n';
+
 import { ApiError } from './apiError';
 import { useConnectivityStore } from './connectivity';
 import { synchronizeClock } from './serverClock';
-import { endSession, useSessionStore } from './session';
+import { endSession, getSessionSignal, useSessionStore } from './session';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+/** 32 kbit/s, a weak 2G link. */
+const MIN_THROUGHPUT_BYTES_PER_MS = 4;
 
-const httpClient = axios.create({ timeout: REQUEST_TIMEOUT_MS, validateStatus: null });
+type RequestOptions = {
+  /** The expected size of a large request and its response, which extends the timeout. */
+  transferBytes?: number;
+  /** True when the response belongs to no session, so that it survives a sign-out. */
+  isPublic?: boolean;
+};
+
+const httpClient = axios.create({ validateStatus: null });
 
 let requestCount = 0;
 let latestAnsweredRequestIndex = -1;
@@ -39,17 +50,24 @@ function updateConnectivity(requestIndex: number, isAnswered: boolean): void {
   useConnectivityStore.setState({ isOffline: !isAnswered });
 }
 
-/** Sends a request with the bearer token, and throws `ApiError` unless it succeeds. */
-export async function sendRequest<Body>(config: AxiosRequestConfig): Promise<Body> {
+/** Sends a request with the bearer token, and throws `ApiError` unless it succeeds in its session. */
+export async function sendRequest<Body>(
+  config: AxiosRequestConfig,
+  { transferBytes = 0, isPublic }: RequestOptions = {},
+): Promise<Body> {
   const token = getToken();
+  const sessionSignal = getSessionSignal();
   const requestIndex = requestCount++;
   const sentAtMs = Date.now();
   const response = await httpClient
     .request<Body>({
       ...config,
       headers: { ...config.headers, Authorization: token && `Bearer ${token}` },
+      timeout: REQUEST_TIMEOUT_MS + Math.round(transferBytes / MIN_THROUGHPUT_BYTES_PER_MS),
     })
     .catch(() => undefined);
+  if (sessionSignal.aborted && !isPublic)
+    throw new ApiError(401, { code: 'sessionEnded', message: i18n.t('errors.sessionEnded') });
 
   // An answer without the header came from a proxy or a captive portal, not from the API.
   const serverTimeMs = Number(response?.headers[SERVER_TIME_HEADER]);
@@ -71,21 +89,24 @@ export async function sendRequest<Body>(config: AxiosRequestConfig): Promise<Bod
 
 type CallArguments<E extends Endpoint> = keyof EndpointInput<E> extends never
   ? []
-  : [input: EndpointInput<E>];
+  : [input: EndpointInput<E>, options?: Pick<RequestOptions, 'transferBytes'>];
 
 export function callApi<E extends Endpoint>(
   endpoint: E,
-  ...[input]: CallArguments<E>
+  ...[input, options]: CallArguments<E>
 ): Promise<EndpointResponse<E>> {
   const { params, query, body } = (input ?? {}) as {
     params?: Record<string, string>;
     query?: object;
     body?: unknown;
   };
-  return sendRequest({
-    method: endpoint.method,
-    url: buildPath(endpoint.path, params),
-    params: query,
-    data: body,
-  });
+  return sendRequest(
+    {
+      method: endpoint.method,
+      url: buildPath(endpoint.path, params),
+      params: query,
+      data: body,
+    },
+    { ...options, isPublic: endpoint.isPublic },
+  );
 }

@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 import { createBoundedStorage } from './boundedStorage';
 import { deviceStorage } from './deviceStorage';
 import { queryClient } from './queryClient';
-import { onSessionEnd, useSessionStore } from './session';
+import { getSessionSignal, onSessionEnd } from './session';
 
 const WRITE_INTERVAL_MS = 2000;
 /** Changes whenever a cached response no longer fits its type. */
@@ -19,31 +19,42 @@ const PERSISTER_OPTIONS = {
   refetchOnRestore: 'always',
 } as const;
 
-/** A fetch that ends after sign-out must not store its data for the next user to restore. */
-async function writeSignedInItem(key: string, value: string): Promise<void> {
-  if (useSessionStore.getState().credentials) await deviceStorage.setItem(key, value);
+type Persister = ReturnType<typeof experimental_createQueryPersister<string>>;
+
+/** Writes are deferred, so each session has its own persisters, which stop writing when it ends. */
+function createSessionPersisters(): { offline: Persister; bounded: Persister } {
+  const sessionSignal = getSessionSignal();
+  const storage = {
+    ...deviceStorage,
+    async setItem(key: string, value: string): Promise<void> {
+      if (!sessionSignal.aborted) await deviceStorage.setItem(key, value);
+    },
+  };
+  return {
+    offline: experimental_createQueryPersister({ ...PERSISTER_OPTIONS, storage }),
+    bounded: experimental_createQueryPersister({
+      ...PERSISTER_OPTIONS,
+      storage: createBoundedStorage(storage, 'roamwell.boundedQueryKeys', MAX_BOUNDED_QUERY_COUNT),
+    }),
+  };
 }
 
-const { persisterFn, persistQuery } = experimental_createQueryPersister({
-  ...PERSISTER_OPTIONS,
-  storage: { ...deviceStorage, setItem: writeSignedInItem },
-});
+let persisters = createSessionPersisters();
 
 /** The `persister` option of a query that must open without a network. */
-export const offlinePersister = persisterFn;
+export const offlinePersister: Persister['persisterFn'] = (queryFn, context, query) =>
+  persisters.offline.persisterFn(queryFn, context, query);
 
 /** The same for queries whose number grows with use. They must not be patched by `setQueryData`. */
-export const { persisterFn: boundedPersister } = experimental_createQueryPersister({
-  ...PERSISTER_OPTIONS,
-  storage: createBoundedStorage('roamwell.boundedQueryKeys', MAX_BOUNDED_QUERY_COUNT),
-});
+export const boundedPersister: Persister['persisterFn'] = (queryFn, context, query) =>
+  persisters.bounded.persisterFn(queryFn, context, query);
 
 // The persister stores fetch results only, so `setQueryData` patches are written from here.
 const patchedQueries = new Set<Query>();
 
 function writePatchedQueries(): void {
   // A failed write only costs freshness on the next offline start.
-  for (const query of patchedQueries) persistQuery(query).catch(() => undefined);
+  for (const query of patchedQueries) persisters.offline.persistQuery(query).catch(() => undefined);
   patchedQueries.clear();
 }
 
@@ -58,6 +69,7 @@ queryClient.getQueryCache().subscribe((event) => {
 AppState.addEventListener('change', writePatchedQueries);
 
 onSessionEnd(() => {
+  persisters = createSessionPersisters();
   patchedQueries.clear();
   void deviceStorage.removeAllItems();
 });

@@ -29,3 +29,15 @@ export function onSessionEnd(listener: () => void): void {
     if (previous.credentials && previous.credentials.userId !== credentials?.userId) listener();
   });
 }
+
+let sessionController = new AbortController();
+
+onSessionEnd(() => {
+  sessionController.abort();
+  sessionController = new AbortController();
+});
+
+/** Aborts when the current session ends. Work that outlives it must discard its result. */
+export function getSessionSignal(): AbortSignal {
+  return sessionController.signal;
+}

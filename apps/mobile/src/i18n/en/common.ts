@@ -18,6 +18,7 @@ export const common = {
   },
   errors: {
     title: "That didn't load",
+    sessionEnded: 'You were signed out before that finished.',
     unexpected: 'Something went wrong. Please try again.',
     unreachable: "Can't reach Roamwell. Check your connection and try again.",
   },

@@ -27,17 +27,20 @@ export function useUpdateDog(id: string): DogMutation<DogUpdate> {
 
 function uploadPhoto(
   id: string,
-  { file, uri, mimeType = 'image/jpeg' }: ImagePickerAsset,
+  { file, fileSize, uri, mimeType = 'image/jpeg' }: ImagePickerAsset,
 ): Promise<Dog> {
   const data = new FormData();
   // Browsers provide a `File`; React Native's `FormData` streams from a file URI.
   data.append('photo', file ?? ({ uri, name: 'photo', type: mimeType } as unknown as Blob));
-  return sendRequest({
-    method: 'PUT',
-    url: buildPath(DOG_PHOTO_PATH, { id }),
-    headers: { 'Content-Type': 'multipart/form-data' },
-    data,
-  });
+  return sendRequest(
+    {
+      method: 'PUT',
+      url: buildPath(DOG_PHOTO_PATH, { id }),
+      headers: { 'Content-Type': 'multipart/form-data' },
+      data,
+    },
+    { transferBytes: fileSize },
+  );
 }
 
 export function useChangePhoto(id: string): DogMutation<PhotoChange> {

@@ -1,6 +1,17 @@
+import { fenceEndpoints } from '@roamwell/contracts/fences';
+
+import { callApi } from '@/src/services/apiClient';
 import { queryClient } from '@/src/services/queryClient';
 
-import { cacheFence, cacheFenceSyncs, getFencesQueryOptions, requestFences } from './fenceCache';
+import {
+  cacheFence,
+  cacheFenceSyncs,
+  fetchFences,
+  getFencesQueryOptions,
+  requestFences,
+} from './fenceCache';
+
+jest.mock('@/src/services/apiClient', () => ({ callApi: jest.fn() }));
 
 const { queryKey } = getFencesQueryOptions('household');
 
@@ -46,4 +57,21 @@ test('ignores a list that was requested before an upload', async () => {
   resolveList([buildFence(1, 'synced')]);
   await refetch;
   expect(queryClient.getQueryData(queryKey)).toEqual([buildFence(2, 'pending')]);
+});
+
+test.each([
+  ['an acknowledgement', 0, [buildFence(2, 'synced')]],
+  ['a deletion', 0, []],
+  ['an edit', 1, [buildFence(3, 'pending')]],
+  ['a new fence', 1, [buildFence(2, 'pending'), { ...buildFence(1, 'pending'), id: 'new' }]],
+])('a refetch after %s downloads polygons %i times', async (_name, expectedCount, syncs) => {
+  const polygon = [[1, 2]];
+  const fences = syncs.map((sync) => ({ ...sync, polygon }));
+  const listFences = jest.fn(() => fences);
+  jest.mocked(callApi).mockImplementation(async (endpoint) => ({
+    items: endpoint === fenceEndpoints.listFences ? listFences() : syncs,
+  }));
+  queryClient.setQueryData(queryKey, [{ ...buildFence(2, 'pending'), polygon }]);
+  expect(await fetchFences('household')).toEqual(fences);
+  expect(listFences).toHaveBeenCalledTimes(expectedCount);
 });

@@ -5,6 +5,9 @@ import { callApi } from '@/src/services/apiClient';
 import { queryClient } from '@/src/services/queryClient';
 import { offlinePersister } from '@/src/services/queryPersistence';
 
+/** The size of a list is unknown until it arrives. This allows 2 min. */
+const LIST_TRANSFER_BYTES = 420_000;
+
 type SyncsByFenceId = Map<string, FenceSync>;
 
 /** One entry per request in flight: the sync events that arrived since it was sent. */
@@ -37,10 +40,21 @@ export async function requestFences(sendRequest: () => Promise<Fence[]>): Promis
   }
 }
 
+/** Downloads polygons only when the server has a fence version that the cache lacks. */
 export function fetchFences(householdId: string): Promise<Fence[]> {
-  return requestFences(
-    async () => (await callApi(fenceEndpoints.listFences, { query: { householdId } })).items,
-  );
+  const input = { query: { householdId } };
+  return requestFences(async () => {
+    const { items } = await callApi(fenceEndpoints.listFenceSyncs, input);
+    const syncs: SyncsByFenceId = new Map(items.map((sync) => [sync.id, sync]));
+    const cachedFences = queryClient.getQueryData<Fence[]>(getFencesKey(householdId)) ?? [];
+    const currentFences = cachedFences.filter(
+      ({ id, version }) => version === syncs.get(id)?.version,
+    );
+    if (currentFences.length === syncs.size)
+      return currentFences.map((fence) => mergeSync(fence, syncs));
+    return (await callApi(fenceEndpoints.listFences, input, { transferBytes: LIST_TRANSFER_BYTES }))
+      .items;
+  });
 }
 
 export function getFencesQueryOptions(

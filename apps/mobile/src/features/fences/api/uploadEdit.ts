@@ -7,6 +7,9 @@ import type { UploadResult } from '../outbox/createOutbox';
 import { computeChecksum, type FenceEdit } from '../outbox/fenceEdits';
 import { cacheFence, fetchFences, requestFences } from './fenceCache';
 
+/** A vertex is about 27 bytes of JSON, and the response repeats it. */
+const TRANSFER_BYTES_PER_VERTEX = 54;
+
 /** The server's copy after a request, and whether it holds the edit. */
 type ServerState = { fence: Fence | undefined; isApplied: boolean };
 
@@ -28,11 +31,16 @@ async function sendContent(
   content: FenceContent,
   version: number | null,
 ): Promise<ServerState> {
+  const options = { transferBytes: content.polygon.length * TRANSFER_BYTES_PER_VERTEX };
   try {
     const [fence] = await requestFences(async () => [
       await (version === null
-        ? callApi(fenceEndpoints.createFence, { body: { ...content, id, householdId } })
-        : callApi(fenceEndpoints.updateFence, { params: { id }, body: { ...content, version } })),
+        ? callApi(fenceEndpoints.createFence, { body: { ...content, id, householdId } }, options)
+        : callApi(
+            fenceEndpoints.updateFence,
+            { params: { id }, body: { ...content, version } },
+            options,
+          )),
     ]);
     // A repeated create returns the stored fence, whatever its content.
     const isApplied = version !== null || computeChecksum(fence) === computeChecksum(content);

@@ -1,6 +1,12 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { completeEdit, type EditFailure, failEdit, type FenceEdit } from './fenceEdits';
+import {
+  completeEdit,
+  type EditFailure,
+  failEdit,
+  type FenceEdit,
+  findNextEdit,
+} from './fenceEdits';
 
 const STORAGE_KEY = 'roamwell.fenceOutbox.v1';
 const MIN_RETRY_DELAY_MS = 1000;
@@ -69,10 +75,6 @@ export function createOutbox({ storage, uploadEdit }: OutboxDependencies): Outbo
     }
   }
 
-  function findNextEdit(): FenceEdit | undefined {
-    return store.getState().edits.find(({ failure }) => !failure);
-  }
-
   async function flushEdits(): Promise<void> {
     await restoreEdits();
     if (activeFlush) return;
@@ -80,15 +82,17 @@ export function createOutbox({ storage, uploadEdit }: OutboxDependencies): Outbo
     activeFlush = new AbortController();
     const { signal } = activeFlush;
 
-    for (let edit = findNextEdit(); edit; edit = findNextEdit()) {
+    // An edit that keeps timing out must not block those of unrelated fences.
+    const deferredEditIds = new Set<string>();
+    while (true) {
+      const edit = findNextEdit(store.getState().edits, deferredEditIds);
+      if (!edit) break;
       const result = await uploadEdit(edit, signal).catch(() => null);
       if (signal.aborted) return;
       if (!result) {
-        retryTimer = setTimeout(flushEdits, retryDelayMs);
-        retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
-        break;
+        deferredEditIds.add(edit.id);
+        continue;
       }
-      retryDelayMs = MIN_RETRY_DELAY_MS;
       const { edits } = store.getState();
       await writeEdits(
         'failure' in result
@@ -98,6 +102,12 @@ export function createOutbox({ storage, uploadEdit }: OutboxDependencies): Outbo
       if (signal.aborted) return;
     }
     activeFlush = undefined;
+    if (deferredEditIds.size === 0) {
+      retryDelayMs = MIN_RETRY_DELAY_MS;
+      return;
+    }
+    retryTimer = setTimeout(flushEdits, retryDelayMs);
+    retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
   }
 
   return {

@@ -42,6 +42,23 @@ function areRelated(first: FenceEdit, second: FenceEdit): boolean {
   return first.parentIds.includes(second.fenceId) || second.parentIds.includes(first.fenceId);
 }
 
+/** The first queued edit that is not deferred and has no earlier edit of its fence, parent or child. */
+export function findNextEdit(
+  edits: FenceEdit[],
+  deferredEditIds: Set<string>,
+): FenceEdit | undefined {
+  const queuedEdits = edits.filter(({ failure }) => !failure);
+  return queuedEdits.find(
+    (edit, index) =>
+      !deferredEditIds.has(edit.id) &&
+      !queuedEdits
+        .slice(0, index)
+        .some(
+          (earlierEdit) => earlierEdit.fenceId === edit.fenceId || areRelated(earlierEdit, edit),
+        ),
+  );
+}
+
 /**
  * Coalesces `edit` with the fence's previous edit, unless an edit of its parent or child lies
  * between them: the server checks containment at each step, so those keep their order.

@@ -195,6 +195,22 @@ test.each([429, 503, null])('retries by itself after status %s, in order', async
   expect(getStoredFences()).toMatchObject([{ name: 'First' }, { name: 'Second' }]);
 });
 
+test('uploads past an edit that always times out, except for its child', async () => {
+  transport.mockImplementation((...request) =>
+    request[1].body.name === 'Ranch' ? rejectAsUnreachable() : sendToServer(...request),
+  );
+  await saveChild(await saveDraft({ name: 'Ranch' }));
+  await saveDraft({ name: 'Garden' });
+  await waitFor(() => expect(getEdits()).toMatchObject([{ failure: null }, { failure: null }]));
+  expect(getStoredFences()).toMatchObject([{ name: 'Garden' }]);
+  await reconnectNetwork();
+  expect(getStoredFences()).toMatchObject([
+    { name: 'Garden' },
+    { name: 'Ranch' },
+    { name: 'Pond' },
+  ]);
+});
+
 test('keeps the draft of a refused edit and uploads the next', async () => {
   transport.mockRejectedValueOnce(
     new ApiError(403, { code: 'forbidden', message: 'Only the owner can do that' }),
