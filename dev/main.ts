@@ -18,7 +18,7 @@ function formatSummary({ host, appPort }: DevSettings, stack: DevStack): string 
   const unclaimedCollars = stack.fleet.listCollars().filter(({ dogId }) => !dogId);
   const rows = [
     ['App', `http://${publicHost}:${appPort}`],
-    ...(isLoopbackHost(host) ? [] : [['App on a phone', `exp://${publicHost}:${appPort}`]]),
+    ...(isLoopbackHost(host) ? [] : [['Expo Go (Android)', `exp://${publicHost}:${appPort}`]]),
     ['Collar console', `http://${publicHost}:${stack.consolePort}`],
     ['API', `http://${publicHost}:${stack.apiPort}`],
     ['MQTT', `mqtt://${publicHost}:${stack.mqttPort}`],

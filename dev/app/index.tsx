@@ -1,8 +1,6 @@
 import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
-import Constants from 'expo-constants';
-import { Platform } from 'react-native';
 
 import { AppRoot } from '@/src/AppRoot';
 import type { AppServices } from '@/src/services/appServices';
@@ -11,8 +9,8 @@ import { FARM_ORIGIN } from '../demo-farm/layout';
 import { createFakePushReceiver } from './fakePushReceiver';
 
 // The dev servers run on the machine that served this bundle, which on a phone is not localhost.
-const { hostname } =
-  Platform.OS === 'web' ? window.location : new URL(`http://${Constants.expoConfig?.hostUri}`);
+// There, @expo/metro-runtime sets `window.location` to Metro's address.
+const { hostname } = window.location;
 const consoleHost = `${hostname}:${process.env.EXPO_PUBLIC_CONSOLE_PORT}`;
 
 const services: AppServices = {

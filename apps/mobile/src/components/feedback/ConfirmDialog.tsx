@@ -5,6 +5,7 @@ import { create } from 'zustand';
 import { ModalSheet } from '@/src/components/layout/ModalSheet';
 import { Button } from '@/src/components/ui/Button';
 import { Text } from '@/src/components/ui/Text';
+import { onSessionEnd } from '@/src/services/session';
 
 type Confirmation = {
   title: string;
@@ -23,6 +24,8 @@ function closeDialog(isConfirmed: boolean): void {
   useConfirmationStore.getState().confirmation?.resolve(isConfirmed);
   useConfirmationStore.setState({ confirmation: null });
 }
+
+onSessionEnd(() => closeDialog(false));
 
 /** Resolves to true when the user confirms. Close any open `ModalSheet` first. */
 export function confirmAction(confirmation: Confirmation): Promise<boolean> {

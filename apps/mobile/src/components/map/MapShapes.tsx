@@ -27,6 +27,11 @@ function convertVertices(vertices: Vertex[]): LatLng[] {
   return vertices.map(([latitude, longitude]) => ({ latitude, longitude }));
 }
 
+/** On iOS, a polygon that moves among its siblings loses its path, so their order must be stable. */
+function sortById(polygons: MapPolygon[] = []): MapPolygon[] {
+  return [...polygons].sort((first, second) => (first.id < second.id ? -1 : 1));
+}
+
 const PolygonShape = memo(function PolygonShape({ shape }: { shape: MapPolygon }) {
   const layer = useContext(MapLayerContext);
   // Android throws on a polygon without vertices.
@@ -88,7 +93,7 @@ export const MapShapes = memo(function MapShapes({
 }: MapShapesProps): ReactElement {
   return (
     <>
-      {polygons?.map((shape) => (
+      {sortById(polygons).map((shape) => (
         <PolygonShape key={shape.id} shape={shape} />
       ))}
       {circles?.map((shape) => (

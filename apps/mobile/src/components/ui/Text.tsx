@@ -3,6 +3,9 @@ import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 
 import { type Tone, typography, useColors } from '@/src/theme';
 
+/** The 200% that WCAG requires. iOS goes to 357%, at which a header and footer fill the screen. */
+export const MAX_FONT_SIZE_MULTIPLIER = 2;
+
 type Props = TextProps & {
   variant?: keyof typeof typography;
   tone?: Tone;
@@ -23,6 +26,7 @@ export function Text({
   const color = tone ? colors.tones[tone].foreground : plainColor;
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
       {...props}
       style={[
         styles.text,

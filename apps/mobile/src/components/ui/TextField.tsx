@@ -7,6 +7,7 @@ import { createThemedStyles, spacing, typography, useColors } from '@/src/theme'
 import { Field, type FieldProps, useInputFrameStyles } from './Field';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
+import { MAX_FONT_SIZE_MULTIPLIER } from './Text';
 
 export type TextFieldProps = TextInputProps &
   FieldProps & {
@@ -48,6 +49,7 @@ export function TextField({
         {icon && <Icon name={icon} />}
         <TextInput
           aria-label={label}
+          maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
           placeholderTextColor={colors.textSecondary}
           {...(isPassword && {
             autoCapitalize: 'none',

@@ -12,6 +12,9 @@ import { useSessionStore } from '@/src/services/session';
 
 import { LiveUpdates } from './LiveUpdates';
 
+/** On iOS 26 a rightward drag anywhere goes back by default, even on a slider, chart or map. */
+const SCREEN_OPTIONS = { fullScreenGestureEnabled: false, headerShown: false };
+
 export function SignedInLayout(): ReactElement {
   const { credentials } = useSessionStore();
   const accountQuery = useAccountQuery();
@@ -30,7 +33,7 @@ export function SignedInLayout(): ReactElement {
     <AccountContext value={accountQuery.data}>
       <LiveUpdates />
       <IncidentBannerLayout>
-        <Stack screenOptions={{ headerShown: false }} />
+        <Stack screenOptions={SCREEN_OPTIONS} />
       </IncidentBannerLayout>
     </AccountContext>
   );
