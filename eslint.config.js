@@ -5,6 +5,12 @@ import typescriptEslint from 'typescript-eslint';
 const APP_FILES = ['apps/mobile/**/*.{ts,tsx}', 'dev/app/**/*.{ts,tsx}'];
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'apps/mobile/test/**', '*.config.ts'];
 
+/** Node and browsers have these, so no test would notice that Hermes lacks them. */
+const MISSING_HERMES_API_SELECTORS = [
+  '[property.name=/^(toSorted|toRelative|toRelativeCalendar|toHuman)$/]',
+  '[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+];
+
 export default defineConfig([
   globalIgnores(['**/dist', '**/.expo', '**/.cache', '**/expo-env.d.ts', 'test-results']),
   {
@@ -27,6 +33,19 @@ export default defineConfig([
       eqeqeq: 'error',
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: [...APP_FILES, 'packages/**/*.ts'],
+    ignores: [...TEST_FILES, '**/*.web.{ts,tsx}'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...MISSING_HERMES_API_SELECTORS.map((selector) => ({
+          selector: `MemberExpression${selector}`,
+          message: 'Hermes lacks this API, or the Intl class that it needs.',
+        })),
+      ],
     },
   },
   {

@@ -29,10 +29,14 @@ const config: ExpoConfig = {
     },
     // The cache holds the positions of dogs and homes, and the server restores all of it.
     allowBackup: false,
-    // Expo's template and libraries request these; the system photo picker needs none.
+    // Expo's template and libraries request these for features that the app does not use.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+      'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
   web: { output: 'single', favicon: './assets/favicon.png', lang: 'en', themeColor: BRAND_COLOR },
@@ -73,8 +77,11 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
+    // Mods run in reverse order, so this precedes the plugin that it corrects.
+    './plugins/withoutPushEntitlement.ts',
     ['expo-notifications', { color: BRAND_COLOR, icon: './assets/notification-icon.png' }],
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
+    './plugins/withRequiredMapKeys.ts',
     [
       'react-native-maps',
       {

@@ -4,4 +4,20 @@ const config = getDefaultConfig(__dirname);
 // The browser's QR decoder is a WebAssembly file that ships as an asset.
 config.resolver.assetExts.push('wasm');
 
+// The address is inlined into the bundle, and release builds refuse cleartext HTTP.
+const { getTransformOptions } = config.transformer;
+config.transformer.getTransformOptions = (entryFiles, options, getDependencies) => {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+  if (
+    !options.dev &&
+    ['ios', 'android'].includes(options.platform) &&
+    !apiUrl.startsWith('https://')
+  ) {
+    throw new Error(
+      `EXPO_PUBLIC_API_URL must be the API's https:// address for a production ${options.platform} bundle; got "${apiUrl}"`,
+    );
+  }
+  return getTransformOptions(entryFiles, options, getDependencies);
+};
+
 module.exports = config;
