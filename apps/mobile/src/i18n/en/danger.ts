@@ -65,7 +65,13 @@ export const danger = {
       off: {
         chip: 'Feedback off',
         title: 'Fence feedback is off',
-        message: "The collar reports that it isn't giving any, as when paused or charging.",
+        message:
+          'Recall and Stay turn it off for up to a minute. It is also off while paused or charging.',
+      },
+      lastReportedOff: {
+        chip: 'Not confirmed',
+        title: 'Fence feedback was last reported off',
+        message: "The collar hasn't been heard from since, so it may be back on.",
       },
       resumePending: {
         chip: 'Resume pending',

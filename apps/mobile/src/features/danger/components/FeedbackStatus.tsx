@@ -15,6 +15,7 @@ const APPEARANCES: Record<FeedbackState, { icon: IconName; tone: Tone }> = {
   lowered: { icon: 'volume-medium-outline', tone: 'rest' },
   notLowered: { icon: 'alert-circle-outline', tone: 'error' },
   off: { icon: 'volume-mute-outline', tone: 'neutral' },
+  lastReportedOff: { icon: 'time-outline', tone: 'warning' },
   resumePending: { icon: 'time-outline', tone: 'warning' },
   loweredUntilInside: { icon: 'volume-medium-outline', tone: 'rest' },
   restorePending: { icon: 'time-outline', tone: 'warning' },

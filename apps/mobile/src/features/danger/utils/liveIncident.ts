@@ -22,6 +22,7 @@ export type FeedbackState =
   | 'lowered'
   | 'notLowered'
   | 'off'
+  | 'lastReportedOff'
   | 'resumePending'
   | 'loweredUntilInside'
   | 'restorePending'
@@ -74,11 +75,12 @@ export function getFeedbackState(
     feedbackModeAt && Date.parse(feedbackModeAt) > endsAtMs - DANGER_DURATION_MS;
   const confirmedMode = hasLaterReport ? feedbackMode : 'toneOnly';
 
-  if (confirmedMode === 'off') return 'off';
-  if (phase === 'danger') return confirmedMode === 'normal' ? 'notLowered' : 'lowered';
-  if (confirmedMode === 'normal') return 'restored';
-  if (nowMs < endsAtMs && collarSync?.pendingChanges.includes('dangerResume'))
+  if (confirmedMode === 'normal') return phase === 'danger' ? 'notLowered' : 'restored';
+  if (phase !== 'danger' && nowMs < endsAtMs && collarSync?.pendingChanges.includes('dangerResume'))
     return 'resumePending';
+  // Recall and Stay turn feedback off for at most 60 s, so that report does not outlast a silence.
+  if (confirmedMode === 'off') return isCollarSilent(status, nowMs) ? 'lastReportedOff' : 'off';
+  if (phase === 'danger') return 'lowered';
   return getAwayZone(status) ? 'loweredUntilInside' : 'restorePending';
 }
 
