@@ -5,7 +5,7 @@ import { getPosition } from '../support/coordinates';
 import { getTimestamp } from '../support/trackedDog';
 import { advanceClocks, createFencedDog, getBanner, sendFeedbackMode } from './support/danger';
 import { expect, expectAccessibleScreen, test } from './support/fixtures';
-import { createLocatedDog, getDogRow } from './support/liveMap';
+import { createLocatedDog, getDogPin, getDogRow } from './support/liveMap';
 import { openApp } from './support/openApp';
 import { insertMembership } from '@roamwell/api/repositories/households';
 
@@ -153,6 +153,48 @@ test('words a late event, weak GPS, a silent collar and unlowered feedback diffe
   await expect(facts).toContainText(/Collar silent for 1 min.*Last seen inside.*SpeedUnknown/);
   await sendFeedbackMode(server, collar, 'normal');
   await expect(page.getByTestId('feedback-mode')).toHaveText('Not lowered');
+});
+
+test('does not let the "off" of a Stay hide an unconfirmed Resume or outlast a silence', async ({
+  page,
+  server,
+  owner,
+}) => {
+  const { collar } = await createFencedDog(server, owner);
+  await collar.sendDanger();
+  await openApp(page, owner);
+  await getBanner(page).click();
+  await sendFeedbackMode(server, collar, 'off');
+  await expect(page.getByTestId('feedback-mode')).toHaveText('Feedback off');
+  await advanceClocks(page, server, MINUTE_MS);
+  await expect(page.getByText('Fence feedback was last reported off')).toBeVisible();
+  await getButton(page, 'Resume').click();
+  await expect(page.getByText('Resume not confirmed yet')).toBeVisible();
+});
+
+test('keeps the banner below the status bar, and the fleeing dog uncovered, on a small phone', async ({
+  page,
+  server,
+  owner,
+}) => {
+  const { collar } = await createFencedDog(server, owner);
+  await page.setViewportSize({ width: 320, height: 568 });
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 20 } });
+  await openApp(page, owner);
+  await expect(getChip(page)).toHaveText('Inside');
+  await collar.sendDanger();
+  await expect(getChip(page)).toHaveText('Danger');
+  await collar.sendFix(getPosition(150, 50));
+  await expect(getDogRow(page, 'Biscuit')).toContainText('Outside');
+
+  expect(await getBanner(page).boundingBox()).toMatchObject({ y: 20 });
+  await expect(async () => {
+    const pinBox = await getDogPin(page, 'Biscuit').boundingBox();
+    const buttonBox = await getButton(page, 'Show my location').boundingBox();
+    expect(pinBox.x + pinBox.width).toBeLessThanOrEqual(buttonBox.x);
+  }).toPass({ timeout: 10_000 });
+  await expect(page.getByText(/^Biscuit left/)).toBeHidden({ timeout: 1000 });
 });
 
 test("keeps every household's countdown across restarts and offline, on a wrong phone clock", async ({

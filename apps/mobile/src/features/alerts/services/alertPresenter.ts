@@ -1,7 +1,7 @@
 import { type Alert, alertEndpoints, getReturnTime } from '@roamwell/contracts/alerts';
 import { AppState } from 'react-native';
 
-import { showToast } from '@/src/components/feedback/Toasts';
+import { hideToast, showToast } from '@/src/components/feedback/Toasts';
 import { i18n } from '@/src/i18n';
 import { callApi } from '@/src/services/apiClient';
 import { onSessionEnd } from '@/src/services/session';
@@ -17,7 +17,7 @@ const DUPLICATE_WINDOW_MS = 60_000;
 
 const presentationTimesMs = new Map<string, number>();
 const toastSuppressors = new Set<(alert: Alert) => boolean>();
-let lastToast: { priority: number; endMs: number } | undefined;
+let lastToast: { alert: Alert; priority: number; endMs: number } | undefined;
 
 onSessionEnd(() => {
   presentationTimesMs.clear();
@@ -36,6 +36,10 @@ export function wasAlertPresented(alertId: string): boolean {
 /** For a view that shows the alerts matching `isDisplayed` itself. Returns a function that undoes it. */
 export function suppressToasts(isDisplayed: (alert: Alert) => boolean): () => void {
   toastSuppressors.add(isDisplayed);
+  if (lastToast && Date.now() < lastToast.endMs && isDisplayed(lastToast.alert)) {
+    lastToast = undefined;
+    hideToast();
+  }
   return () => void toastSuppressors.delete(isDisplayed);
 }
 
@@ -53,7 +57,7 @@ function showAlertToast(alert: Alert, openAlert: AlertHandler): boolean {
   if (AppState.currentState === 'background') return false;
   if ([...toastSuppressors].some((isDisplayed) => isDisplayed(alert))) return true;
   if (lastToast && priority < lastToast.priority && Date.now() < lastToast.endMs) return false;
-  lastToast = { priority, endMs: Date.now() + TOAST_DURATION_MS };
+  lastToast = { alert, priority, endMs: Date.now() + TOAST_DURATION_MS };
   const action = { label: i18n.t('view', { ns: 'alerts' }), onPress: () => openAlert(alert) };
   showToast({ icon, tone, title: alert.title, message: alert.message, action }, TOAST_DURATION_MS);
   return true;

@@ -1,13 +1,18 @@
 import { type ReactElement, useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { OfflineBanner } from '@/src/components/feedback/OfflineBanner';
 import { Screen } from '@/src/components/layout/Screen';
 import { centerCamera, NO_PADDING, WORLD_CAMERA } from '@/src/components/map/camera';
 import { MapView } from '@/src/components/map/MapView';
 import type { MapViewHandle } from '@/src/components/map/MapView.types';
+import {
+  useToastSuppression,
+  ZONE_ALERT_KINDS,
+} from '@/src/features/alerts/hooks/useToastSuppression';
 import { TriggerPins } from '@/src/features/danger/components/TriggerPins';
+import { useBannerHeight } from '@/src/features/danger/hooks/useBannerHeight';
 import { useDogsByUrgency } from '@/src/features/danger/hooks/useDogsByUrgency';
 import { useFencePolygons } from '@/src/features/fences/hooks/useFencePolygons';
 import { useAccount, useHousehold } from '@/src/features/household/hooks/useAccount';
@@ -18,7 +23,7 @@ import { AppHeader } from '@/src/features/shell/components/AppHeader';
 import { useIsShortWindow } from '@/src/hooks/useIsShortWindow';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import { useAppServices } from '@/src/services/appServices';
-import { shadow, spacing } from '@/src/theme';
+import { shadow, spacing, TOUCH_TARGET_SIZE } from '@/src/theme';
 
 import { CameraButtons } from '../components/CameraButtons';
 import { CameraController } from '../components/CameraController';
@@ -32,8 +37,10 @@ import { useDogLink } from '../hooks/useDogLink';
 import { type CameraMode, setMapFocus, useMapFocus } from '../stores/useMapFocusStore';
 import { rememberCamera, useMapViewStore } from '../stores/useMapViewStore';
 
-/** With less of the map in view, the camera buttons form a row. */
+/** With less of the map in view, the camera buttons form rows of two. */
 const BUTTON_COLUMN_HEIGHT = 180;
+/** With less of the window left below the incident banners, the map takes the header's space. */
+const MIN_HEIGHT_WITH_HEADER = 568;
 
 export function MapScreen(): ReactElement {
   const { t } = useTranslation('liveMap');
@@ -53,6 +60,9 @@ export function MapScreen(): ReactElement {
   const [sheetHeight, setSheetHeight] = useState(0);
   const [searchResult, setSearchResult] = useState<SearchResult>();
   const isShortWindow = useIsShortWindow();
+  const bannerHeight = useBannerHeight();
+  const heightBelowBanners = useWindowDimensions().height - bannerHeight;
+  const hasHeader = bannerHeight === 0 || heightBelowBanners >= MIN_HEIGHT_WITH_HEADER;
 
   const selectedDog =
     dogs.find(({ id }) => id === focus.dogId) ??
@@ -60,6 +70,11 @@ export function MapScreen(): ReactElement {
     dogs.at(0);
   const trailDogs = dogs.filter(
     (dog) => dog.collarId && (dog === selectedDog || endangeredDogIds.includes(dog.id)),
+  );
+  // In a short window the toast would cover the fleeing dog, whose row shows the same zone.
+  useToastSuppression(
+    endangeredDogIds.find((id) => isShortWindow && id === selectedDog?.id),
+    ZONE_ALERT_KINDS,
   );
   const followDog = useCallback(
     (dogId: string) => setMapFocus(householdId, { dogId, cameraMode: 'follow' }),
@@ -76,7 +91,7 @@ export function MapScreen(): ReactElement {
     bottom: footerHeight + (selectedDog ? sheetHeight : 0),
   };
   const visibleHeight = (size?.height ?? 0) - padding.top - padding.bottom;
-  const flexDirection = visibleHeight < BUTTON_COLUMN_HEIGHT ? 'row' : 'column';
+  const buttonLayout = visibleHeight < BUTTON_COLUMN_HEIGHT && styles.cameraButtonRows;
 
   function showSearchResult(result: SearchResult): void {
     setSearchResult(result);
@@ -94,7 +109,7 @@ export function MapScreen(): ReactElement {
     </View>
   );
   return (
-    <Screen header={<AppHeader />} isScrollable={false} isTab>
+    <Screen header={hasHeader && <AppHeader />} isScrollable={false} isTab>
       <View onLayout={handleLayout} style={styles.area} testID="map-area">
         <MapView
           initialCamera={initialMapCamera}
@@ -133,7 +148,7 @@ export function MapScreen(): ReactElement {
 
         {size && selectedDog && (
           <>
-            <View style={[styles.cameraButtons, { bottom: padding.bottom, flexDirection }]}>
+            <View style={[styles.cameraButtons, buttonLayout, { bottom: padding.bottom }]}>
               <CameraButtons
                 cameraMode={focus.cameraMode}
                 dog={selectedDog}
@@ -165,6 +180,13 @@ export function MapScreen(): ReactElement {
 const styles = StyleSheet.create({
   area: { flex: 1, overflow: 'hidden' },
   banner: { marginTop: spacing.sm, ...shadow.floating },
+  // A row of three would reach the followed pin in the center of a narrow map.
+  cameraButtonRows: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    width: 2.5 * TOUCH_TARGET_SIZE,
+  },
   cameraButtons: {
     gap: spacing.sm,
     marginBottom: spacing.xl,

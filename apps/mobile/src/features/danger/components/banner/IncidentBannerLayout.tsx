@@ -14,6 +14,7 @@ import { useServerNow } from '@/src/hooks/useServerNow';
 import { getServerNowMs } from '@/src/services/serverClock';
 import { useColors } from '@/src/theme';
 
+import { BannerHeightContext } from '../../hooks/useBannerHeight';
 import { useOpenIncidents } from '../../hooks/useIncidents';
 import { getLiveIncident, type LiveIncident, type ZoneStatus } from '../../utils/liveIncident';
 import { PHASE_TONES } from '../IncidentHeadline';
@@ -125,7 +126,7 @@ export function IncidentBannerLayout({ children }: PropsWithChildren): ReactElem
         </View>
       )}
       <SafeAreaInsetsContext value={topPhase ? insetsBelowBanner : insets}>
-        {children}
+        <BannerHeightContext value={listHeight}>{children}</BannerHeightContext>
       </SafeAreaInsetsContext>
     </View>
   );

@@ -1,8 +1,8 @@
 import type { AlertKind } from '@roamwell/contracts/alerts';
 import type { Dog } from '@roamwell/contracts/dogs';
 import type { Incident } from '@roamwell/contracts/incidents';
-import { router, useFocusEffect } from 'expo-router';
-import { type ReactElement, useCallback } from 'react';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -10,7 +10,10 @@ import { Screen } from '@/src/components/layout/Screen';
 import { Section } from '@/src/components/layout/Section';
 import { ListCard } from '@/src/components/ui/Card';
 import { ListRow } from '@/src/components/ui/ListRow';
-import { suppressToasts } from '@/src/features/alerts/services/alertPresenter';
+import {
+  useToastSuppression,
+  ZONE_ALERT_KINDS,
+} from '@/src/features/alerts/hooks/useToastSuppression';
 import { QuickCommands } from '@/src/features/commands/components/QuickCommands';
 import { useAccount, useHousehold } from '@/src/features/household/hooks/useAccount';
 import { IconText } from '@/src/features/live-map/components/IconText';
@@ -28,7 +31,7 @@ import { ResponseActions } from './ResponseActions';
 import { ResumeControl } from './ResumeControl';
 
 /** The screen shows these itself, and their toasts would cover its map. */
-const DISPLAYED_ALERT_KINDS: AlertKind[] = ['danger', 'fenceExit', 'restrictedEntry'];
+const DISPLAYED_ALERT_KINDS: AlertKind[] = ['danger', ...ZONE_ALERT_KINDS];
 
 const ADVICE_ITEMS = [
   { key: 'safety', icon: 'eye-outline' },
@@ -83,15 +86,7 @@ export function LiveIncidentView({ dog, liveIncident, incident, nowMs }: Props):
   const { t } = useTranslation('danger');
   const { incidentId, eventId, endsAt, phase } = liveIncident;
   const feedbackState = getFeedbackState(dog, liveIncident, nowMs);
-  useFocusEffect(
-    useCallback(
-      () =>
-        suppressToasts(
-          ({ dogId, kind }) => dogId === dog.id && DISPLAYED_ALERT_KINDS.includes(kind),
-        ),
-      [dog.id],
-    ),
-  );
+  useToastSuppression(dog.id, DISPLAYED_ALERT_KINDS);
 
   return (
     <Screen
