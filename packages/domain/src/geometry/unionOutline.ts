@@ -11,16 +11,22 @@ import {
 /** About 5 cm of latitude. Polygons with a narrower gap between them count as joined. */
 const SEAM_WIDTH_DEG = 4.5e-7;
 /**
- * Two rings can cross a quadratic number of times. Past this budget the remaining edges of a polygon
- * stay whole, which can understate a distance to the outline and never overstates it.
+ * Two rings can cross a quadratic number of times. Past this budget a query takes the remaining
+ * edges whole, which can understate a distance to the outline and never overstates it.
  */
-const MAX_EDGE_TEST_COUNT = 4_000_000;
+const MAX_EDGE_TEST_COUNT = 1_000_000;
+/** An outline is built in sections of this many edges, and only near the queried positions. */
+const SECTION_EDGE_COUNT = 512;
 
 type Segment = [x1: number, y1: number, x2: number, y2: number];
 type Work = { edgeTestCount: number };
 
-/** Each polygon's part of the outline, built on first use; null when that is all of its edges. */
-type Outlines = (SegmentIndex | null | undefined)[];
+/** Consecutive edges of a polygon. `outline` is their part of the outline, built on first use. */
+type Section = { coordinates: Float64Array; bounds: Bounds; outline?: SegmentIndex };
+type Outline = { neighbors: PreparedPolygon[]; sections: Section[] };
+
+/** Each polygon's part of the outline; null when that is all of its edges. */
+type Outlines = (Outline | null | undefined)[];
 
 /** Keyed by a union's first polygon. Members are identified by `bounds`, so none is retained. */
 const outlineCache = new WeakMap<PreparedPolygon, { memberBounds: Bounds[]; outlines: Outlines }>();
@@ -102,10 +108,14 @@ function getSidePositions([x1, y1, x2, y2]: Segment, fraction: number, xScale: n
   }));
 }
 
-/** The parts of the polygon's edges that do not have the union on both sides. */
-function buildOutline(polygon: PreparedPolygon, neighbors: PreparedPolygon[]): SegmentIndex {
-  const { coordinates, xScale } = polygon;
-  const work: Work = { edgeTestCount: 0 };
+/** The parts of the section's edges that do not have the union on both sides. */
+function buildOutline(
+  polygon: PreparedPolygon,
+  neighbors: PreparedPolygon[],
+  { coordinates, bounds }: Section,
+  work: Work,
+): SegmentIndex {
+  const { xScale } = polygon;
 
   function isInterior(edge: Segment, fraction: number): boolean {
     const uncoveredSides = getSidePositions(edge, fraction, xScale).filter(
@@ -139,7 +149,23 @@ function buildOutline(polygon: PreparedPolygon, neighbors: PreparedPolygon[]): S
     }
     if (start < 1) outlineCoordinates.push(...sliceSegment(edge, start, 1));
   }
-  return createSegmentIndex(new Float64Array(outlineCoordinates), polygon.bounds);
+  return createSegmentIndex(new Float64Array(outlineCoordinates), bounds);
+}
+
+function createSections(polygon: PreparedPolygon): Section[] {
+  const sections: Section[] = [];
+  for (let start = 0; start < polygon.coordinates.length; start += SECTION_EDGE_COUNT * 4) {
+    const coordinates = polygon.coordinates.subarray(start, start + SECTION_EDGE_COUNT * 4);
+    const bounds = { west: Infinity, south: Infinity, east: -Infinity, north: -Infinity };
+    for (let offset = 0; offset < coordinates.length; offset += 2) {
+      bounds.west = Math.min(bounds.west, coordinates[offset]);
+      bounds.east = Math.max(bounds.east, coordinates[offset]);
+      bounds.south = Math.min(bounds.south, coordinates[offset + 1]);
+      bounds.north = Math.max(bounds.north, coordinates[offset + 1]);
+    }
+    sections.push({ coordinates, bounds });
+  }
+  return sections;
 }
 
 function getCachedOutlines(polygons: readonly PreparedPolygon[]): Outlines {
@@ -159,15 +185,56 @@ function getOutline(
   polygons: readonly PreparedPolygon[],
   index: number,
   outlines: Outlines,
-): SegmentIndex {
+): Outline | null {
   const polygon = polygons[index];
   if (outlines[index] === undefined) {
     const neighbors = polygons.filter(
       (other) => other !== polygon && areNeighbors(polygon, other.bounds),
     );
-    outlines[index] = neighbors.length > 0 ? buildOutline(polygon, neighbors) : null;
+    outlines[index] =
+      neighbors.length > 0 ? { neighbors, sections: createSections(polygon) } : null;
   }
-  return outlines[index] ?? polygon;
+  return outlines[index];
+}
+
+/** Calls `computeDistanceM` only for the items whose bounds are nearer than the best so far. */
+function findNearestItem(
+  items: readonly { bounds: Bounds }[],
+  position: Position,
+  limitM: number,
+  computeDistanceM: (index: number, limitM: number) => number,
+): { index: number; distanceM: number } {
+  const { eastM, northM } = computeDegreeLengths(position.lat);
+  const boundsDistancesM = items.map(({ bounds }) => {
+    const lng = alignLongitude(position.lng, getCenterLongitude(bounds));
+    const gapEastM = Math.max(0, bounds.west - lng, lng - bounds.east) * eastM;
+    const gapNorthM =
+      Math.max(0, bounds.south - position.lat, position.lat - bounds.north) * northM;
+    return Math.sqrt(gapEastM * gapEastM + gapNorthM * gapNorthM);
+  });
+  const nearest = { index: -1, distanceM: limitM };
+
+  function visitItem(index: number): void {
+    if (boundsDistancesM[index] >= nearest.distanceM) return;
+    const distanceM = computeDistanceM(index, nearest.distanceM);
+    if (distanceM >= nearest.distanceM) return;
+    nearest.index = index;
+    nearest.distanceM = distanceM;
+  }
+
+  const firstIndex = boundsDistancesM.reduce(
+    (minIndex, distanceM, index) => (distanceM < boundsDistancesM[minIndex] ? index : minIndex),
+    0,
+  );
+  visitItem(firstIndex);
+  // The first item usually rules out the rest, which leaves little to sort.
+  const otherIndexes: number[] = [];
+  boundsDistancesM.forEach((distanceM, index) => {
+    if (index !== firstIndex && distanceM < nearest.distanceM) otherIndexes.push(index);
+  });
+  otherIndexes.sort((first, second) => boundsDistancesM[first] - boundsDistancesM[second]);
+  otherIndexes.forEach(visitItem);
+  return nearest;
 }
 
 /**
@@ -182,33 +249,29 @@ export function findNearestOutline(
 ): { polygonIndex: number; distanceM: number } {
   if (polygons.length === 1)
     return { polygonIndex: 0, distanceM: computeBoundaryDistanceM(polygons[0], position) };
-  const nearest = { polygonIndex: -1, distanceM: Infinity };
-  if (polygons.length === 0) return nearest;
+  if (polygons.length === 0) return { polygonIndex: -1, distanceM: Infinity };
   const outlines = isInsideUnion ? getCachedOutlines(polygons) : null;
+  const work: Work = { edgeTestCount: 0 };
 
-  const visitPolygon = (index: number): void => {
-    const segments = outlines ? getOutline(polygons, index, outlines) : polygons[index];
-    const distanceM = computeBoundaryDistanceM(segments, position);
-    if (distanceM >= nearest.distanceM) return;
-    nearest.polygonIndex = index;
-    nearest.distanceM = distanceM;
-  };
+  function computeOutlineDistanceM(polygonIndex: number, limitM: number): number {
+    const polygon = polygons[polygonIndex];
+    const outline = outlines && getOutline(polygons, polygonIndex, outlines);
+    if (!outline) return computeBoundaryDistanceM(polygon, position);
+    return findNearestItem(outline.sections, position, limitM, (sectionIndex) => {
+      const section = outline.sections[sectionIndex];
+      // A section that is reached past the budget is left for a later query to build.
+      if (work.edgeTestCount < MAX_EDGE_TEST_COUNT)
+        section.outline ??= buildOutline(polygon, outline.neighbors, section, work);
+      const segments = section.outline ?? createSegmentIndex(section.coordinates, section.bounds);
+      return computeBoundaryDistanceM(segments, position);
+    }).distanceM;
+  }
 
-  const { eastM, northM } = computeDegreeLengths(position.lat);
-  const boundsDistancesM = polygons.map(({ bounds }) => {
-    const lng = alignLongitude(position.lng, getCenterLongitude(bounds));
-    const gapEastM = Math.max(0, bounds.west - lng, lng - bounds.east) * eastM;
-    const gapNorthM =
-      Math.max(0, bounds.south - position.lat, position.lat - bounds.north) * northM;
-    return Math.sqrt(gapEastM * gapEastM + gapNorthM * gapNorthM);
-  });
-  const firstIndex = boundsDistancesM.reduce(
-    (minIndex, distanceM, index) => (distanceM < boundsDistancesM[minIndex] ? index : minIndex),
-    0,
+  const { index, distanceM } = findNearestItem(
+    polygons,
+    position,
+    Infinity,
+    computeOutlineDistanceM,
   );
-  visitPolygon(firstIndex);
-  boundsDistancesM.forEach((distanceM, index) => {
-    if (index !== firstIndex && distanceM < nearest.distanceM) visitPolygon(index);
-  });
-  return nearest;
+  return { polygonIndex: index, distanceM };
 }
