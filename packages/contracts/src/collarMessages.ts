@@ -59,12 +59,13 @@ export const uplinkMessageSchema = z.discriminatedUnion('type', [
     eventId: idSchema,
     ts: timestampSchema,
     speedMps: z.number().min(0),
-    heartRateBpm: z.number().min(0).nullish(),
-    motionStress: z.boolean().nullish(),
     /** False when Danger mode was off on the collar. */
     feedbackLowered: z.boolean(),
-    lat: latitudeSchema.nullish(),
-    lng: longitudeSchema.nullish(),
+    // An invalid optional reading becomes null, since dropping the message would lose the alert.
+    heartRateBpm: z.number().min(0).nullable().catch(null).optional(),
+    motionStress: z.boolean().nullable().catch(null).optional(),
+    lat: latitudeSchema.nullable().catch(null).optional(),
+    lng: longitudeSchema.nullable().catch(null).optional(),
   }),
   z.object({
     type: z.literal('activitySamples'),

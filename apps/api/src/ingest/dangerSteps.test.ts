@@ -93,6 +93,14 @@ describe('danger uplink', () => {
     expect((await getStatus()).danger.endsAt <= getTimestamp(server, 600)).toBe(true);
   });
 
+  it('alerts for an event whose optional readings are invalid', async () => {
+    const { owner, dog, collar, listAlertKinds } = await createTrackedDog(server);
+    await collar.sendDanger({ heartRateBpm: -1, lat: 91, lng: 181 });
+    expect(await listAlertKinds()).toEqual(['danger']);
+    const [{ events }] = await listIncidents(owner, dog);
+    expect(events).toMatchObject([{ heartRateBpm: null, position: null }]);
+  });
+
   it('runs no more statements for a fix during an incident than before it', async () => {
     const { credentials, collar } = await createTrackedDog(server);
     async function countStatements(offsetS) {
