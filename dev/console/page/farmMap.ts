@@ -21,6 +21,8 @@ type FarmMap = {
 export function createFarmMap(onClick: (position: Position) => void): FarmMap {
   const map = leaflet.map(getElement('map'), { center: FARM_ORIGIN, zoom: INITIAL_ZOOM });
   map.attributionControl.setPrefix(false);
+  // The map's height follows the collar panel, and Leaflet tracks only the window's size.
+  new ResizeObserver(() => map.invalidateSize({ pan: false })).observe(map.getContainer());
   leaflet
     .tileLayer('/tiles/{z}/{x}/{y}.svg', { maxZoom: MAX_ZOOM, attribution: 'Demo map' })
     .addTo(map);
