@@ -128,6 +128,21 @@ test('invites someone who signs up from the link, and clears their browser on re
   await memberPage.close();
 });
 
+test('keeps an invite through a sign-in by magic link', async ({ page, owner, smtpSink }) => {
+  await createDog(owner);
+  await createInvite(owner, 'sitter@roamwell.test');
+  await page.goto(await waitForLink(smtpSink));
+  await fillField(page, 'E-mail', 'sitter@roamwell.test');
+  await pressButton(page, 'No password? E-mail me a link');
+  await pressButton(page, 'Send link');
+
+  await page.goto(await waitForLink(smtpSink, 2));
+  await pressButton(page, 'Sign in');
+  await pressButton(page, "Not now, I'll use links");
+  await pressButton(page, 'Join household');
+  await expectText(page, 'Biscuit');
+});
+
 test('joins by a typed code, switches households, revokes an invite and leaves', async ({
   page,
   server,

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/src/components/feedback/Banner';
 
-import { usePendingHref } from '../hooks/usePendingLink';
+import { usePendingInviteHref } from '../hooks/usePendingLink';
 import { OpenInAppButton } from './OpenInAppButton';
 
 /** Explains why an invite link led to sign-in. Renders nothing without such a link. */
 export function PendingInviteNotice(): ReactElement | null {
   const { t } = useTranslation('auth');
-  const href = usePendingHref();
-  if (!href?.startsWith('/join')) return null;
+  const href = usePendingInviteHref();
+  if (!href) return null;
   return (
     <>
       <Banner
