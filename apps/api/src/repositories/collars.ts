@@ -25,16 +25,16 @@ export async function insertCollars(
   `.execute(db);
 }
 
-export async function findCollarSecretHash(
+export async function findCollarSecretHashes(
   db: Database,
-  collarId: string,
-): Promise<Buffer | undefined> {
-  const collar = await db
+  collarIds: string[],
+): Promise<Map<string, Buffer>> {
+  const collars = await db
     .selectFrom('collars')
-    .select('secretHash')
-    .where('id', '=', collarId)
-    .executeTakeFirst();
-  return collar?.secretHash;
+    .select(['id', 'secretHash'])
+    .where(sql<boolean>`id = ANY(${collarIds})`)
+    .execute();
+  return new Map(collars.map(({ id, secretHash }) => [id, secretHash]));
 }
 
 export function findCollarPairing(
