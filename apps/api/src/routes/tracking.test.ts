@@ -40,6 +40,22 @@ test('returns a day of 86,400 fixes in one reply, oldest first', async () => {
   expect(fixes.every(({ ts }, index) => Date.parse(ts) === startMs + index * 1000)).toBe(true);
 });
 
+test('compresses a day only for a client that accepts gzip', async () => {
+  const { owner, dog } = await createTrackedDog(server);
+  await insertFixSeries(dog, '2026-06-01', '1 minute');
+  for (const [acceptedEncodings, expectedEncoding] of [
+    ['br, gzip;q=0.5', 'gzip'],
+    ['gzip;q=0, br', null],
+    ['identity', null],
+  ]) {
+    const response = await fetch(`${server.baseUrl}/dogs/${dog.id}/fixes?date=2026-06-01`, {
+      headers: { authorization: `Bearer ${owner.token}`, 'accept-encoding': acceptedEncodings },
+    });
+    expect(response.headers.get('content-encoding')).toBe(expectedEncoding);
+    expect((await response.json()).items).toHaveLength(1440);
+  }
+});
+
 test('defaults to the local day, excludes the since time, and matches the contract', async () => {
   server.clock.setTime('2030-06-01T12:00:30Z');
   const { collar, getStatus, listFixes } = await createTrackedDog(server, 'Pacific/Auckland');
