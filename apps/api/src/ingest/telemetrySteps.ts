@@ -1,7 +1,12 @@
 import type { ReportedFix } from '@roamwell/contracts/collarMessages';
 import type { PositionFix } from '@roamwell/contracts/tracking';
 import { getEpochMinute } from '@roamwell/domain/health';
-import { getFixZone, isPlausibleTimestamp, isStorableFix } from '@roamwell/domain/tracking';
+import {
+  formatTimestamp,
+  getFixZone,
+  isPlausibleTimestamp,
+  isStorableFix,
+} from '@roamwell/domain/tracking';
 
 import { storeActivitySamples } from '../services/activitySamples';
 import { storeFeedbackEvents } from '../services/feedbackEvents';
@@ -40,7 +45,7 @@ export function filterRecords<Message extends { ts: string }>(
 
 function buildPositionFix(collarId: string, reportedFix: ReportedFix, tsMs: number): PositionFix {
   const { lat, lng, accuracyM, speedMps } = reportedFix;
-  return { id: tsMs, collarId, ts: new Date(tsMs).toISOString(), lat, lng, accuracyM, speedMps };
+  return { id: tsMs, collarId, ts: formatTimestamp(tsMs), lat, lng, accuracyM, speedMps };
 }
 
 export function recordContact({ transaction, dogs }: Batch): void {

@@ -1,6 +1,7 @@
 import type { DogState } from '@roamwell/domain/tracking';
 import { type RawBuilder, sql } from 'kysely';
 
+import { buildArray } from '../db/arrays';
 import type { Database } from '../db/database';
 import { selectFenceSetKey } from './zoneFences';
 
@@ -66,18 +67,21 @@ export async function updateDogStates(
   now: Date,
 ): Promise<void> {
   if (updates.length === 0) return;
-  // The planner assumes 100 records, and would scan the table for a small batch without this list.
   const dogIds = updates.map(({ dogId }) => dogId);
+  const states = updates.map(({ state }) => JSON.stringify(state));
+  const deadlinesMs = updates.map(({ deadlineMs }) => deadlineMs);
+  // The ANY condition lets the planner read the rows in one index scan.
   await sql`
     UPDATE dog_states
     SET state = updates.state,
       next_deadline_at = LEAST(
-        to_timestamp(updates."deadlineMs" / 1000),
+        to_timestamp(updates.deadline_ms / 1000),
         CASE WHEN next_deadline_at > ${now} THEN next_deadline_at END
       )
-    FROM json_to_recordset(${JSON.stringify(updates)})
-      AS updates ("dogId" uuid, state json, "deadlineMs" double precision)
-    WHERE dog_id = updates."dogId" AND dog_id = ANY(${dogIds})
+    FROM unnest(
+      ${buildArray('uuid', dogIds)}, ${buildArray('json', states)}, ${buildArray('float8', deadlinesMs)}
+    ) AS updates (id, state, deadline_ms)
+    WHERE dog_id = updates.id AND dog_id = ANY(${dogIds})
   `.execute(db);
 }
 

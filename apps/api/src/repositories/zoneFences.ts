@@ -10,18 +10,21 @@ type ZoneFenceRow = {
   type: FenceType;
   parentId: string | null;
   enabled: boolean;
+  configVersion: number;
   versionKey: string;
   polygon: Polygon | null;
 };
 
-const versionKey = sql<string>`concat_ws(':', fences.id, fences.version, fences.config_version)`;
+const versionKey = sql<string>`concat_ws(':', fences.id, fences.config_version)`;
 
-/** The comma-separated version keys of a household's fences, in id order. */
+/**
+ * The comma-separated config versions of a household's fences, ascending. Each save takes a new
+ * one, so they identify the set, and the index alone supplies them in order.
+ */
 export function selectFenceSetKey(householdId: RawBuilder<unknown>): RawBuilder<string> {
-  return sql`(
-    SELECT coalesce(string_agg(${versionKey}, ',' ORDER BY fences.id), '')
-    FROM fences WHERE fences.household_id = ${householdId}
-  )`;
+  return sql`array_to_string(ARRAY(
+    SELECT config_version FROM fences WHERE fences.household_id = ${householdId} ORDER BY 1
+  ), ',')`;
 }
 
 /** `polygon` is null for a fence whose version key is among `knownVersionKeys`. */
@@ -35,7 +38,7 @@ export function listZoneFences(
   `;
   return db
     .selectFrom('fences')
-    .select(['id', 'householdId', 'name', 'type', 'parentId', 'enabled'])
+    .select(['id', 'householdId', 'name', 'type', 'parentId', 'enabled', 'configVersion'])
     .select([versionKey.as('versionKey'), polygon.as('polygon')])
     .where(sql<boolean>`household_id = ANY(${householdIds})`)
     .orderBy('id')

@@ -5,7 +5,7 @@ import { LRUCache } from 'lru-cache';
 import type { ServiceContext } from '../core/context';
 import { listZoneFences } from '../repositories/zoneFences';
 
-type CachedFence = ZoneFence & { versionKey: string; vertexCount: number };
+type CachedFence = ZoneFence & { configVersion: number; versionKey: string };
 type FenceSet = { key: string; fences: CachedFence[] };
 
 const MAX_CACHED_VERTICES = 3_000_000;
@@ -17,7 +17,7 @@ const fenceSets = new LRUCache<string, FenceSet>({
   maxSize: MAX_CACHED_VERTICES,
   sizeCalculation: ({ fences }) =>
     fences.reduce(
-      (size, { vertexCount }) => size + vertexCount + ENTRY_OVERHEAD_VERTICES,
+      (size, { prepared }) => size + prepared.vertexCount + ENTRY_OVERHEAD_VERTICES,
       ENTRY_OVERHEAD_VERTICES,
     ),
 });
@@ -42,14 +42,19 @@ export async function loadZoneFences(
 
   const rows = await listZoneFences(db, staleHouseholdIds, [...knownFences.keys()]);
   for (const { householdId, polygon, ...fields } of rows) {
+    // After a leading spread, V8 would give every fence its own hidden class.
     const fence = polygon
-      ? { ...fields, prepared: preparePolygon(polygon), vertexCount: polygon.length }
+      ? { prepared: preparePolygon(polygon), ...fields }
       : knownFences.get(fields.versionKey)!;
     fencesByHousehold.get(householdId)!.push(fence);
   }
   for (const householdId of staleHouseholdIds) {
     const fences = fencesByHousehold.get(householdId)!;
-    fenceSets.set(householdId, { key: fences.map((fence) => fence.versionKey).join(), fences });
+    const versions = fences.map(({ configVersion }) => configVersion);
+    fenceSets.set(householdId, {
+      key: versions.sort((first, second) => first - second).join(),
+      fences,
+    });
   }
   return fencesByHousehold;
 }

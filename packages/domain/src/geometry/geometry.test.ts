@@ -158,7 +158,7 @@ describe('point queries', () => {
     const polygons = fc.oneof(
       fc.constantFrom(createShorelineRing(300), createStarRing(200), createSpiralRing(120)),
       fc
-        .array(fc.integer({ min: 50, max: 2000 }), { minLength: 3, maxLength: 120, size: 'max' })
+        .array(fc.integer({ min: 50, max: 2000 }), { minLength: 3, maxLength: 200, size: 'max' })
         .map((radiiM) => createRadialRing(radiiM.length, (index) => radiiM[index])),
     );
     const offsets = fc.integer({ min: -2500, max: 2500 }).map((offsetM) => offsetM + 0.37);

@@ -20,7 +20,8 @@ export function preparePolygon(polygon: readonly Vertex[]): PreparedPolygon {
     coordinates[index * 4 + 2] = xs[nextIndex];
     coordinates[index * 4 + 3] = ys[nextIndex];
   }
-  return { ...createSegmentIndex(coordinates, bounds), vertexCount };
+  // After a leading spread, V8 would give every polygon its own hidden class.
+  return { vertexCount, ...createSegmentIndex(coordinates, bounds) };
 }
 
 /** The boundary counts as inside. `work` accumulates the number of edges that were tested. */

@@ -4,7 +4,11 @@ import { type Bounds, getCenterLongitude } from './bounds';
 import { alignLongitude, computeDegreeLengths, computeDistanceM, type Position } from './geodesy';
 
 /** Up to this count, a scan is faster than a tree. */
-const MAX_SCANNED_SEGMENT_COUNT = 32;
+const MAX_SCANNED_SEGMENT_COUNT = 64;
+/** `[0, 1, ..., count - 1]` for each count, shared by every index without a tree. */
+const INDEX_RANGES = Array.from({ length: MAX_SCANNED_SEGMENT_COUNT + 1 }, (_, count) =>
+  Array.from({ length: count }, (_value, index) => index),
+);
 /** Up to this distance, the local plane is within 0.01% of the geodesic below latitude 80°. */
 const MAX_PLANAR_DISTANCE_M = 300;
 const ROUNDING_MARGIN_DEG = 1e-11;
@@ -18,17 +22,15 @@ export type SegmentIndex = {
   xScale: number;
   tree: Flatbush | null;
   /** Every segment, when there is no tree. */
-  scannedIndexes: number[];
+  scannedIndexes: readonly number[];
 };
 
 export function createSegmentIndex(coordinates: Float64Array, bounds: Bounds): SegmentIndex {
   const segmentCount = coordinates.length / 4;
   const { eastM, northM } = computeDegreeLengths((bounds.south + bounds.north) / 2);
   const xScale = eastM / northM;
-  if (segmentCount <= MAX_SCANNED_SEGMENT_COUNT) {
-    const scannedIndexes = Array.from({ length: segmentCount }, (_, index) => index);
-    return { coordinates, bounds, xScale, tree: null, scannedIndexes };
-  }
+  if (segmentCount <= MAX_SCANNED_SEGMENT_COUNT)
+    return { coordinates, bounds, xScale, tree: null, scannedIndexes: INDEX_RANGES[segmentCount] };
 
   const tree = new Flatbush(segmentCount);
   for (let offset = 0; offset < coordinates.length; offset += 4) {
@@ -49,7 +51,7 @@ export function findSegments(
   south: number,
   east: number,
   north: number,
-): number[] {
+): readonly number[] {
   if (west > bounds.east || east < bounds.west || south > bounds.north || north < bounds.south)
     return [];
   return tree ? tree.search(west * xScale, south, east * xScale, north) : scannedIndexes;
@@ -58,7 +60,7 @@ export function findSegments(
 /** The offset from (x, y) to the nearest point of the segments; `distance` is in latitude degrees. */
 function findNearestOffset(
   coordinates: Float64Array,
-  segmentIndexes: number[],
+  segmentIndexes: readonly number[],
   x: number,
   y: number,
   xScale: number,

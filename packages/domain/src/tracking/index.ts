@@ -4,4 +4,4 @@ export { createDogState, type DogEffect, type DogEvent, type DogState } from './
 export { getFixZone, isStorableFix } from './fixes';
 export { getNextDeadlineMs, reduceDogState } from './reducer';
 export { buildDogStatus, getDisplayState, getSignalProblem } from './status';
-export { clampFutureTimestamp, isPlausibleTimestamp } from './timestamps';
+export { clampFutureTimestamp, formatTimestamp, isPlausibleTimestamp } from './timestamps';

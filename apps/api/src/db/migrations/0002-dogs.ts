@@ -50,7 +50,7 @@ export const dogsMigration = `
     updated_at timestamptz NOT NULL,
     CHECK ((type = 'restricted') = (parent_id IS NOT NULL))
   );
-  CREATE INDEX ON fences (household_id, config_version);
+  CREATE UNIQUE INDEX ON fences (household_id, config_version);
   CREATE INDEX ON fences (parent_id);
 
   -- Tombstones: they name unacknowledged deletions and refuse a replayed create.
