@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { subscribe } from 'node:diagnostics_channel';
 
 import * as topicBuilders from '@roamwell/contracts/topics';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
@@ -7,16 +6,10 @@ import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { createMember, createOwner } from './support/accounts';
 import { createMonitoredDog } from './support/health';
 import { connectApp, connectClient } from './support/mqttClients';
-import { ROUTE_TABLE, sendRequest } from './support/routeTable';
+import { listTableRoutes, recordRoutes, ROUTE_TABLE, sendRequest } from './support/routeTable';
 import { startTestServer } from './support/testServer';
 
-// Fastify reports every route here, including those that the OpenAPI document hides.
-const registeredRoutes = [];
-subscribe('fastify.initialization', ({ fastify }) =>
-  fastify.addHook('onRoute', ({ method, url }) => {
-    if (method !== 'HEAD' && method !== 'OPTIONS') registeredRoutes.push(`${method} ${url}`);
-  }),
-);
+const registeredRoutes = recordRoutes();
 const server = await startTestServer();
 afterAll(() => server.close());
 
@@ -62,8 +55,7 @@ async function isMqttOperationAllowed(caller, operation) {
 }
 
 test('the tables list every route and every topic', () => {
-  const listedRoutes = ROUTE_TABLE.map(([route]) => route.split(' ', 2).join(' '));
-  expect([...new Set(listedRoutes)].sort()).toEqual(registeredRoutes.sort());
+  expect(listTableRoutes().sort()).toEqual(registeredRoutes.sort());
   expect(TOPIC_TABLE.map(([name]) => name).sort()).toEqual(Object.keys(topicBuilders).sort());
 });
 

@@ -1,16 +1,33 @@
 import { randomUUID } from 'node:crypto';
+import { subscribe } from 'node:diagnostics_channel';
 
+import type { createHttpServer } from '@roamwell/api/routes/httpServer';
 import { provisionCollars } from '@roamwell/api/services/collars';
 import { runHealthJob } from '@roamwell/api/services/healthJob';
-import { buildPath } from '@roamwell/contracts/endpoint';
+import { buildPath, type Endpoint } from '@roamwell/contracts/endpoint';
 
-import { createInvite, createMember, requestMagicToken } from './accounts';
+import { createInvite, createMember, requestMagicToken, type TestAccount } from './accounts';
 import { RAISED_REST_PLANS } from './activityPlans';
 import { createAlert } from './alerts';
 import { buildBeaconBody, createBeacon } from './beacons';
+import type { createMonitoredDog } from './health';
 import { buildPhotoForm, uploadPhoto } from './photos';
 import { createFence } from './records';
 import { buildDogBody, buildFenceBody } from './requestBodies';
+import type { TestServer } from './testServer';
+
+export type RouteFixture = Awaited<ReturnType<typeof createMonitoredDog>> & {
+  server: TestServer;
+  householdId: string;
+  caller: TestAccount;
+};
+type RouteRequest = { params?: object; query?: Record<string, string>; body?: unknown };
+type RequestBuilder = (fixture: RouteFixture) => RouteRequest | Promise<RouteRequest>;
+export type RouteRow = [
+  route: string,
+  expectedResults: Record<string, string | number>,
+  buildRequest?: RequestBuilder,
+];
 
 // The expected result per caller. `outsider` owns another household.
 const PUBLIC = { anonymous: 'ok', outsider: 'ok', member: 'ok', owner: 'ok' };
@@ -26,30 +43,33 @@ const generateSerial = () => randomUUID().slice(0, 8);
 const generateEmail = () => `${randomUUID()}@roamwell.test`;
 
 /** Makes a set-up call, and returns the body of its reply. */
-function callRoute(account, route, input) {
+async function callRoute(account: TestAccount, route: string, input: RouteRequest) {
   const [method, path] = route.split(' ');
-  return account.call({ method, path }, input);
+  return (await account.call({ method, path } as Endpoint, input)) as unknown as object;
 }
 
 // Request builders. Each runs once per caller, with the household, `server` and `caller`.
-const buildHouseholdQuery = ({ householdId }) => ({ query: { householdId } });
-const buildDogParams = ({ dog }) => ({ params: { id: dog.id } });
-const buildFenceParams = async ({ owner }) => ({ params: await createFence(owner) });
-const buildBeaconParams = async ({ owner }) => ({
+const buildHouseholdQuery = ({ householdId }: RouteFixture) => ({ query: { householdId } });
+const buildDogParams = ({ dog }: RouteFixture) => ({ params: { id: dog.id } });
+const buildFenceParams = async ({ owner }: RouteFixture) => ({ params: await createFence(owner) });
+const buildBeaconParams = async ({ owner }: RouteFixture) => ({
   params: await createBeacon(owner, { serial: generateSerial() }),
 });
-const buildAlertParams = async ({ server, dog }) => ({ params: await createAlert(server, dog) });
-const addBody = (buildRequest, body) => async (household) => ({
-  ...(await buildRequest(household)),
-  body,
+const buildAlertParams = async ({ server, dog }: RouteFixture) => ({
+  params: await createAlert(server, dog),
 });
+const addBody =
+  (buildRequest: RequestBuilder, body: unknown) => async (household: RouteFixture) => ({
+    ...(await buildRequest(household)),
+    body,
+  });
 
-async function buildIncidentParams({ collar, getStatus }) {
+async function buildIncidentParams({ collar, getStatus }: RouteFixture) {
   await collar.sendDanger();
   return { params: { id: (await getStatus()).danger.incidentId } };
 }
 
-async function buildReminderParams({ server, sendDays, listReminders }) {
+async function buildReminderParams({ server, sendDays, listReminders }: RouteFixture) {
   if ((await listReminders()).length === 0) {
     await sendDays(RAISED_REST_PLANS);
     await runHealthJob(server.context);
@@ -57,22 +77,22 @@ async function buildReminderParams({ server, sendDays, listReminders }) {
   return { params: (await listReminders())[0] };
 }
 
-async function buildNoteParams({ owner, dog }) {
+async function buildNoteParams({ owner, dog }: RouteFixture) {
   const params = { id: dog.id, noteId: randomUUID() };
   await callRoute(owner, 'PUT /dogs/:id/notes/:noteId', { params, body: NOTE_BODY });
   return { params };
 }
 
-const buildDogQuery = ({ dog }) => ({ query: { dogId: dog.id } });
-const buildPlanBody = ({ dog }) => ({
+const buildDogQuery = ({ dog }: RouteFixture) => ({ query: { dogId: dog.id } });
+const buildPlanBody = ({ dog }: RouteFixture) => ({
   body: { dogId: dog.id, kind: 'training', title: 'Recall', body: 'Practice daily' },
 });
-const buildPlanParams = async (household) => ({
+const buildPlanParams = async (household: RouteFixture) => ({
   params: await callRoute(household.owner, 'POST /plans', buildPlanBody(household)),
 });
 
-/** `[route, expected results, request builder]`. Text after the path tells a route's rows apart. */
-export const ROUTE_TABLE = [
+/** Text after the path tells a route's rows apart. */
+export const ROUTE_TABLE: RouteRow[] = [
   ['GET /healthz', PUBLIC],
   ['GET /livez', PUBLIC],
   ['GET /openapi.json', PUBLIC],
@@ -182,13 +202,15 @@ export const ROUTE_TABLE = [
   ['DELETE /fences/:id', OWNER, buildFenceParams],
   ['POST /fences/retry-sync', OWNER, ({ householdId }) => ({ body: { householdId } })],
 
-  ...[
-    ['recall', MEMBER],
-    ['stay', MEMBER],
-    ['tone', OWNER],
-    ['vibrate', OWNER, 3],
-    ['static', OWNER, 3],
-  ].map(([kind, expectedResults, intensity]) => [
+  ...(
+    [
+      ['recall', MEMBER],
+      ['stay', MEMBER],
+      ['tone', OWNER],
+      ['vibrate', OWNER, 3],
+      ['static', OWNER, 3],
+    ] as const
+  ).map(([kind, expectedResults, intensity]): RouteRow => [
     `POST /commands (${kind})`,
     expectedResults,
     ({ dog }) => ({ body: { dogId: dog.id, kind, intensity } }),
@@ -256,10 +278,15 @@ export const ROUTE_TABLE = [
 ];
 
 /** Returns `'ok'` for any 2xx, and otherwise the status. */
-export async function sendRequest(server, route, { token }, { params, query, body } = {}) {
+export async function sendRequest(
+  server: Pick<TestServer, 'baseUrl'>,
+  route: string,
+  { token }: { token?: string },
+  { params, query, body }: RouteRequest = {},
+) {
   const [method, path] = route.split(' ');
   const isJson = body !== undefined && !(body instanceof FormData);
-  const url = `${server.baseUrl}${buildPath(path, params)}?${new URLSearchParams(query)}`;
+  const url = `${server.baseUrl}${buildPath(path, { ...params })}?${new URLSearchParams(query)}`;
   const response = await fetch(url, {
     method,
     headers: {
@@ -270,4 +297,20 @@ export async function sendRequest(server, route, { token }, { params, query, bod
   });
   await response.arrayBuffer();
   return response.ok ? 'ok' : response.status;
+}
+
+/** Returns a live list of the routes that servers register from now on, undocumented ones too. */
+export function recordRoutes() {
+  const routes: string[] = [];
+  subscribe('fastify.initialization', (message) => {
+    const { fastify } = message as { fastify: Awaited<ReturnType<typeof createHttpServer>> };
+    fastify.addHook('onRoute', ({ method, url }) => {
+      if (method !== 'HEAD' && method !== 'OPTIONS') routes.push(`${String(method)} ${url}`);
+    });
+  });
+  return routes;
+}
+
+export function listTableRoutes() {
+  return [...new Set(ROUTE_TABLE.map(([route]) => route.split(' ', 2).join(' ')))];
 }

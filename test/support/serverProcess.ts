@@ -58,11 +58,12 @@ export function createChildProcess(
  */
 export async function startServerProcess(
   environment: { DATABASE_URL: string; SMTP_URL: string } & Record<string, string>,
+  nodeArguments = ['--import', 'tsx', MAIN_PATH],
 ) {
   const [httpPort, mqttPort] = await findFreePorts(2);
   const baseUrl = `http://127.0.0.1:${httpPort}`;
   const child = createChildProcess(
-    [process.execPath, '--import', 'tsx', MAIN_PATH],
+    [process.execPath, ...nodeArguments],
     {
       PATH: process.env.PATH,
       PUBLIC_URL: baseUrl,
