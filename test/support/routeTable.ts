@@ -193,6 +193,7 @@ export const ROUTE_TABLE: RouteRow[] = [
   ['DELETE /beacons/:id', OWNER, buildBeaconParams],
 
   ['GET /fences', MEMBER, buildHouseholdQuery],
+  ['GET /fences/sync', MEMBER, buildHouseholdQuery],
   ['POST /fences', OWNER, ({ householdId }) => ({ body: buildFenceBody({ householdId }) })],
   [
     'PUT /fences/:id',
