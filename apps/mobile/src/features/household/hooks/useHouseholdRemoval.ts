@@ -10,20 +10,23 @@ import { useAccount } from './useAccount';
 /** Clears a household from this device once the user has left it, was removed, or it was deleted. */
 export function useHouseholdRemoval(): void {
   const { t } = useTranslation('household');
-  const { households } = useAccount();
-  const previousHouseholdsRef = useRef(households);
+  const account = useAccount();
+  const previousAccountRef = useRef(account);
   useEffect(() => {
-    const removedHouseholds = previousHouseholdsRef.current.filter(
-      (previous) => !households.some(({ id }) => id === previous.id),
+    const previousAccount = previousAccountRef.current;
+    previousAccountRef.current = account;
+    const removedHouseholds = previousAccount.households.filter(
+      (previous) => !account.households.some(({ id }) => id === previous.id),
     );
-    previousHouseholdsRef.current = households;
     for (const household of removedHouseholds) {
       purgeHouseholdData(household.id).catch(showErrorToast);
+      // A magic link can switch to another user, who has not left anything.
+      if (account.user.id !== previousAccount.user.id) continue;
       showToast({
         tone: 'neutral',
         icon: 'people-outline',
         title: t('removed', { name: formatHouseholdName(household) }),
       });
     }
-  }, [households, t]);
+  }, [account, t]);
 }
