@@ -34,6 +34,12 @@ test('acceptance check 11: a nutrition plan is saved, renamed and deleted', asyn
 
   await page.reload();
   await expect(answer).toHaveCount(1);
+  await page.getByLabel('Your question').fill('What is the capital of France?');
+  await getButton(page, 'Ask').click();
+  const genericAnswer = answer.filter({ hasText: "I don't have an answer" });
+  await expect(genericAnswer).toBeVisible();
+  await expect(genericAnswer).not.toContainText(/Calculated from|Save/);
+
   await getButton(page, 'Saved plans').click();
   await getButton(page, /Nutrition plan.*Today/).click();
   await getButton(page, 'Rename').click();

@@ -97,6 +97,11 @@ export function calculateAnswer(request: AdviceRequest, articles: Article[]): st
   }
 }
 
+/** Of the texts that `calculateAnswer` combines, only a plan has a heading or uses the dog's data. */
+export function containsPlan(calculatedAnswer: string): boolean {
+  return /^## /m.test(calculatedAnswer);
+}
+
 /** The note is part of the text, so that a saved plan and every API client carry it. */
 export function appendVetNote(answer: string): string {
   return joinBlocks(answer, `> ${VET_NOTE}`);

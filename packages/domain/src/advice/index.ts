@@ -1,4 +1,10 @@
-export { type AdviceRequest, appendVetNote, calculateAnswer, PLAN_BUILDERS } from './answers';
+export {
+  type AdviceRequest,
+  appendVetNote,
+  calculateAnswer,
+  containsPlan,
+  PLAN_BUILDERS,
+} from './answers';
 export { createArticleSearch } from './articleSearch';
 export { buildDogData } from './dogData';
 export { resolveQuestion } from './questions';

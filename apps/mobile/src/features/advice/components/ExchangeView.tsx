@@ -1,4 +1,4 @@
-import { isUrgentQuestion } from '@roamwell/domain/advice';
+import { containsPlan, isUrgentQuestion } from '@roamwell/domain/advice';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -36,6 +36,7 @@ export function ExchangeView({ dog, question, answer }: Props): ReactElement {
     people.find(({ id }) => id === question.userId)?.displayName ?? t('chat.formerMember');
   const time = formatDateTime(question.ts, timeZone);
   const source = answer.source!;
+  const isGenericAnswer = source === 'calculated' && !containsPlan(answer.text);
   return (
     <>
       <View style={styles.question}>
@@ -50,14 +51,16 @@ export function ExchangeView({ dog, question, answer }: Props): ReactElement {
       </View>
       {isUrgent && <VetNotice dog={dog} urgency="emergency" />}
       <Card style={styles.answer} testID="advice-answer">
-        <View style={styles.source}>
-          <Icon name={SOURCE_ICONS[source]} size={16} tone="primary" />
-          <Text style={styles.sourceText} tone="primary" variant="micro">
-            {t(`chat.sources.${source}`, { name: dog.name })}
-          </Text>
-        </View>
+        {!isGenericAnswer && (
+          <View style={styles.source}>
+            <Icon name={SOURCE_ICONS[source]} size={16} tone="primary" />
+            <Text style={styles.sourceText} tone="primary" variant="micro">
+              {t(`chat.sources.${source}`, { name: dog.name })}
+            </Text>
+          </View>
+        )}
         <Markdown text={answer.text} />
-        {role === 'owner' && <SaveButton answer={answer} question={question} />}
+        {role === 'owner' && !isGenericAnswer && <SaveButton answer={answer} question={question} />}
       </Card>
     </>
   );
