@@ -33,7 +33,7 @@ export const advice = {
     emptyTitle: 'No saved plans yet',
     emptyMessage: {
       owner: 'Tap Save under an answer about {{name}} to keep it here.',
-      member: "Plans that the household's owner saves for {{name}} appear here.",
+      member: 'Plans that the household owner saves for {{name}} appear here.',
     },
     ask: 'Ask for advice',
     rename: 'Rename',

@@ -7,7 +7,7 @@ export const alerts = {
   yesterday: 'Yesterday',
   cameBack: 'Came back at {{time}}, after {{duration}}',
   messageWithReturn: '{{message}} Came back after {{duration}}.',
-  showOlder: 'Show older alerts',
+  showOlder: 'Show earlier alerts',
   view: 'View',
   offlineMessage: "New alerts can't reach this phone. These are the last ones it received.",
   empty: {

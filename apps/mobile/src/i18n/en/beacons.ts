@@ -37,8 +37,8 @@ export const beacons = {
     done: 'Beacon deleted',
   },
   missing: {
-    title: "We couldn't find that beacon",
+    title: "We can't find that beacon",
     message: 'It may have been deleted.',
-    action: 'Show beacons',
+    action: 'Show all beacons',
   },
 } as const;

@@ -145,7 +145,7 @@ export const danger = {
     },
   },
   report: {
-    showOnMap: 'Show on the map',
+    showOnMap: 'Show on map',
     cause: 'Cause: {{cause}}',
     injuryCheck: 'Injury check',
     noSignsFound: 'No signs of injury found',
@@ -212,7 +212,7 @@ export const danger = {
     subtitle: 'Replays, causes and repeat places',
     listTitle: "{{name}}'s incidents",
     topSpeed: 'up to {{speed}}',
-    showOlder: 'Show older',
+    showOlder: 'Show earlier',
     emptyTitle: 'No scares so far',
     emptyMessage: 'If {{name}} ever bolts, the route and what happened will be kept here.',
   },

@@ -3,7 +3,7 @@ export const dogs = {
     title: 'Dogs',
     add: 'Add a dog',
     emptyTitle: 'No dogs yet',
-    emptyMessage: "They appear here once the household's owner adds them.",
+    emptyMessage: 'They appear here once the household owner adds them.',
   },
   age: {
     weeks_zero: 'Newborn',
@@ -16,12 +16,12 @@ export const dogs = {
   },
   sex: { male: 'Male', female: 'Female' },
   missing: {
-    title: "This profile isn't available",
+    title: "We can't find that profile",
     message: 'It was deleted, or belongs to another household.',
   },
   ownerOnly: {
     title: 'Only the owner can do this',
-    message: "Ask the household's owner to add dogs, edit them or pair collars.",
+    message: 'Ask the household owner to add dogs, edit them or pair collars.',
   },
   form: {
     addTitle: 'Add dog',

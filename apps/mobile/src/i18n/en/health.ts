@@ -178,7 +178,7 @@ export const health = {
     title: 'Weight',
     subtitle: '{{value}} on {{date}}',
     history: 'History',
-    dogTitle: 'Weight of {{name}}',
+    dogTitle: "{{name}}'s weight",
     add: 'Add weight',
     replaceHint: 'This replaces the {{value}} recorded for that day.',
     axis: { metric: 'Kilograms', imperial: 'Pounds' },

@@ -71,6 +71,6 @@ export const liveMap = {
     message: 'Add your dog and pair a collar to see where they are, any time.',
     action: 'Add your first dog',
     memberTitle: 'No dogs here yet',
-    memberMessage: "When this household's owner adds a dog, it will appear on this map.",
+    memberMessage: 'When the household owner adds a dog, it will appear on this map.',
   },
 } as const;
