@@ -15,6 +15,7 @@ import { activityEndpoints } from '@roamwell/contracts/healthActivity';
 import { reminderEndpoints } from '@roamwell/contracts/healthReminders';
 import { computeDistanceM } from '@roamwell/domain/geometry';
 import { addDays } from '@roamwell/domain/health';
+import { DAY_MS } from '@roamwell/domain/time';
 import { createOwner } from '@roamwell/test/support/accounts';
 import { startTestDevStack } from '@roamwell/test/support/devStack';
 import { createDog } from '@roamwell/test/support/records';
@@ -219,7 +220,7 @@ it('reports a flight with no signal on reconnection, and confirms Resume', async
 it('fills in the activity of the time between two runs', async () => {
   const db = await connectDatabase(stack.settings.databaseUrl);
   onTestFinished(() => db.destroy());
-  const firstMissingDay = Math.floor(Date.now() / 86_400_000) - 4;
+  const firstMissingDay = Math.floor(Date.now() / DAY_MS) - 4;
   await stack.restart(() =>
     db.deleteFrom('activityBlocks').where('epochDay', '>=', firstMissingDay).execute(),
   );

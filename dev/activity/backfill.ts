@@ -6,10 +6,10 @@ import { lockDogs } from '@roamwell/api/services/lockedDogs';
 import {
   GAP_CODE,
   getEpochMinute,
-  MINUTE_MS,
   type MinuteRange,
   MINUTES_PER_DAY,
 } from '@roamwell/domain/health';
+import { MINUTE_MS } from '@roamwell/domain/time';
 
 import { listSimulatedCollars } from '../database/simulatedCollars';
 import { generateDaySamples, getDogSeed, type Rhythm } from './dailyRhythm';

@@ -1,5 +1,6 @@
 import type { ActivityState } from '@roamwell/contracts/tracking';
 import type { LocalDay } from '@roamwell/domain/health';
+import { DAY_MS } from '@roamwell/domain/time';
 
 import { STEPS_PER_MINUTE } from '../collar/firmware/activityRecorder';
 import { createRandom, type Random } from '../collar/random';
@@ -14,7 +15,6 @@ const JUMP_FRACTION = 0.18;
 const MAX_NIGHT_INTERRUPTION_COUNT = 2;
 const CHARGE_INTERVAL_DAYS = 2;
 const MAX_BOUT_MINUTES = 6;
-const DAY_MS = 86_400_000;
 
 /** Local start hours, each with its share of the day's walking and play. */
 const OUTINGS = [

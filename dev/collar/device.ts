@@ -4,6 +4,7 @@ import type { Clock } from '@roamwell/api/core/clock';
 import type { BeaconSettings } from '@roamwell/contracts/beacons';
 import type { DownlinkMessage } from '@roamwell/contracts/collarMessages';
 import type { Position } from '@roamwell/domain/geometry';
+import { clampValue } from '@roamwell/domain/math';
 
 import { createSimulatedDog, type DogMotion, type SimulatedDog } from './dog/dog';
 import {
@@ -114,7 +115,7 @@ export function createCollarDevice({
       if (!isClaimed) return;
       if (!hardware.isCharging) dog.advanceStep();
       const changePct = hardware.isCharging ? CHARGE_PCT_PER_STEP : -DISCHARGE_PCT_PER_STEP;
-      hardware.batteryPct = Math.max(1, Math.min(100, hardware.batteryPct + changePct));
+      hardware.batteryPct = clampValue(hardware.batteryPct + changePct, 1, 100);
       const motion = getMotion();
       const fix = gpsReceiver.measureFix(motion, clock.getNow(), hardware.hasWeakGps);
       const serials = config.beacons.map(({ serial }) => serial);

@@ -1,5 +1,6 @@
 import type { ReportedFix } from '@roamwell/contracts/collarMessages';
 import { offsetPosition } from '@roamwell/domain/geometry';
+import { clampValue } from '@roamwell/domain/math';
 
 import type { DogMotion } from './dog/dog';
 import type { Random } from './random';
@@ -26,7 +27,7 @@ export function createGpsReceiver(random: Random): GpsReceiver {
   function advanceNoise(value: number): number {
     const nextValue =
       value * ERROR_CORRELATION + random.sampleNormal(Math.sqrt(1 - ERROR_CORRELATION ** 2));
-    return Math.max(-MAX_DEVIATION_COUNT, Math.min(MAX_DEVIATION_COUNT, nextValue));
+    return clampValue(nextValue, -MAX_DEVIATION_COUNT, MAX_DEVIATION_COUNT);
   }
 
   return {

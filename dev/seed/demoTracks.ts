@@ -2,7 +2,8 @@ import { getLocalDate, listLocalDays } from '@roamwell/api/core/localDays';
 import { insertFixes } from '@roamwell/api/repositories/fixes';
 import type { ActivityState, PositionFix } from '@roamwell/contracts/tracking';
 import { offsetPosition } from '@roamwell/domain/geometry';
-import { addDays, getEpochMinute, MINUTE_MS } from '@roamwell/domain/health';
+import { addDays, getEpochMinute } from '@roamwell/domain/health';
+import { MINUTE_MS } from '@roamwell/domain/time';
 
 import { generateDaySamples, getDogSeed } from '../activity/dailyRhythm';
 import { getSeedRhythm } from '../activity/demoRhythms';

@@ -1,4 +1,5 @@
 import type { Settings } from '@roamwell/api/core/settings';
+import { HOUR_MS } from '@roamwell/domain/time';
 
 import { backfillActivity } from '../activity/backfill';
 import { createSimulatedCollarTable, listSimulatedCollars } from '../database/simulatedCollars';
@@ -27,7 +28,7 @@ export async function seedDatabase(settings: Settings): Promise<void> {
   if (!isNewHousehold) return;
   // One server per incident, so that the days between them do not count as a collar outage.
   for (const incident of DEMO_INCIDENTS) {
-    const startMs = nowMs - incident.ageHours * 3_600_000;
+    const startMs = nowMs - incident.ageHours * HOUR_MS;
     await runSeedServer(settings, startMs, (server) => seedDemoIncident(server, incident));
   }
   await runSeedServer(settings, Date.now(), async (server) => {

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { DAY_MS } from '@roamwell/domain/time';
 
 import { createAlert, LOW_BATTERY } from '../support/alerts';
 import { getPosition } from '../support/coordinates';
@@ -7,8 +8,6 @@ import { createDog, createFence, createPairedDog } from '../support/records';
 import { expect, expectAccessibleScreen, test } from './support/fixtures';
 import { getDogRow } from './support/liveMap';
 import { openApp } from './support/openApp';
-
-const DAY_MS = 86_400_000;
 
 function getBell(page: Page) {
   return page.getByRole('button', { name: /^Alerts/ });

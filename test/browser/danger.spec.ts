@@ -8,8 +8,7 @@ import { expect, expectAccessibleScreen, test } from './support/fixtures';
 import { createLocatedDog, getDogPin, getDogRow } from './support/liveMap';
 import { openApp } from './support/openApp';
 import { insertMembership } from '@roamwell/api/repositories/households';
-
-const MINUTE_MS = 60_000;
+import { MINUTE_MS } from '@roamwell/domain/time';
 
 function getChip(page: Page, name = 'Biscuit') {
   return getDogRow(page, name).getByTestId('dog-state');

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@roamwell/domain/time';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 
 import { createAlert } from '../support/alerts';
@@ -67,7 +68,7 @@ test('raises no offline alert for silence during a broker outage', async () => {
   const isAvailable = simulateBrokerOutage();
   await expect.poll(() => isAvailable.mock.calls.length).toBeGreaterThan(0);
 
-  server.clock.advanceTime(11 * 60_000);
+  server.clock.advanceTime(11 * MINUTE_MS);
 
   await expect.poll(getStatus).toMatchObject({ displayState: 'offline' });
   expect(await listAlertKinds()).toEqual([]);

@@ -1,5 +1,6 @@
 import type { DownlinkMessage } from '@roamwell/contracts/collarMessages';
 import { isDangerActive } from '@roamwell/domain/danger';
+import { clampValue } from '@roamwell/domain/math';
 import fc from 'fast-check';
 
 import { DogTracker, getTimeMs } from './dogTracker';
@@ -96,7 +97,7 @@ export function runDangerScenario(scenario: Scenario) {
     if (input.type === 'move') {
       const { accuracyM, isFleeing } = input;
       for (let index = 0; index < input.stepCount; index++) {
-        eastM = Math.max(70.5, Math.min(130.5, eastM + input.stepM));
+        eastM = clampValue(eastM + input.stepM, 70.5, 130.5);
         const stress = { ...NO_STRESS, motionStress: isFleeing };
         takeFix({ accuracyM, speedMps: 9 }, stress);
       }

@@ -1,5 +1,6 @@
 import type { BeaconSettings } from '@roamwell/contracts/beacons';
 import type { DownlinkMessage, UplinkMessage } from '@roamwell/contracts/collarMessages';
+import { clampValue } from '@roamwell/domain/math';
 import fc from 'fast-check';
 
 import { createConfigFence, createConfigMessage, createFirmwareHarness } from './firmwareHarness';
@@ -124,7 +125,7 @@ export function runScenario(scenario: Scenario) {
     if (input.type === 'move') {
       const { accuracyM, activityState } = input;
       for (let index = 0; index < input.stepCount; index++) {
-        eastM = Math.max(-29.75, Math.min(160.25, eastM + input.stepM));
+        eastM = clampValue(eastM + input.stepM, -29.75, 160.25);
         const eventCount = collar.events.length;
         const feedback = collar.takeFix(eastM, 0, { accuracyM, activityState });
         const [beaconFeedback = null] = collar.events

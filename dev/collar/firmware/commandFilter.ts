@@ -1,7 +1,8 @@
 import type { CommandMessage } from '@roamwell/contracts/collarMessages';
+import { DAY_MS } from '@roamwell/domain/time';
 
 /** Ids outlive `expiresAt`, so that a late duplicate of an executed command is not reported failed. */
-const COMMAND_ID_RETENTION_MS = 24 * 60 * 60_000;
+const COMMAND_ID_RETENTION_MS = DAY_MS;
 
 type CommandVerdict = 'execute' | 'duplicate' | 'expired';
 type CommandFilter = { admitCommand: (command: CommandMessage, nowMs: number) => CommandVerdict };

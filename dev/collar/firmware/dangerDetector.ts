@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '@roamwell/domain/time';
+
 const MIN_SPRINT_SPEED_MPS = 6.5;
 const MIN_STRESS_HEART_RATE_BPM = 200;
 /** One sample can be a sensor error. */
@@ -5,7 +7,7 @@ const CONFIRMATION_SAMPLE_COUNT = 2;
 /** A sprint that resumes sooner than this is the same event. */
 const REARM_DELAY_MS = 30_000;
 /** A sprint that continues is reported again, so that Danger cannot expire during it. */
-const RENEWAL_INTERVAL_MS = 5 * 60_000;
+const RENEWAL_INTERVAL_MS = 5 * MINUTE_MS;
 
 export type StressReading = { heartRateBpm: number; motionStress: boolean };
 

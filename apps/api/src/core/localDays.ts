@@ -1,4 +1,5 @@
-import { createLocalDay, listDates, type LocalDay, MINUTE_MS } from '@roamwell/domain/health';
+import { createLocalDay, listDates, type LocalDay } from '@roamwell/domain/health';
+import { MINUTE_MS } from '@roamwell/domain/time';
 import { LRUCache } from 'lru-cache';
 import { DateTime } from 'luxon';
 

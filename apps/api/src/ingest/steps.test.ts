@@ -5,6 +5,7 @@ import { dogEndpoints } from '@roamwell/contracts/dogs';
 import { feedbackEndpoints } from '@roamwell/contracts/feedback';
 import { fenceEndpoints } from '@roamwell/contracts/fences';
 import { getHouseholdTopic } from '@roamwell/contracts/topics';
+import { MINUTE_MS } from '@roamwell/domain/time';
 import { createMember } from '@roamwell/test/support/accounts';
 import { createRectangle, getPosition } from '@roamwell/test/support/coordinates';
 import { connectApp, connectCollar } from '@roamwell/test/support/mqttClients';
@@ -231,7 +232,7 @@ test('a restart repeats neither the exit alert nor the battery alert', async () 
   await collar.sendFix(OUTSIDE);
   await collar.sendMessage(buildStatus(19));
 
-  await server.restart(() => server.clock.advanceTime(5 * 60_000));
+  await server.restart(() => server.clock.advanceTime(5 * MINUTE_MS));
   const reconnectedCollar = await connectCollar(server, credentials);
   await reconnectedCollar.sendFix(OUTSIDE);
   await reconnectedCollar.sendMessage(buildStatus(18));

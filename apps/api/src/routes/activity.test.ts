@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { activityEndpoints } from '@roamwell/contracts/healthActivity';
 import { getHouseholdTopic } from '@roamwell/contracts/topics';
+import { DAY_MS, MINUTE_MS } from '@roamwell/domain/time';
 import { createMember, createOwner } from '@roamwell/test/support/accounts';
 import { createDaySamples, repeatPlan, USUAL_DAY } from '@roamwell/test/support/activityPlans';
 import { createMonitoredDog } from '@roamwell/test/support/health';
@@ -114,11 +115,13 @@ describe('local days', () => {
     '%s has, on %s, %i minutes in %i buckets',
     async (timeZone, date, restMinutes, bucketCount, start) => {
       const startMs = Date.parse(`${start}Z`);
-      server.clock.setTime(new Date(startMs + 2 * 86_400_000));
+      server.clock.setTime(new Date(startMs + 2 * DAY_MS));
       const { collar, getActivity } = await createMonitoredDog(server, timeZone);
       await sendSamples(
         collar,
-        Array.from({ length: 1800 }, (_, index) => createSample(startMs + (index - 120) * 60_000)),
+        Array.from({ length: 1800 }, (_, index) =>
+          createSample(startMs + (index - 120) * MINUTE_MS),
+        ),
       );
       const { buckets } = await getActivity('day', date);
 
@@ -192,7 +195,7 @@ describe('local days', () => {
         server.clock.setTime(new Date(nowMs));
         const { collar, getActivity } = await createMonitoredDog(server, timeZone);
         const samples = sampleRecords.map(([ageMinutes, state, steps]) =>
-          createSample((Math.floor(nowMs / 60_000) - ageMinutes) * 60_000, state, steps),
+          createSample((Math.floor(nowMs / MINUTE_MS) - ageMinutes) * MINUTE_MS, state, steps),
         );
         await sendSamples(collar, samples);
         await collar.close();
@@ -230,7 +233,7 @@ describe('local days', () => {
 
         const today = getHourKey(nowMs).slice(0, 10);
         const dates = Array.from({ length: 30 }, (_, index) =>
-          new Date(Date.parse(today) + (index - 29) * 86_400_000).toISOString().slice(0, 10),
+          new Date(Date.parse(today) + (index - 29) * DAY_MS).toISOString().slice(0, 10),
         );
         const month = await getActivity('month', today);
         expect(month.buckets).toMatchObject(dates.map((date) => countMatches(date)));

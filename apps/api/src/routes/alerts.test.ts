@@ -2,6 +2,7 @@ import { accountEndpoints } from '@roamwell/contracts/accounts';
 import { alertEndpoints } from '@roamwell/contracts/alerts';
 import { dogEndpoints } from '@roamwell/contracts/dogs';
 import { getPushTopic } from '@roamwell/contracts/topics';
+import { MINUTE_MS } from '@roamwell/domain/time';
 import { createMember, createOwner, type TestAccount } from '@roamwell/test/support/accounts';
 import { createAlert } from '@roamwell/test/support/alerts';
 import { getPosition } from '@roamwell/test/support/coordinates';
@@ -54,7 +55,7 @@ test('gives each exit of one buffered batch its own return time', async () => {
     accuracyM: 5,
     speedMps: 2,
   }));
-  server.clock.advanceTime(6 * 60_000);
+  server.clock.advanceTime(6 * MINUTE_MS);
   await connection.sendMessage({ type: 'fixBatch', fixes });
 
   expect((await listAlerts(owner)).items).toMatchObject([

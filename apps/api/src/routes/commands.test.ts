@@ -4,6 +4,7 @@ import { collarEndpoints } from '@roamwell/contracts/collars';
 import { commandEndpoints } from '@roamwell/contracts/commands';
 import { dogEndpoints } from '@roamwell/contracts/dogs';
 import { getCommandTopic } from '@roamwell/contracts/topics';
+import { DAY_MS } from '@roamwell/domain/time';
 import { createMember, createOwner, type TestAccount } from '@roamwell/test/support/accounts';
 import { connectApp, connectCollar, type TestCollar } from '@roamwell/test/support/mqttClients';
 import { createDog, createPairedDog } from '@roamwell/test/support/records';
@@ -187,10 +188,7 @@ test('accepts one of several concurrent Static commands, and the next after 10 s
 
 test.each([
   [{ weightKg: 3.5 }, 'under 3.6 kg'],
-  [
-    { birthDate: new Date(Date.now() - 90 * 86_400_000).toISOString().slice(0, 10) },
-    'under 6 months',
-  ],
+  [{ birthDate: new Date(Date.now() - 90 * DAY_MS).toISOString().slice(0, 10) }, 'under 6 months'],
 ])('refuses Static for a dog with %o', async (profile, reason) => {
   const { dog } = await createPairedDog(server, owner, profile);
   expect(await sendCommand({ dogId: dog.id, ...STATIC })).toMatchObject({

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { accountEndpoints } from '@roamwell/contracts/accounts';
 import { dogEndpoints } from '@roamwell/contracts/dogs';
 import { healthRecordEndpoints as endpoints } from '@roamwell/contracts/healthRecords';
+import { DAY_MS } from '@roamwell/domain/time';
 import { createMember, createOwner } from '@roamwell/test/support/accounts';
 import { RAISED_REST_PLANS } from '@roamwell/test/support/activityPlans';
 import { getPosition } from '@roamwell/test/support/coordinates';
@@ -84,7 +85,7 @@ describe('weights', () => {
   });
 
   it('adds an entry only when the weight in the profile changes', async () => {
-    server.clock.advanceTime(86_400_000);
+    server.clock.advanceTime(DAY_MS);
     await updateDog({ name: 'Pepper', weightKg: 12 });
     expect(await getWeights()).toEqual({ profile: 12, history: [12] });
     await updateDog({ weightKg: 31 });

@@ -10,6 +10,7 @@ import {
   getPushTopic,
 } from '@roamwell/contracts/topics';
 import { addDays } from '@roamwell/domain/health';
+import { HOUR_MS } from '@roamwell/domain/time';
 import { createInvite, createMember, createOwner } from '@roamwell/test/support/accounts';
 import { createAlert, LOW_BATTERY } from '@roamwell/test/support/alerts';
 import { getPosition } from '@roamwell/test/support/coordinates';
@@ -20,7 +21,6 @@ import { startTestServer } from '@roamwell/test/support/testServer';
 import { createTrackedDog, getTimestamp } from '@roamwell/test/support/trackedDog';
 import { afterAll, expect, test, vi } from 'vitest';
 
-const HOUR_MS = 3_600_000;
 const server = await startTestServer();
 afterAll(() => server.close());
 

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { accountEndpoints } from '@roamwell/contracts/accounts';
 import { inviteEndpoints } from '@roamwell/contracts/invites';
 import { createApiClient } from '@roamwell/dev/apiClient';
+import { MINUTE_MS } from '@roamwell/domain/time';
 import {
   createInvite,
   createMember,
@@ -15,7 +16,6 @@ import { createPairedDog } from '@roamwell/test/support/records';
 import { startTestServer } from '@roamwell/test/support/testServer';
 import { afterAll, expect, test, vi } from 'vitest';
 
-const MINUTE_MS = 60_000;
 const server = await startTestServer();
 const anonymous = createApiClient(server.baseUrl);
 afterAll(() => server.close());

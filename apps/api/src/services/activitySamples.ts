@@ -3,11 +3,11 @@ import {
   createSeries,
   GAP_CODE,
   getStateCode,
-  MINUTE_MS,
   type MinuteRange,
   MINUTES_PER_DAY,
   type MinuteSeries,
 } from '@roamwell/domain/health';
+import { MINUTE_MS } from '@roamwell/domain/time';
 
 import type { JobContext } from '../core/context';
 import { announceChange, type Transaction } from '../core/transaction';

@@ -1,5 +1,6 @@
 import type { Alert, AlertContent, DogAlertKind } from '@roamwell/contracts/alerts';
 import { buildReminderText } from '@roamwell/domain/health';
+import { CRITICAL_BATTERY_PCT } from '@roamwell/domain/tracking';
 import { DateTime } from 'luxon';
 
 import type { AlertSubject } from '../repositories/alerts';
@@ -19,8 +20,6 @@ type AlertKindDefinition<Kind extends DogAlertKind> = {
   buildText: (content: ContentByKind[Kind], context: TextContext) => AlertText;
 };
 
-/** At or below this threshold, the text asks to charge at once. */
-const CRITICAL_BATTERY_PCT = 5;
 const TONE_ONLY_NOTICE = 'Fences stay tone-only until your dog is back inside.';
 
 function toPastText({ title, message }: AlertText): AlertText {

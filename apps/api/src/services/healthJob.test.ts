@@ -4,6 +4,7 @@ import { promisify } from 'node:util';
 import { dogEndpoints } from '@roamwell/contracts/dogs';
 import { activityEndpoints } from '@roamwell/contracts/healthActivity';
 import { reminderEndpoints } from '@roamwell/contracts/healthReminders';
+import { DAY_MS } from '@roamwell/domain/time';
 import { createMember, createOwner } from '@roamwell/test/support/accounts';
 import {
   createDaySamples,
@@ -20,7 +21,6 @@ import { listJobDogs, updateSchedules } from '../repositories/healthStates';
 import { runDueHealthJobs, runHealthJob } from './healthJob';
 import { deliverDueNotifications } from './notifications';
 
-const DAY_MS = 86_400_000;
 const INACTIVE_DAY = { rest: 720, walk: 60 };
 
 let server: TestServer;

@@ -9,11 +9,11 @@ import {
   getRequiredRange,
   getWallClockMinute,
   type LocalDay,
-  MINUTE_MS,
   RULES,
   summarizeDay,
   WINDOW_DAY_COUNT,
 } from '@roamwell/domain/health';
+import { MINUTE_MS } from '@roamwell/domain/time';
 
 import type { JobContext } from '../core/context';
 import { getLocalDate, listLocalDays } from '../core/localDays';

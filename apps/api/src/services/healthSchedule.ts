@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@roamwell/domain/health';
+import { MINUTE_MS } from '@roamwell/domain/time';
 
 import { getLocalDate, getLocalDayRange } from '../core/localDays';
 import { announceChange, type Transaction } from '../core/transaction';

@@ -7,6 +7,7 @@ import {
   INVITE_SYMBOL_COUNT,
   type InviteCreation,
 } from '@roamwell/contracts/invites';
+import { DAY_MS } from '@roamwell/domain/time';
 
 import type { Actor, ServiceContext } from '../core/context';
 import { NotFoundError, RequestError } from '../core/errors';
@@ -27,7 +28,7 @@ import { requireHouseholdAccess } from './access';
 import { buildInviteMail } from './accountMail';
 import { announceUserChange, loadHousehold } from './households';
 
-const INVITE_LIFETIME_MS = INVITE_LIFETIME_DAYS * 24 * 3_600_000;
+const INVITE_LIFETIME_MS = INVITE_LIFETIME_DAYS * DAY_MS;
 
 function buildInvite({ id, householdId, email, expiresAt }: InviteRow): Invite {
   return { id, householdId, email, expiresAt: expiresAt.toISOString() };

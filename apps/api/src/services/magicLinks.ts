@@ -5,6 +5,7 @@ import {
   type MagicLinkSession,
   type RevokedAccess,
 } from '@roamwell/contracts/accounts';
+import { MINUTE_MS } from '@roamwell/domain/time';
 
 import type { ServiceContext } from '../core/context';
 import { RequestError } from '../core/errors';
@@ -27,7 +28,6 @@ import { buildMagicLinkMail } from './accountMail';
 import { lockOwnedHousehold, revokeMembership } from './households';
 import { createSession, revokeSessions } from './sessions';
 
-const MINUTE_MS = 60_000;
 /** Bounds the e-mail that callers can cause for one mailbox. */
 const MAX_OPEN_LINK_COUNT = 10;
 const SEND_BATCH_SIZE = 10;

@@ -1,5 +1,6 @@
 import { alertEndpoints } from '@roamwell/contracts/alerts';
 import type { Dog } from '@roamwell/contracts/dogs';
+import { MINUTE_MS } from '@roamwell/domain/time';
 import { createMember, createOwner, type TestAccount } from '@roamwell/test/support/accounts';
 import { buildZoneContent, createAlert, LOW_BATTERY } from '@roamwell/test/support/alerts';
 import { createDog } from '@roamwell/test/support/records';
@@ -95,7 +96,7 @@ test('sends no e-mail for an opened alert, or for a confirmed one that is not ur
   await owner.call(alertEndpoints.markAlertRead, { params: { id } });
   await confirmDelivery(owner, await createAlert(server, dog, LOW_BATTERY));
 
-  await advanceTime(10 * 60_000);
+  await advanceTime(10 * MINUTE_MS);
   expect(sendMail).not.toHaveBeenCalled();
   expect(await listOutbox()).toEqual([]);
 });
@@ -106,7 +107,7 @@ test('sends one push and one e-mail per alert with concurrent workers and a late
   await Promise.all([0, 0, 0, 0].map(advanceTime));
   await expect.poll(listOutbox).toEqual([]);
   await confirmDelivery(owner, alerts[0]);
-  await advanceTime(10 * 60_000);
+  await advanceTime(10 * MINUTE_MS);
 
   expect(sendPush).toHaveBeenCalledTimes(25);
   expect(sendMail).toHaveBeenCalledTimes(25);

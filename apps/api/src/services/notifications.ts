@@ -1,4 +1,5 @@
 import type { Alert } from '@roamwell/contracts/alerts';
+import { MINUTE_MS } from '@roamwell/domain/time';
 
 import type { JobContext, ServiceContext } from '../core/context';
 import type { Transaction } from '../core/transaction';
@@ -16,9 +17,9 @@ import { isUrgentAlert } from './alertKinds';
 import { buildAlertMail } from './alertMail';
 
 const CONFIRMATION_TIMEOUT_MS = 15_000;
-const UNOPENED_TIMEOUT_MS = 2 * 60_000;
+const UNOPENED_TIMEOUT_MS = 2 * MINUTE_MS;
 const INITIAL_RETRY_DELAY_MS = 1000;
-const MAX_RETRY_DELAY_MS = 15 * 60_000;
+const MAX_RETRY_DELAY_MS = 15 * MINUTE_MS;
 /** With the delays above, the attempts span about 24 h. */
 const MAX_ATTEMPT_COUNT = 105;
 
@@ -42,7 +43,7 @@ const CHANNELS: Record<NotificationChannel, ChannelDefinition> = {
   },
   email: {
     batchSize: 10,
-    leaseMs: 2 * 60_000,
+    leaseMs: 2 * MINUTE_MS,
     sendAlert: ({ mailer, settings, clock }, alert, recipient) =>
       mailer.sendMail(buildAlertMail(alert, recipient, settings.publicUrl, clock.getNow())),
   },

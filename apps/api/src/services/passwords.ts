@@ -1,4 +1,5 @@
 import { hash, verify } from '@node-rs/argon2';
+import { MINUTE_MS } from '@roamwell/domain/time';
 
 import type { Actor, ServiceContext } from '../core/context';
 import { InvalidInputError, RequestError } from '../core/errors';
@@ -7,7 +8,7 @@ import { findSessionOrigin } from '../repositories/sessions';
 import { lockUserRow, type UserRow } from '../repositories/users';
 
 /** How long a sign-in by magic link substitutes for the current password. */
-const PASSWORD_RESET_WINDOW_MS = 15 * 60_000;
+const PASSWORD_RESET_WINDOW_MS = 15 * MINUTE_MS;
 
 /** Keyboards encode the same accented character differently, so passwords are compared in NFKC. */
 export function hashPassword(password: string): Promise<string> {

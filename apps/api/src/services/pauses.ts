@@ -1,5 +1,6 @@
 import type { Dog } from '@roamwell/contracts/dogs';
 import { MAX_MEMBER_PAUSE_MINUTES, type PauseRequest } from '@roamwell/contracts/pauses';
+import { MINUTE_MS } from '@roamwell/domain/time';
 import type { DogEvent } from '@roamwell/domain/tracking';
 
 import type { Actor, ServiceContext } from '../core/context';
@@ -33,7 +34,7 @@ export function startPause(
         `Only the household owner can pause fences for more than ${MAX_MEMBER_PAUSE_MINUTES / 60} hours`,
       );
     }
-    const until = new Date(transaction.now.getTime() + durationMinutes * 60_000).toISOString();
+    const until = new Date(transaction.now.getTime() + durationMinutes * MINUTE_MS).toISOString();
     return applyPauseEvent(transaction, dogId, {
       type: 'pauseStarted',
       until,

@@ -1,4 +1,5 @@
 import { pauseEndpoints } from '@roamwell/contracts/pauses';
+import { MINUTE_MS } from '@roamwell/domain/time';
 import { getPosition } from '@roamwell/test/support/coordinates';
 import { connectCollar } from '@roamwell/test/support/mqttClients';
 import { startTestServer } from '@roamwell/test/support/testServer';
@@ -7,8 +8,6 @@ import { sql } from 'kysely';
 import { afterAll, expect, test, vi } from 'vitest';
 
 import { applyDogDeadlines } from '../services/dogStates';
-
-const MINUTE_MS = 60_000;
 
 const server = await startTestServer({ logLevel: 'silent' });
 afterAll(() => server.close());

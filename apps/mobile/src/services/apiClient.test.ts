@@ -1,4 +1,5 @@
 import { SERVER_TIME_HEADER } from '@roamwell/contracts/service';
+import { HOUR_MS } from '@roamwell/domain/time';
 
 import { sendRequest } from './apiClient';
 import { useConnectivityStore } from './connectivity';
@@ -80,7 +81,7 @@ test('ends the session only for a 401 to its own token', async () => {
 });
 
 test('keeps the clock offset of a fast response after a slow one', async () => {
-  const offsetMs = -3_600_000;
+  const offsetMs = -HOUR_MS;
   await startRequest().sendResponse(200, Date.now() + offsetMs);
   const slowRequest = startRequest();
   const serverTimeMs = Date.now() + offsetMs;

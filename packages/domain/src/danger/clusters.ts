@@ -1,18 +1,16 @@
 import type { Incident, IncidentCluster } from '@roamwell/contracts/incidents';
 
 import { alignLongitude, computeDistanceM, type Position } from '../geometry';
+import { computeMean } from '../math';
+import { DAY_MS } from '../time';
 
-export const CLUSTER_PERIOD_MS = 90 * 24 * 3_600_000;
+export const CLUSTER_PERIOD_MS = 90 * DAY_MS;
 /** A dog covers about this distance between the start of a sprint and its detection, GPS error included. */
 const CLUSTER_RADIUS_M = 30;
 const MIN_CLUSTER_SIZE = 2;
 
 type ClusterInput = Pick<Incident, 'id' | 'startedAt' | 'position' | 'cause'>;
 type Member = ClusterInput & { position: Position };
-
-function computeMean(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
-}
 
 /** `members` are newest first. */
 function buildCluster(members: Member[]): IncidentCluster {

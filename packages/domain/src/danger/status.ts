@@ -1,12 +1,14 @@
 import type { Incident } from '@roamwell/contracts/incidents';
 import type { DogStatus } from '@roamwell/contracts/tracking';
 
+import { HOUR_MS, MINUTE_MS } from '../time';
+
 /** Counted from the event's `ts`, by the collar and the server alike. */
-export const DANGER_DURATION_MS = 10 * 60_000;
+export const DANGER_DURATION_MS = 10 * MINUTE_MS;
 /** A collar in Danger reports every second, so an older position says nothing about the present. */
 export const DANGER_SILENCE_TIMEOUT_MS = 60_000;
 /** How long after the end of Danger an incident waits for the dog to come back. */
-export const FOLLOW_UP_DURATION_MS = 2 * 3_600_000;
+export const FOLLOW_UP_DURATION_MS = 2 * HOUR_MS;
 
 export const STATIC_DURING_DANGER_REASON = 'Static is off during Danger mode';
 

@@ -1,5 +1,7 @@
 import geographiclib from 'geographiclib-geodesic';
 
+import { clampValue } from '../math';
+
 export type Position = { lat: number; lng: number };
 
 const { WGS84, AZIMUTH, DISTANCE } = geographiclib.Geodesic;
@@ -38,7 +40,7 @@ export function alignLongitude(lng: number, referenceLng: number): number {
 export function offsetPosition(origin: Position, eastM: number, northM: number): Position {
   const degreeLengths = computeDegreeLengths(origin.lat);
   return {
-    lat: Math.max(-90, Math.min(90, origin.lat + northM / degreeLengths.northM)),
+    lat: clampValue(origin.lat + northM / degreeLengths.northM, -90, 90),
     lng: alignLongitude(origin.lng + eastM / degreeLengths.eastM, 0),
   };
 }

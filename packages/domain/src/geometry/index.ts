@@ -6,6 +6,7 @@ export {
   computeDistanceM,
   offsetPosition,
   type Position,
+  RADIANS_PER_DEGREE,
 } from './geodesy';
 export { containsPosition, type PreparedPolygon, preparePolygon } from './preparedPolygon';
 export { computeBoundaryDistanceM } from './segmentIndex';

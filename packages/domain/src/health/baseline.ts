@@ -1,8 +1,9 @@
 import type { BaselineStatus, DaySummary } from '@roamwell/contracts/healthActivity';
 import type { MetricBaseline, ReminderMetric } from '@roamwell/contracts/healthReminders';
 
+import { computeMean } from '../math';
 import { addDays } from './calendar';
-import { computeDayMeans, computeMean, computeMeans } from './means';
+import { computeDayMeans, computeMeans } from './means';
 import { getMetricValue } from './rules';
 
 const BASELINE_DAY_COUNT = 14;

@@ -1,8 +1,8 @@
 import { DateTime } from 'luxon';
 
-export const MINUTE_MS = 60_000;
+import { DAY_MS, MINUTE_MS } from '../time';
+
 export const MINUTES_PER_DAY = 1440;
-const DAY_MS = MINUTES_PER_DAY * MINUTE_MS;
 const NIGHT_START_HOUR = 22;
 const NIGHT_END_HOUR = 6;
 

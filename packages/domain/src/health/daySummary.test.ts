@@ -1,6 +1,7 @@
 import { createSampleSeries } from '@roamwell/test/support/activityPlans';
 import { describe, expect, it } from 'vitest';
 
+import { MINUTE_MS } from '../time';
 import { compareWithUsualDay, computeUsualSoFar, createLocalDay, summarizeDay } from './index';
 
 /** `runs` are consecutive `[state, minuteCount]` pairs. A null state is a gap. */
@@ -8,7 +9,7 @@ function createSamples(startTs, runs) {
   return runs
     .flatMap(([state, minuteCount]) => Array(minuteCount).fill(state))
     .map((state, index) => ({
-      minuteTs: new Date(Date.parse(startTs) + index * 60_000).toISOString(),
+      minuteTs: new Date(Date.parse(startTs) + index * MINUTE_MS).toISOString(),
       state,
       steps: 0,
     }))

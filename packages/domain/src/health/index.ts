@@ -8,7 +8,6 @@ export {
   listDates,
   listLocalHours,
   type LocalDay,
-  MINUTE_MS,
   type MinuteRange,
   MINUTES_PER_DAY,
 } from './calendar';

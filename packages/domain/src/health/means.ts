@@ -1,8 +1,6 @@
 import type { ActivityTotals, DayMeans, DaySummary } from '@roamwell/contracts/healthActivity';
 
-export function computeMean(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
-}
+import { computeMean } from '../math';
 
 export function computeMeans<Key extends string>(
   records: Record<NoInfer<Key>, number>[],

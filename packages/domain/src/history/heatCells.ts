@@ -2,6 +2,7 @@ import type { Polygon, Vertex } from '@roamwell/contracts/fences';
 
 import { computeBounds, getCenterLongitude } from '../geometry/bounds';
 import { alignLongitude, computeDegreeLengths, computeDistanceM } from '../geometry/geodesy';
+import { MINUTE_MS } from '../time';
 import { MAX_USABLE_ACCURACY_M } from '../zones';
 import { MAX_TRACK_GAP_MS, type TrackPoint } from './track';
 
@@ -12,7 +13,7 @@ const MAX_CELLS_PER_SIDE = 24;
 /** Each cell is a native view on phones. */
 const MAX_CELL_COUNT = 200;
 /** A collar may report this rarely while the dog rests. */
-const MAX_STATIONARY_GAP_MS = 10 * 60_000;
+const MAX_STATIONARY_GAP_MS = 10 * MINUTE_MS;
 
 export type HeatCell = { id: string; polygon: Polygon; durationMs: number };
 

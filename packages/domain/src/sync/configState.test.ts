@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { HOUR_MS } from '../time';
 import { DEFAULT_COLLAR_SETTINGS } from './collarSettings';
 import {
   applyConfigAck,
@@ -16,8 +17,6 @@ import {
   markConfigSent,
 } from './configState';
 import { buildCollarSync } from './syncStatus';
-
-const HOUR_MS = 3_600_000;
 
 function acceptConfig(state, configVersion = state.desiredVersion) {
   return applyConfigAck(state, { configVersion, accepted: true });

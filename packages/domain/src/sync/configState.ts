@@ -1,5 +1,6 @@
 import type { UplinkOf } from '@roamwell/contracts/collarMessages';
 
+import { MINUTE_MS } from '../time';
 import {
   type CollarSettings,
   DEFAULT_COLLAR_SETTINGS,
@@ -7,7 +8,7 @@ import {
 } from './collarSettings';
 
 const MIN_RESEND_DELAY_MS = 5000;
-const MAX_RESEND_DELAY_MS = 10 * 60_000;
+const MAX_RESEND_DELAY_MS = 10 * MINUTE_MS;
 /** About 30 bytes a vertex on a cellular link of 10 KB/s. */
 const VERTEX_TRANSFER_MS = 3;
 /** Past this many unanswered versions, changes are coalesced into the next resend. */

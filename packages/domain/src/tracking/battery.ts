@@ -3,7 +3,7 @@ import { restartFixTimeout } from './lostPosition';
 import { formatTimestamp, isPlausibleTimestamp } from './timestamps';
 
 export const LOW_BATTERY_PCT = 20;
-const CRITICAL_BATTERY_PCT = 5;
+export const CRITICAL_BATTERY_PCT = 5;
 /** Ascending, so that a drop past several thresholds finds the lowest. */
 const THRESHOLDS_PCT = [CRITICAL_BATTERY_PCT, LOW_BATTERY_PCT];
 const REARM_MARGIN_PCT = 5;

@@ -1,6 +1,7 @@
 import type { IncidentEndReason } from '@roamwell/contracts/incidents';
 
 import { DANGER_DURATION_MS, DANGER_SILENCE_TIMEOUT_MS, FOLLOW_UP_DURATION_MS } from '../danger';
+import { clampValue } from '../math';
 import type { DangerReport, DogState, IncidentState, Reduction } from './dogState';
 import { formatTimestamp, isDue } from './timestamps';
 import { raiseZoneAlert } from './zoneAlerts';
@@ -22,7 +23,7 @@ export function endDanger(reduction: Reduction, reason: IncidentEndReason): void
   const incident = getActiveIncident(state);
   if (!incident) return;
   // The collar's clock can lead the server's.
-  const timeMs = Math.max(incident.startedAtMs, Math.min(nowMs, incident.endsAtMs));
+  const timeMs = clampValue(nowMs, incident.startedAtMs, incident.endsAtMs);
   state.incident = { ...incident, end: { timeMs, reason } };
   effects.push({ type: 'incident', incident: state.incident });
   if (reason !== 'collarRemoved') raiseZoneAlert(reduction, 'dangerEnded', timeMs);

@@ -1,4 +1,4 @@
-export { LOW_BATTERY_PCT } from './battery';
+export { CRITICAL_BATTERY_PCT, LOW_BATTERY_PCT } from './battery';
 export { hasIncidentProgress } from './danger';
 export { createDogState, type DogEffect, type DogEvent, type DogState } from './dogState';
 export { getFixZone, isStorableFix } from './fixes';

@@ -1,9 +1,10 @@
+import { MINUTE_MS } from '../time';
 import type { DogState, Reduction } from './dogState';
 import { isPausedAt } from './pauses';
 import { isDue } from './timestamps';
 import { getZoneAlertKind, raiseZoneAlert } from './zoneAlerts';
 
-const DEDUPLICATION_WINDOW_MS = 2 * 60_000;
+const DEDUPLICATION_WINDOW_MS = 2 * MINUTE_MS;
 
 /** Raises the pending transition unless a marginal position, deduplication or a pause suppresses it. */
 export function evaluatePendingAlert(

@@ -1,10 +1,11 @@
 import type { AlertContent } from '@roamwell/contracts/alerts';
 
+import { MINUTE_MS } from '../time';
 import type { DogState, Reduction } from './dogState';
 import { formatTimestamp } from './timestamps';
 
-export const OFFLINE_TIMEOUT_MS = 10 * 60_000;
-export const WEAK_SIGNAL_TIMEOUT_MS = 2 * 60_000;
+export const OFFLINE_TIMEOUT_MS = 10 * MINUTE_MS;
+export const WEAK_SIGNAL_TIMEOUT_MS = 2 * MINUTE_MS;
 
 type OfflineCause = Extract<AlertContent, { kind: 'offline' }>['payload']['cause'];
 

@@ -1,7 +1,8 @@
+import { MINUTE_MS } from '../time';
 import type { DogState, Reduction, ZoneAlertCause, ZoneAlertKind } from './dogState';
 import { formatTimestamp } from './timestamps';
 
-const PAST_EVENT_AGE_MS = 2 * 60_000;
+const PAST_EVENT_AGE_MS = 2 * MINUTE_MS;
 
 export function isPastEvent(timeMs: number, nowMs: number): boolean {
   return nowMs - timeMs > PAST_EVENT_AGE_MS;

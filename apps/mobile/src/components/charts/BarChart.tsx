@@ -1,9 +1,10 @@
+import { sumValues } from '@roamwell/domain/math';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useColors } from '@/src/theme';
 
-import { type Bar, type BarLayers, BarMarks, sumValues } from './BarMarks';
+import { type Bar, type BarLayers, BarMarks } from './BarMarks';
 import { ChartCard } from './ChartCard';
 import type { TableRow } from './DataTable';
 import { createValueAxis } from './geometry';

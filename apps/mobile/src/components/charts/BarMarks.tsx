@@ -1,3 +1,4 @@
+import { sumValues } from '@roamwell/domain/math';
 import type { ReactElement } from 'react';
 import { G, Path, Rect } from 'react-native-svg';
 
@@ -35,10 +36,6 @@ export type BarLayers = {
   /** Tints a span of the time axis. */
   highlight?: Interval & Series;
 };
-
-export function sumValues(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
 
 function buildSegmentPath(bar: Bar, seriesIndex: number, { xScale, yScale }: Scales): string {
   const { values, startMs, endMs } = bar;

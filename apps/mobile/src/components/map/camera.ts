@@ -1,4 +1,10 @@
-import { alignLongitude, type Bounds, type Position } from '@roamwell/domain/geometry';
+import {
+  alignLongitude,
+  type Bounds,
+  type Position,
+  RADIANS_PER_DEGREE,
+} from '@roamwell/domain/geometry';
+import { clampValue } from '@roamwell/domain/math';
 
 /** The position at the center of the whole view, padding included, and a Web Mercator zoom. */
 export type MapCamera = Position & { zoom: number };
@@ -16,11 +22,10 @@ const DEFAULT_FIT_ZOOM = 18;
 const MIN_FIT_SIZE_PX = 48;
 const TILE_SIZE_PX = 256;
 const MAX_MERCATOR_LATITUDE = 85.0511287798;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** The Mercator ordinate, scaled so that one unit is as long as one degree of longitude. */
 function projectLatitude(lat: number): number {
-  const clampedLat = Math.max(-MAX_MERCATOR_LATITUDE, Math.min(MAX_MERCATOR_LATITUDE, lat));
+  const clampedLat = clampValue(lat, -MAX_MERCATOR_LATITUDE, MAX_MERCATOR_LATITUDE);
   return Math.asinh(Math.tan(clampedLat * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
 }
 

@@ -1,4 +1,5 @@
 import type { Alert } from '@roamwell/contracts/alerts';
+import { HOUR_MS } from '@roamwell/domain/time';
 import { useEffect, useRef } from 'react';
 
 import { useAccount } from '@/src/features/household/hooks/useAccount';
@@ -15,7 +16,7 @@ import { useNotificationSetup } from './useNotificationSetup';
 import { useOpenAlert } from './useOpenAlert';
 
 /** An older alert is history, such as that of a household that the user has just joined. */
-const MAX_MISSED_ALERT_AGE_MS = 12 * 3_600_000;
+const MAX_MISSED_ALERT_AGE_MS = 12 * HOUR_MS;
 
 /** Keeps the first of `alerts` for each dog and kind, so that a backlog is not replayed in full. */
 function omitSupersededAlerts(alerts: Alert[]): Alert[] {

@@ -1,4 +1,5 @@
 import type { CommandKind } from '@roamwell/contracts/commands';
+import { MINUTE_MS } from '@roamwell/domain/time';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
@@ -10,7 +11,7 @@ import type { CommandSummary } from '../components/CommandStatus';
 import { useCommands, useSendCommand } from './useCommands';
 
 /** Longer than the two minutes that a command can stay open. */
-const STATUS_DISPLAY_MS = 4 * 60_000;
+const STATUS_DISPLAY_MS = 4 * MINUTE_MS;
 const CLOCK_INTERVAL_MS = 15_000;
 
 type CommandSender = {

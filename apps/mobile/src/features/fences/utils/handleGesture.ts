@@ -1,3 +1,4 @@
+import { clampValue } from '@roamwell/domain/math';
 import { impactAsync } from 'expo-haptics';
 import { Platform } from 'react-native';
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
@@ -57,8 +58,8 @@ export function createHandleController(
     updateDrag(pointer) {
       if (!press) return;
       const { camera, size } = getViewport();
-      const x = Math.max(0, Math.min(size.width, pointer.x + press.offset.x));
-      const y = Math.max(0, Math.min(size.height, pointer.y + press.offset.y));
+      const x = clampValue(pointer.x + press.offset.x, 0, size.width);
+      const y = clampValue(pointer.y + press.offset.y, 0, size.height);
       const vertex = convertToVertex(unprojectPoint({ x, y }, camera, size));
       draft.setState({ drag: { ...press.handle, vertex }, heldIndex: null });
     },

@@ -1,5 +1,6 @@
 import type { Polygon, Vertex } from '@roamwell/contracts/fences';
 import { alignLongitude } from '@roamwell/domain/geometry';
+import { clampValue } from '@roamwell/domain/math';
 
 import {
   type MapCamera,
@@ -122,7 +123,7 @@ export function findNearestEdge(points: MapPoint[], target: MapPoint): Match {
       // The inset breaks the tie between two edges that share the nearest vertex.
       const insetPx = Math.min(1, lengthPx / 2);
       const projectionPx = (target.x - start.x) * unitX + (target.y - start.y) * unitY;
-      const offsetPx = Math.max(insetPx, Math.min(lengthPx - insetPx, projectionPx));
+      const offsetPx = clampValue(projectionPx, insetPx, lengthPx - insetPx);
       return computeDistancePx(target, {
         x: start.x + unitX * offsetPx,
         y: start.y + unitY * offsetPx,

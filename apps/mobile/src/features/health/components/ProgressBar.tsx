@@ -1,3 +1,4 @@
+import { clampValue } from '@roamwell/domain/math';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -13,7 +14,7 @@ export function ProgressBar({ fraction, color, segmentCount = 1 }: Props): React
   return (
     <View aria-hidden style={styles.row}>
       {Array.from({ length: segmentCount }, (_, index) => {
-        const filledFraction = Math.min(Math.max(fraction * segmentCount - index, 0), 1);
+        const filledFraction = clampValue(fraction * segmentCount - index, 0, 1);
         return (
           <View key={index} style={styles.track}>
             <View

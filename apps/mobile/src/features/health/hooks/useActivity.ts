@@ -4,6 +4,7 @@ import {
   type ActivityRange,
   type HealthOverview,
 } from '@roamwell/contracts/healthActivity';
+import { MINUTE_MS } from '@roamwell/domain/time';
 import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
@@ -13,7 +14,7 @@ import { boundedPersister, offlinePersister } from '@/src/services/queryPersiste
 
 export const RANGES: ActivityRange[] = ['day', 'week', 'month'];
 /** A silent collar causes no refetch, yet the time of day and the date still advance. */
-const REFETCH_INTERVAL_MS = 5 * 60_000;
+const REFETCH_INTERVAL_MS = 5 * MINUTE_MS;
 
 function getActivityQueryOptions(
   dogId: string,

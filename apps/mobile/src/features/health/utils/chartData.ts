@@ -7,7 +7,8 @@ import type {
   HealthMarker,
 } from '@roamwell/contracts/healthActivity';
 import type { ReminderMetric } from '@roamwell/contracts/healthReminders';
-import { MINUTE_MS, MINUTES_PER_DAY, RULES } from '@roamwell/domain/health';
+import { MINUTES_PER_DAY, RULES } from '@roamwell/domain/health';
+import { MINUTE_MS } from '@roamwell/domain/time';
 
 import type { Bar, Guide } from '@/src/components/charts/BarMarks';
 import type { Marker, Readout } from '@/src/components/charts/types';

@@ -1,4 +1,5 @@
-import { type DateRange, MINUTE_MS } from '@roamwell/domain/health';
+import type { DateRange } from '@roamwell/domain/health';
+import { MINUTE_MS } from '@roamwell/domain/time';
 import { DateTime } from 'luxon';
 
 import { i18n } from '@/src/i18n';

@@ -1,11 +1,6 @@
 import type { Activity, ActivityBucket } from '@roamwell/contracts/healthActivity';
-import {
-  addDays,
-  type DateRange,
-  getWallClockMinute,
-  MINUTE_MS,
-  MINUTES_PER_DAY,
-} from '@roamwell/domain/health';
+import { addDays, type DateRange, getWallClockMinute } from '@roamwell/domain/health';
+import { DAY_MS, MINUTE_MS } from '@roamwell/domain/time';
 import { DateTime } from 'luxon';
 
 import { getMidpointMs } from '@/src/components/charts/geometry';
@@ -38,7 +33,7 @@ export function getBucketInterval({ startTs, endTs }: ActivityBucket): Interval 
 
 export function countDays({ startDate, endDate }: DateRange): number {
   const { startMs, endMs } = getDateInterval(startDate, endDate);
-  return (endMs - startMs) / (MINUTES_PER_DAY * MINUTE_MS);
+  return (endMs - startMs) / DAY_MS;
 }
 
 export function createDateAxis({ startDate, endDate }: DateRange): TimeAxis {

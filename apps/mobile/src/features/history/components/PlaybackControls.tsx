@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@roamwell/domain/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +11,7 @@ import { formatTimeWithSeconds } from '@/src/utils/formatTime';
 import type { Playback } from '../hooks/usePlayback';
 
 /** Beyond this, a key press or a screen reader's swipe moves the slider by a minute. */
-const MAX_FINE_STEP_DURATION_MS = 3_600_000;
+const MAX_FINE_STEP_DURATION_MS = HOUR_MS;
 
 type Props = { playback: Playback; timeZone: string };
 

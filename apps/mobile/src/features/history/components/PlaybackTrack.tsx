@@ -1,4 +1,5 @@
 import type { TrackPoint } from '@roamwell/domain/history';
+import { MINUTE_MS } from '@roamwell/domain/time';
 import { type ReactElement, useMemo } from 'react';
 
 import { MapShapes } from '@/src/components/map/MapShapes';
@@ -8,7 +9,7 @@ import { lightColors } from '@/src/theme';
 import { buildTrackLines, findIndexAtTime } from '../utils/playbackTrack';
 
 /** Covers a typical incident. A whole day in bold would hide the map and the heat cells. */
-const HIGHLIGHT_DURATION_MS = 20 * 60_000;
+const HIGHLIGHT_DURATION_MS = 20 * MINUTE_MS;
 const HIGHLIGHT_STROKE = { strokeWidth: 4, strokeOpacity: 1 };
 const BACKGROUND_STROKE = { strokeWidth: 1.5, strokeOpacity: 0.45 };
 

@@ -1,3 +1,4 @@
+import { clampValue } from '@roamwell/domain/math';
 import { useEffect, useState } from 'react';
 
 const FRAME_INTERVAL_MS = 100;
@@ -18,7 +19,7 @@ export type Playback = {
 export function usePlayback(startMs: number, endMs: number, initialTimeMs = startMs): Playback {
   const [unclampedTimeMs, setTimeMs] = useState(initialTimeMs);
   const [isPlaying, setIsPlaying] = useState(false);
-  const timeMs = Math.min(endMs, Math.max(startMs, unclampedTimeMs));
+  const timeMs = clampValue(unclampedTimeMs, startMs, endMs);
   if (isPlaying && timeMs === endMs) setIsPlaying(false);
 
   const stepMs = FRAME_INTERVAL_MS * Math.max(1, (endMs - startMs) / PLAYBACK_DURATION_MS);

@@ -1,10 +1,11 @@
 import { type Article, articleEndpoints } from '@roamwell/contracts/articles';
+import { HOUR_MS } from '@roamwell/domain/time';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { callApi } from '@/src/services/apiClient';
 import { offlinePersister } from '@/src/services/queryPersistence';
 
-const STALE_TIME_MS = 60 * 60_000;
+const STALE_TIME_MS = HOUR_MS;
 
 /** The whole library with its text, about 25 kB, so that reading and search work offline. */
 export function useArticles(): UseQueryResult<Article[]> {

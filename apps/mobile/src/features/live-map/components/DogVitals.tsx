@@ -1,5 +1,6 @@
 import type { Dog } from '@roamwell/contracts/dogs';
 import type { ActivityState } from '@roamwell/contracts/tracking';
+import { HOUR_MS } from '@roamwell/domain/time';
 import { getSignalProblem, LOW_BATTERY_PCT } from '@roamwell/domain/tracking';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +18,7 @@ import { IconText } from './IconText';
 
 const FULL_BATTERY_ICON_PCT = 70;
 /** An older time is ambiguous without its date. */
-const MAX_TIME_ONLY_AGE_MS = 12 * 3_600_000;
+const MAX_TIME_ONLY_AGE_MS = 12 * HOUR_MS;
 
 const ACTIVITY_ICONS: Record<ActivityState, IconName> = {
   run: 'flash-outline',

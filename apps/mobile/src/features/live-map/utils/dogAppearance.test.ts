@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '@roamwell/domain/time';
+
 import { getDogAppearance } from './dogAppearance';
 
 const FIX_TS = '2027-01-01T12:00:00.000Z';
@@ -15,7 +17,7 @@ function describeDog(overrides, { ageMinutes = 0, isPhoneOffline = false } = {})
     danger: null,
     ...overrides,
   };
-  const nowMs = Date.parse(FIX_TS) + ageMinutes * 60_000;
+  const nowMs = Date.parse(FIX_TS) + ageMinutes * MINUTE_MS;
   const { labelKey, tone, coveredState } = getDogAppearance(
     { collarId: 'collar', status },
     nowMs,

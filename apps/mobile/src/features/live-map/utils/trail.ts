@@ -1,8 +1,9 @@
 import type { PositionFix } from '@roamwell/contracts/tracking';
 import type { TrackPoint } from '@roamwell/domain/history';
+import { MINUTE_MS } from '@roamwell/domain/time';
 import { isUsableFix } from '@roamwell/domain/zones';
 
-export const TRAIL_DURATION_MS = 15 * 60_000;
+export const TRAIL_DURATION_MS = 15 * MINUTE_MS;
 
 /** Returns the points after `startMs`, oldest first and unique by time. */
 export function mergeTrailPoints(

@@ -1,4 +1,5 @@
 import { FOLLOW_UP_DURATION_MS, getVetUrgency, isDangerActive } from '@roamwell/domain/danger';
+import { HOUR_MS } from '@roamwell/domain/time';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,7 +31,7 @@ import { LateNotice } from '../LateNotice';
 import { RoutePreview } from './RoutePreview';
 
 /** The two days that the mildest vet notice asks for. After them the signs are only a record. */
-const VET_NOTICE_DURATION_MS = 48 * 3_600_000;
+const VET_NOTICE_DURATION_MS = 48 * HOUR_MS;
 
 function ReportLinks({ dog, incident }: IncidentProps): ReactElement {
   const { t } = useTranslation('danger');

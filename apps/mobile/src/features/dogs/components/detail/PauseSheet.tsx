@@ -4,6 +4,7 @@ import {
   PAUSE_DURATIONS_MINUTES,
   type PauseRequest,
 } from '@roamwell/contracts/pauses';
+import { MINUTE_MS } from '@roamwell/domain/time';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,8 +17,6 @@ import { useHousehold } from '@/src/features/household/hooks/useAccount';
 import { formatDuration } from '@/src/utils/formatTime';
 
 import { useStartPause } from '../../hooks/usePause';
-
-const MINUTE_MS = 60_000;
 
 type Props = { dog: Dog; onClose: () => void };
 

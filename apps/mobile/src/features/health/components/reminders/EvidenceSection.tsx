@@ -5,11 +5,11 @@ import {
 } from '@roamwell/contracts/healthActivity';
 import type { HealthReminder, ReminderMetric } from '@roamwell/contracts/healthReminders';
 import { addDays, getMetricValue } from '@roamwell/domain/health';
+import { computeMean } from '@roamwell/domain/math';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BarChart } from '@/src/components/charts/BarChart';
-import { sumValues } from '@/src/components/charts/BarMarks';
 import { DataTable } from '@/src/components/charts/DataTable';
 import type { ValueUnit } from '@/src/components/charts/types';
 import { QueryFallback } from '@/src/components/feedback/QueryFallback';
@@ -77,7 +77,7 @@ function EvidenceChart({
           count,
           dates: formatDateRange({ startDate, endDate: date }),
         }),
-        value: unit.formatValue(sumValues(evidence.days.map(({ value }) => value)) / count),
+        value: unit.formatValue(computeMean(evidence.days.map(({ value }) => value))),
         detail: t('totals.usual', { value: unit.formatValue(baseline.value) }),
       }}
       title={title}

@@ -1,6 +1,6 @@
 import type { Activity } from '@roamwell/contracts/healthActivity';
 import type { ActivityState } from '@roamwell/contracts/tracking';
-import { MINUTE_MS } from '@roamwell/domain/health';
+import { MINUTE_MS } from '@roamwell/domain/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
