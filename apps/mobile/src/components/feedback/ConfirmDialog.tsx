@@ -5,6 +5,7 @@ import { create } from 'zustand';
 import { ModalSheet } from '@/src/components/layout/ModalSheet';
 import { Button } from '@/src/components/ui/Button';
 import { Text } from '@/src/components/ui/Text';
+import { i18n } from '@/src/i18n';
 import { onSessionEnd } from '@/src/services/session';
 
 type Confirmation = {
@@ -33,6 +34,10 @@ export function confirmAction(confirmation: Confirmation): Promise<boolean> {
   return new Promise((resolve) =>
     useConfirmationStore.setState({ confirmation: { ...confirmation, resolve } }),
   );
+}
+
+export function confirmDeletion(text: Pick<Confirmation, 'title' | 'message'>): Promise<boolean> {
+  return confirmAction({ ...text, confirmLabel: i18n.t('delete'), isDestructive: true });
 }
 
 /** Mounted once, at the root. */

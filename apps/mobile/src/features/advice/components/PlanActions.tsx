@@ -2,7 +2,7 @@ import type { Plan } from '@roamwell/contracts/advice';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { confirmAction } from '@/src/components/feedback/ConfirmDialog';
+import { confirmDeletion } from '@/src/components/feedback/ConfirmDialog';
 import { showErrorToast, showSuccessToast } from '@/src/components/feedback/Toasts';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { navigateBack } from '@/src/utils/navigateBack';
@@ -17,12 +17,10 @@ export function PlanActions({ plan }: Props): ReactElement {
   const [isRenaming, setIsRenaming] = useState(false);
   const deletePlan = useDeletePlan(plan.id);
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirmAction({
+  async function requestDeletion(): Promise<void> {
+    const isConfirmed = await confirmDeletion({
       title: t('plans.deleteTitle', { title: plan.title }),
       message: t('plans.deleteMessage'),
-      confirmLabel: t('common:delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deletePlan.mutateAsync().then(() => {
@@ -42,7 +40,7 @@ export function PlanActions({ plan }: Props): ReactElement {
         icon="trash-outline"
         isDisabled={deletePlan.isPending}
         label={t('common:delete')}
-        onPress={confirmDeletion}
+        onPress={requestDeletion}
       />
       {isRenaming && <RenameSheet onClose={() => setIsRenaming(false)} plan={plan} />}
     </>

@@ -4,9 +4,8 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormErrorBanner } from '@/src/components/feedback/FormErrorBanner';
 import { ModalSheet } from '@/src/components/layout/ModalSheet';
-import { Button } from '@/src/components/ui/Button';
+import { FormSubmit } from '@/src/components/ui/FormSubmit';
 import { FormTextField } from '@/src/components/ui/FormTextField';
 import { useFormSubmit } from '@/src/hooks/useFormSubmit';
 
@@ -15,7 +14,7 @@ import { useRenamePlan } from '../hooks/usePlans';
 type Props = { plan: Plan; onClose: () => void };
 
 export function RenameSheet({ plan: { id, title }, onClose }: Props): ReactElement {
-  const { t } = useTranslation(['advice', 'common']);
+  const { t } = useTranslation('advice');
   const renamePlan = useRenamePlan(id);
   const form = useForm({ defaultValues: { title }, resolver: zodResolver(planUpdateSchema) });
   const submitForm = useFormSubmit(form, (values) => renamePlan.mutateAsync(values).then(onClose));
@@ -32,8 +31,7 @@ export function RenameSheet({ plan: { id, title }, onClose }: Props): ReactEleme
         onSubmitEditing={submitForm}
         selectTextOnFocus
       />
-      <FormErrorBanner control={form.control} />
-      <Button isBusy={form.formState.isSubmitting} label={t('common:save')} onPress={submitForm} />
+      <FormSubmit control={form.control} onSubmit={submitForm} />
     </ModalSheet>
   );
 }

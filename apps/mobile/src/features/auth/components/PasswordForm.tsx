@@ -4,9 +4,8 @@ import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormErrorBanner } from '@/src/components/feedback/FormErrorBanner';
 import { showSuccessToast } from '@/src/components/feedback/Toasts';
-import { Button } from '@/src/components/ui/Button';
+import { FormSubmit } from '@/src/components/ui/FormSubmit';
 import { FormTextField } from '@/src/components/ui/FormTextField';
 import { useFormSubmit } from '@/src/hooks/useFormSubmit';
 
@@ -47,12 +46,7 @@ export function PasswordForm({ requiresCurrentPassword, onSaved }: Props): React
         name="newPassword"
         onSubmitEditing={submitForm}
       />
-      <FormErrorBanner control={form.control} />
-      <Button
-        isBusy={form.formState.isSubmitting}
-        label={t('newPassword.save')}
-        onPress={submitForm}
-      />
+      <FormSubmit control={form.control} label={t('newPassword.save')} onSubmit={submitForm} />
     </FormProvider>
   );
 }

@@ -6,11 +6,11 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DogIllustration } from '@/src/components/brand/DogIllustration';
-import { FormErrorBanner } from '@/src/components/feedback/FormErrorBanner';
 import { MessageView } from '@/src/components/feedback/MessageView';
 import { Screen } from '@/src/components/layout/Screen';
 import { TitleBar } from '@/src/components/layout/TitleBar';
 import { Button } from '@/src/components/ui/Button';
+import { FormSubmit } from '@/src/components/ui/FormSubmit';
 import { IconCircle } from '@/src/components/ui/IconCircle';
 import { useFormSubmit } from '@/src/hooks/useFormSubmit';
 
@@ -45,12 +45,7 @@ export function RequestLinkScreen(): ReactElement {
             title={t('link.requestTitle')}
           />
           <EmailField enterKeyHint="send" onSubmitEditing={submitForm} />
-          <FormErrorBanner control={form.control} />
-          <Button
-            isBusy={form.formState.isSubmitting}
-            label={t('link.send')}
-            onPress={submitForm}
-          />
+          <FormSubmit control={form.control} label={t('link.send')} onSubmit={submitForm} />
         </FormProvider>
       )}
     </Screen>

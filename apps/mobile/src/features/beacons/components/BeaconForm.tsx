@@ -11,13 +11,13 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { confirmAction } from '@/src/components/feedback/ConfirmDialog';
-import { FormErrorBanner } from '@/src/components/feedback/FormErrorBanner';
+import { confirmDeletion } from '@/src/components/feedback/ConfirmDialog';
 import { showErrorToast, showSuccessToast } from '@/src/components/feedback/Toasts';
 import { Screen } from '@/src/components/layout/Screen';
 import { TitleBar } from '@/src/components/layout/TitleBar';
 import { Button } from '@/src/components/ui/Button';
 import { ChoiceGroup } from '@/src/components/ui/ChoiceGroup';
+import { FormSubmit } from '@/src/components/ui/FormSubmit';
 import { FormTextField } from '@/src/components/ui/FormTextField';
 import { ListRow } from '@/src/components/ui/ListRow';
 import { Slider } from '@/src/components/ui/Slider';
@@ -36,7 +36,7 @@ const NEW_BEACON: BeaconCreation = { serial: '', name: '', mode: 'keepAway', rad
 type Props = { title: string; beacon?: Beacon };
 
 export function BeaconForm({ title, beacon }: Props): ReactElement {
-  const { t } = useTranslation(['beacons', 'common']);
+  const { t } = useTranslation('beacons');
   const { units } = useAccount().user;
   const saveBeacon = useSaveBeacon(beacon?.id);
   const deleteBeacon = useDeleteBeacon();
@@ -60,12 +60,10 @@ export function BeaconForm({ title, beacon }: Props): ReactElement {
     saveBeacon.mutateAsync(values).then(() => closeForm(t('form.saved'))),
   );
 
-  async function confirmDeletion(beaconId: string): Promise<void> {
-    const isConfirmed = await confirmAction({
+  async function requestDeletion(beaconId: string): Promise<void> {
+    const isConfirmed = await confirmDeletion({
       title: t('deletion.title', { name }),
       message: t('deletion.message'),
-      confirmLabel: t('common:delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     deleteBeacon.mutate(beaconId, {
@@ -76,12 +74,7 @@ export function BeaconForm({ title, beacon }: Props): ReactElement {
 
   return (
     <Screen
-      footer={
-        <>
-          <FormErrorBanner control={control} />
-          <Button isBusy={formState.isSubmitting} label={t('common:save')} onPress={submitForm} />
-        </>
-      }
+      footer={<FormSubmit control={control} onSubmit={submitForm} />}
       header={<TitleBar title={title} />}
     >
       {beacon ? (
@@ -133,7 +126,7 @@ export function BeaconForm({ title, beacon }: Props): ReactElement {
           icon="trash-outline"
           isBusy={deleteBeacon.isPending}
           label={t('deletion.action')}
-          onPress={() => confirmDeletion(beacon.id)}
+          onPress={() => requestDeletion(beacon.id)}
           variant="destructive"
         />
       )}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { confirmAction } from '@/src/components/feedback/ConfirmDialog';
+import { confirmDeletion } from '@/src/components/feedback/ConfirmDialog';
 
 import { deleteFence } from '../outbox/fenceOutbox';
 import type { LocalFence } from '../utils/mergeFences';
@@ -12,7 +12,7 @@ function isChildOf({ parentId, storedFence, edit }: LocalFence, { id }: LocalFen
 
 /** Returns a function that deletes one of `fences` if the user confirms, and tells whether they did. */
 export function useFenceDeletion(fences: LocalFence[]): (fence: LocalFence) => Promise<boolean> {
-  const { t } = useTranslation(['fences', 'common']);
+  const { t } = useTranslation('fences');
   return async (fence) => {
     const children = fences.filter((other) => !other.isDeleting && isChildOf(other, fence));
     const childLines = [
@@ -20,11 +20,9 @@ export function useFenceDeletion(fences: LocalFence[]): (fence: LocalFence) => P
       ...children.map(({ name }) => `•  ${name}`),
     ];
     const consequence = t(`deletion.${fence.type}Message`);
-    const isConfirmed = await confirmAction({
+    const isConfirmed = await confirmDeletion({
       title: t('deletion.title', { name: fence.name }),
       message: children.length > 0 ? [consequence, '', ...childLines].join('\n') : consequence,
-      confirmLabel: t('common:delete'),
-      isDestructive: true,
     });
     if (isConfirmed) await deleteFence(fence, children);
     return isConfirmed;

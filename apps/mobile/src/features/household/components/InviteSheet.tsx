@@ -5,9 +5,9 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/src/components/feedback/Banner';
-import { FormErrorBanner } from '@/src/components/feedback/FormErrorBanner';
 import { ModalSheet } from '@/src/components/layout/ModalSheet';
 import { Button } from '@/src/components/ui/Button';
+import { FormSubmit } from '@/src/components/ui/FormSubmit';
 import { Text } from '@/src/components/ui/Text';
 import { EmailField } from '@/src/features/auth/components/EmailField';
 import { useFormSubmit } from '@/src/hooks/useFormSubmit';
@@ -60,12 +60,7 @@ export function InviteSheet({ onClose }: Props): ReactElement {
             label={t('invites.email')}
             onSubmitEditing={submitForm}
           />
-          <FormErrorBanner control={form.control} />
-          <Button
-            isBusy={form.formState.isSubmitting}
-            label={t('invites.send')}
-            onPress={submitForm}
-          />
+          <FormSubmit control={form.control} label={t('invites.send')} onSubmit={submitForm} />
         </FormProvider>
       )}
     </ModalSheet>

@@ -6,11 +6,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DogIllustration } from '@/src/components/brand/DogIllustration';
-import { FormErrorBanner } from '@/src/components/feedback/FormErrorBanner';
 import { showSuccessToast } from '@/src/components/feedback/Toasts';
 import { Screen } from '@/src/components/layout/Screen';
 import { TitleBar } from '@/src/components/layout/TitleBar';
-import { Button } from '@/src/components/ui/Button';
+import { FormSubmit } from '@/src/components/ui/FormSubmit';
 import { FormTextField } from '@/src/components/ui/FormTextField';
 import { AuthHeading } from '@/src/features/auth/components/AuthHeading';
 import { useLinkSecret } from '@/src/features/auth/hooks/useLinkSecret';
@@ -53,8 +52,7 @@ export function JoinScreen(): ReactElement {
         onSubmitEditing={submitForm}
         placeholder={t('codePlaceholder')}
       />
-      <FormErrorBanner control={form.control} />
-      <Button isBusy={form.formState.isSubmitting} label={t('action')} onPress={submitForm} />
+      <FormSubmit control={form.control} label={t('action')} onSubmit={submitForm} />
     </Screen>
   );
 }

@@ -4,9 +4,8 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormErrorBanner } from '@/src/components/feedback/FormErrorBanner';
 import { ModalSheet } from '@/src/components/layout/ModalSheet';
-import { Button } from '@/src/components/ui/Button';
+import { FormSubmit } from '@/src/components/ui/FormSubmit';
 import { FormTextField } from '@/src/components/ui/FormTextField';
 import { useAccount } from '@/src/features/household/hooks/useAccount';
 import { useFormSubmit } from '@/src/hooks/useFormSubmit';
@@ -18,7 +17,7 @@ const formSchema = signUpSchema.pick({ displayName: true });
 type Props = { onClose: () => void };
 
 export function NameSheet({ onClose }: Props): ReactElement {
-  const { t } = useTranslation(['settings', 'common']);
+  const { t } = useTranslation('settings');
   const { displayName } = useAccount().user;
   const updateUser = useUpdateUser();
   const form = useForm({ defaultValues: { displayName }, resolver: zodResolver(formSchema) });
@@ -37,8 +36,7 @@ export function NameSheet({ onClose }: Props): ReactElement {
         name="displayName"
         onSubmitEditing={submitForm}
       />
-      <FormErrorBanner control={form.control} />
-      <Button isBusy={form.formState.isSubmitting} label={t('common:save')} onPress={submitForm} />
+      <FormSubmit control={form.control} onSubmit={submitForm} />
     </ModalSheet>
   );
 }

@@ -5,9 +5,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { FormErrorBanner } from '@/src/components/feedback/FormErrorBanner';
 import { ModalSheet } from '@/src/components/layout/ModalSheet';
-import { Button } from '@/src/components/ui/Button';
+import { FormSubmit } from '@/src/components/ui/FormSubmit';
 import { FormTextField } from '@/src/components/ui/FormTextField';
 import { ListRow } from '@/src/components/ui/ListRow';
 import { useUpdateDog } from '@/src/features/dogs/hooks/useDogChanges';
@@ -20,7 +19,7 @@ const formSchema = z.object({ vetPhone: phoneNumberSchema });
 type Props = { dog: DogRecord };
 
 function VetPhoneSheet({ dog, onClose }: Props & { onClose: () => void }): ReactElement {
-  const { t } = useTranslation(['vet', 'common']);
+  const { t } = useTranslation('vet');
   const updateDog = useUpdateDog(dog.id);
   const form = useForm({
     defaultValues: { vetPhone: dog.vetPhone ?? '' },
@@ -40,8 +39,7 @@ function VetPhoneSheet({ dog, onClose }: Props & { onClose: () => void }): React
         name="vetPhone"
         onSubmitEditing={submitForm}
       />
-      <FormErrorBanner control={form.control} />
-      <Button isBusy={form.formState.isSubmitting} label={t('common:save')} onPress={submitForm} />
+      <FormSubmit control={form.control} onSubmit={submitForm} />
     </ModalSheet>
   );
 }

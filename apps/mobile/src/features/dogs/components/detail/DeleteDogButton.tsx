@@ -2,7 +2,7 @@ import type { Dog } from '@roamwell/contracts/dogs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { confirmAction } from '@/src/components/feedback/ConfirmDialog';
+import { confirmDeletion } from '@/src/components/feedback/ConfirmDialog';
 import { showErrorToast, showSuccessToast } from '@/src/components/feedback/Toasts';
 import { Button } from '@/src/components/ui/Button';
 import { navigateBack } from '@/src/utils/navigateBack';
@@ -12,16 +12,14 @@ import { useDeleteDog } from '../../hooks/useDogChanges';
 type Props = { dog: Dog };
 
 export function DeleteDogButton({ dog }: Props): ReactElement {
-  const { t } = useTranslation(['dogs', 'common']);
+  const { t } = useTranslation('dogs');
   const deleteDog = useDeleteDog(dog);
   const { name } = dog;
 
   async function handlePress(): Promise<void> {
-    const isConfirmed = await confirmAction({
+    const isConfirmed = await confirmDeletion({
       title: t('deletion.title', { name }),
       message: t('deletion.message', { name }),
-      confirmLabel: t('common:delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deleteDog.mutateAsync().then(() => {

@@ -5,9 +5,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { FormErrorBanner } from '@/src/components/feedback/FormErrorBanner';
 import { ModalSheet } from '@/src/components/layout/ModalSheet';
-import { Button } from '@/src/components/ui/Button';
+import { FormSubmit } from '@/src/components/ui/FormSubmit';
 import { FormTextField } from '@/src/components/ui/FormTextField';
 import { Text } from '@/src/components/ui/Text';
 import type { DogRecord } from '@/src/features/dogs/hooks/useDogs';
@@ -32,7 +31,7 @@ export function GoalSheet({
   overview: { goalMinutes, usualDay },
   onClose,
 }: Props): ReactElement {
-  const { t } = useTranslation(['health', 'common']);
+  const { t } = useTranslation('health');
   const setGoal = useSetGoal(dog.id);
   const form = useForm({
     defaultValues: { goalMinutes: String(goalMinutes) },
@@ -57,8 +56,7 @@ export function GoalSheet({
         onSubmitEditing={submitForm}
         selectTextOnFocus
       />
-      <FormErrorBanner control={form.control} />
-      <Button isBusy={form.formState.isSubmitting} label={t('common:save')} onPress={submitForm} />
+      <FormSubmit control={form.control} onSubmit={submitForm} />
     </ModalSheet>
   );
 }

@@ -6,12 +6,12 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { confirmAction } from '@/src/components/feedback/ConfirmDialog';
-import { FormErrorBanner } from '@/src/components/feedback/FormErrorBanner';
+import { confirmDeletion } from '@/src/components/feedback/ConfirmDialog';
 import { showErrorToast, showSuccessToast } from '@/src/components/feedback/Toasts';
 import { Screen } from '@/src/components/layout/Screen';
 import { TitleBar } from '@/src/components/layout/TitleBar';
 import { Button } from '@/src/components/ui/Button';
+import { FormSubmit } from '@/src/components/ui/FormSubmit';
 import { FormTextField } from '@/src/components/ui/FormTextField';
 import type { DogRecord } from '@/src/features/dogs/hooks/useDogs';
 import { useDiscardGuard } from '@/src/hooks/useDiscardGuard';
@@ -27,7 +27,7 @@ import { RecordDateField } from './RecordDateField';
 type Props = { dog: DogRecord; title: string; note?: HealthNote };
 
 export function NoteForm({ dog, title, note }: Props): ReactElement {
-  const { t } = useTranslation(['health', 'common']);
+  const { t } = useTranslation('health');
   const today = useToday(dog.householdId);
   // One id for all attempts, so that a retry after a lost response adds no second note.
   const [noteId] = useState(() => note?.id ?? randomUUID());
@@ -49,12 +49,10 @@ export function NoteForm({ dog, title, note }: Props): ReactElement {
     saveNote.mutateAsync(content).then(() => closeForm(t('notes.saved'))),
   );
 
-  async function confirmDeletion({ date }: HealthNote): Promise<void> {
-    const isConfirmed = await confirmAction({
+  async function requestDeletion({ date }: HealthNote): Promise<void> {
+    const isConfirmed = await confirmDeletion({
       title: t('notes.deleteTitle'),
       message: t('notes.deleteMessage', { date: formatDate(date) }),
-      confirmLabel: t('common:delete'),
-      isDestructive: true,
     });
     if (isConfirmed)
       await deleteNote.mutateAsync().then(() => closeForm(t('notes.deleted')), showErrorToast);
@@ -62,16 +60,7 @@ export function NoteForm({ dog, title, note }: Props): ReactElement {
 
   return (
     <Screen
-      footer={
-        <>
-          <FormErrorBanner control={form.control} />
-          <Button
-            isBusy={form.formState.isSubmitting}
-            label={t('common:save')}
-            onPress={submitForm}
-          />
-        </>
-      }
+      footer={<FormSubmit control={form.control} onSubmit={submitForm} />}
       header={<TitleBar title={title} />}
     >
       <RecordDateField control={form.control} maxDate={today} />
@@ -89,7 +78,7 @@ export function NoteForm({ dog, title, note }: Props): ReactElement {
           icon="trash-outline"
           isBusy={deleteNote.isPending}
           label={t('notes.delete')}
-          onPress={() => confirmDeletion(note)}
+          onPress={() => requestDeletion(note)}
           variant="destructive"
         />
       )}

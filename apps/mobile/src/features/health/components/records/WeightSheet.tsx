@@ -4,9 +4,8 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormErrorBanner } from '@/src/components/feedback/FormErrorBanner';
 import { ModalSheet } from '@/src/components/layout/ModalSheet';
-import { Button } from '@/src/components/ui/Button';
+import { FormSubmit } from '@/src/components/ui/FormSubmit';
 import { FormTextField } from '@/src/components/ui/FormTextField';
 import type { DogRecord } from '@/src/features/dogs/hooks/useDogs';
 import { createWeightSchema } from '@/src/features/dogs/utils/dogForm';
@@ -22,7 +21,7 @@ import { RecordDateField } from './RecordDateField';
 type Props = { dog: DogRecord; onClose: () => void };
 
 export function WeightSheet({ dog, onClose }: Props): ReactElement {
-  const { t } = useTranslation(['health', 'dogs', 'common']);
+  const { t } = useTranslation(['health', 'dogs']);
   const { units } = useAccount().user;
   const today = useToday(dog.householdId);
   const saveWeight = useSaveWeight(dog.id);
@@ -52,8 +51,7 @@ export function WeightSheet({ dog, onClose }: Props): ReactElement {
         }
         maxDate={today}
       />
-      <FormErrorBanner control={form.control} />
-      <Button isBusy={form.formState.isSubmitting} label={t('common:save')} onPress={submitForm} />
+      <FormSubmit control={form.control} onSubmit={submitForm} />
     </ModalSheet>
   );
 }
