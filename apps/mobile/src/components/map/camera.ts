@@ -54,6 +54,15 @@ export function unprojectPoint(point: MapPoint, camera: MapCamera, size: MapSize
   };
 }
 
+export function isPointVisible(
+  { x, y }: MapPoint,
+  { width, height }: MapSize,
+  padding: MapPadding = NO_PADDING,
+): boolean {
+  const { top, right, bottom, left } = padding;
+  return x >= left && x <= width - right && y >= top && y <= height - bottom;
+}
+
 /** The position at the center of the area that `padding` leaves uncovered. */
 export function getPaddedCenter(camera: MapCamera, padding: MapPadding): Position {
   const { top, right, bottom, left } = padding;

@@ -2,12 +2,10 @@ import type { Position } from '@roamwell/domain/geometry';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MapView } from '@/src/components/map/MapView';
-import { useAccount } from '@/src/features/household/hooks/useAccount';
 import { DogPins } from '@/src/features/live-map/components/DogPins';
 import { LayerButton } from '@/src/features/live-map/components/LayerButton';
 import { PhoneDot } from '@/src/features/live-map/components/PhoneDot';
-import { useMapViewStore } from '@/src/features/live-map/stores/useMapViewStore';
+import { UserMapView } from '@/src/features/live-map/components/UserMapView';
 import { spacing } from '@/src/theme';
 
 import type { FenceCamera } from '../hooks/useFenceCamera';
@@ -31,8 +29,6 @@ export function FenceMap({
   onPress,
   children,
 }: Props): ReactElement {
-  const { units } = useAccount().user;
-  const layer = useMapViewStore((state) => state.layer);
   const polygons = useFencePolygons(excludedFenceId);
   return (
     <View
@@ -44,19 +40,17 @@ export function FenceMap({
     >
       {initialCamera && (
         <>
-          <MapView
+          <UserMapView
             initialCamera={initialCamera}
-            layer={layer}
             onCameraChange={(camera) => viewportStore.setState({ camera })}
             onPress={onPress}
             polygons={polygons}
             ref={mapRef}
-            units={units}
           >
             {draftShape}
             <PhoneDot />
             <DogPins />
-          </MapView>
+          </UserMapView>
           {children}
           <View style={styles.buttons}>
             <LayerButton />

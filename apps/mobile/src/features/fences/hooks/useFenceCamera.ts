@@ -6,6 +6,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import {
   fitCamera,
+  isPointVisible,
   type MapCamera,
   type MapSize,
   MAX_ZOOM,
@@ -20,7 +21,7 @@ import { useMapViewStore } from '@/src/features/live-map/stores/useMapViewStore'
 import { framePositions } from '@/src/features/live-map/utils/framing';
 import { queryClient } from '@/src/services/queryClient';
 
-import { isPointVisible, projectVertex, type Viewport } from '../utils/handles';
+import { projectVertex, type Viewport } from '../utils/handles';
 import { useFences } from './useFences';
 
 const MAX_OVERVIEW_ZOOM = 18.5;

@@ -3,11 +3,10 @@ import { alignLongitude } from '@roamwell/domain/geometry';
 import { clampValue } from '@roamwell/domain/math';
 
 import {
+  isPointVisible,
   type MapCamera,
-  type MapPadding,
   type MapPoint,
   type MapSize,
-  NO_PADDING,
   projectPosition,
 } from '@/src/components/map/camera';
 
@@ -36,15 +35,6 @@ export function projectVertex(vertex: Vertex, { camera, size }: Viewport): MapPo
 
 export function computeDistancePx(first: MapPoint, second: MapPoint): number {
   return Math.hypot(first.x - second.x, first.y - second.y);
-}
-
-export function isPointVisible(
-  { x, y }: MapPoint,
-  { width, height }: MapSize,
-  padding: MapPadding = NO_PADDING,
-): boolean {
-  const { top, right, bottom, left } = padding;
-  return x >= left && x <= width - right && y >= top && y <= height - bottom;
 }
 
 /** The handle in the middle of the edge that starts at `startIndex`. */

@@ -4,11 +4,9 @@ import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { fitCamera, type MapPadding } from '@/src/components/map/camera';
-import { MapView } from '@/src/components/map/MapView';
 import type { MapViewProps } from '@/src/components/map/MapView.types';
 import { useFencePolygons } from '@/src/features/fences/hooks/useFencePolygons';
-import { useAccount } from '@/src/features/household/hooks/useAccount';
-import { useMapViewStore } from '@/src/features/live-map/stores/useMapViewStore';
+import { UserMapView } from '@/src/features/live-map/components/UserMapView';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 
 type Props = Pick<MapViewProps, 'areGesturesEnabled' | 'children' | 'circles'> & {
@@ -21,21 +19,13 @@ type Props = Pick<MapViewProps, 'areGesturesEnabled' | 'children' | 'circles'> &
 
 /** A map with the household's fences that opens with `vertices` in view. */
 export function FittedMap({ vertices, margin, height, ...props }: Props): ReactElement {
-  const { units } = useAccount().user;
   const fences = useFencePolygons();
-  const layer = useMapViewStore((state) => state.layer);
   const [size, handleLayout] = useLayoutSize();
   const bounds = useMemo(() => computeBounds(vertices), [vertices]);
   return (
     <View onLayout={handleLayout} style={height ? { height } : { flex: 1 }} testID="fitted-map">
       {size && (
-        <MapView
-          {...props}
-          initialCamera={fitCamera(bounds, size, margin)}
-          layer={layer}
-          polygons={fences}
-          units={units}
-        />
+        <UserMapView {...props} initialCamera={fitCamera(bounds, size, margin)} polygons={fences} />
       )}
     </View>
   );

@@ -3,6 +3,7 @@ import { computeBounds, computeDistanceM, type Position } from '@roamwell/domain
 
 import {
   fitCamera,
+  isPointVisible,
   type MapCamera,
   type MapPadding,
   type MapSize,
@@ -32,9 +33,11 @@ export function isPinVisible(
   camera: MapCamera,
   { size, padding }: Viewport,
 ): boolean {
-  const { top, right, bottom, left } = addMargin(padding, PIN_MARGIN);
-  const { x, y } = projectPosition(position, camera, size);
-  return x >= left && x <= size.width - right && y >= top && y <= size.height - bottom;
+  return isPointVisible(
+    projectPosition(position, camera, size),
+    size,
+    addMargin(padding, PIN_MARGIN),
+  );
 }
 
 function frameVertices(vertices: Vertex[], { size, padding }: Viewport): MapCamera {

@@ -3,6 +3,8 @@ import type { TrackPoint } from '@roamwell/domain/history';
 import { MINUTE_MS } from '@roamwell/domain/time';
 import { isUsableFix } from '@roamwell/domain/zones';
 
+import { convertToTrack } from '@/src/features/history/utils/playbackTrack';
+
 export const TRAIL_DURATION_MS = 15 * MINUTE_MS;
 
 /** Returns the points after `startMs`, oldest first and unique by time. */
@@ -11,11 +13,8 @@ export function mergeTrailPoints(
   fixes: PositionFix[],
   startMs: number,
 ): TrackPoint[] {
-  const pointsByTime = new Map(points.map((point) => [point.timeMs, point]));
-  for (const { ts, lat, lng } of fixes.filter(isUsableFix)) {
-    const timeMs = Date.parse(ts);
-    pointsByTime.set(timeMs, { timeMs, vertex: [lat, lng] });
-  }
+  const allPoints = [...points, ...convertToTrack(fixes.filter(isUsableFix))];
+  const pointsByTime = new Map(allPoints.map((point) => [point.timeMs, point]));
   return [...pointsByTime.values()]
     .filter(({ timeMs }) => timeMs > startMs)
     .sort((first, second) => first.timeMs - second.timeMs);

@@ -4,17 +4,15 @@ import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { NO_PADDING, WORLD_CAMERA } from '@/src/components/map/camera';
-import { MapView } from '@/src/components/map/MapView';
 import type { MapViewHandle } from '@/src/components/map/MapView.types';
 import { useFencePolygons } from '@/src/features/fences/hooks/useFencePolygons';
-import { useAccount } from '@/src/features/household/hooks/useAccount';
 import { CameraButtons } from '@/src/features/live-map/components/CameraButtons';
 import { CameraController } from '@/src/features/live-map/components/CameraController';
 import { DogPins } from '@/src/features/live-map/components/DogPins';
 import { DogTrail } from '@/src/features/live-map/components/DogTrail';
 import { PhoneDot } from '@/src/features/live-map/components/PhoneDot';
+import { UserMapView } from '@/src/features/live-map/components/UserMapView';
 import type { CameraMode, MapFocus } from '@/src/features/live-map/stores/useMapFocusStore';
-import { useMapViewStore } from '@/src/features/live-map/stores/useMapViewStore';
 import { useIsShortWindow } from '@/src/hooks/useIsShortWindow';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import { spacing } from '@/src/theme';
@@ -24,9 +22,7 @@ import { TriggerPin } from '../TriggerPins';
 type Props = { dog: Dog; incident: Incident | undefined };
 
 export function FollowingMap({ dog, incident }: Props): ReactElement {
-  const { units } = useAccount().user;
   const fences = useFencePolygons();
-  const layer = useMapViewStore((state) => state.layer);
   const height = Math.round(useWindowDimensions().height * (useIsShortWindow() ? 0.27 : 0.36));
   const mapRef = useRef<MapViewHandle>(null);
   const [size, handleLayout] = useLayoutSize();
@@ -37,19 +33,17 @@ export function FollowingMap({ dog, incident }: Props): ReactElement {
 
   return (
     <View onLayout={handleLayout} style={[styles.area, { height }]} testID="incident-map">
-      <MapView
+      <UserMapView
         initialCamera={WORLD_CAMERA}
-        layer={layer}
         onGestureStart={() => setCameraMode('manual')}
         polygons={fences}
         ref={mapRef}
-        units={units}
       >
         <DogTrail dogId={dog.id} />
         {incident && <TriggerPin incident={incident} />}
         <PhoneDot />
         <DogPins selectedDogId={dog.id} />
-      </MapView>
+      </UserMapView>
       {size && (
         <CameraController
           fences={fences}
