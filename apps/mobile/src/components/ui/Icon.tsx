@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { type Tone, useColors } from '@/src/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
+export type Appearance = { icon: IconName; tone: Tone };
 export const iconFontAssets = Ionicons.font;
 
 type Props = { name: IconName; size?: number; tone?: Tone; color?: string };

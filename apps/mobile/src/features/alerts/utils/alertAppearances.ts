@@ -1,10 +1,9 @@
 import type { AlertKind } from '@roamwell/contracts/alerts';
 
-import type { IconName } from '@/src/components/ui/Icon';
-import type { Tone } from '@/src/theme';
+import type { Appearance } from '@/src/components/ui/Icon';
 
 /** A toast never replaces one with a higher `priority`. */
-type AlertAppearance = { icon: IconName; tone: Tone; priority: number };
+type AlertAppearance = Appearance & { priority: number };
 
 export const ALERT_APPEARANCES: Record<AlertKind, AlertAppearance> = {
   danger: { icon: 'warning', tone: 'danger', priority: 2 },

@@ -1,9 +1,8 @@
 import type { BeaconMode } from '@roamwell/contracts/beacons';
 
-import type { IconName } from '@/src/components/ui/Icon';
-import type { Tone } from '@/src/theme';
+import type { Appearance } from '@/src/components/ui/Icon';
 
-export const MODE_APPEARANCES: Record<BeaconMode, { icon: IconName; tone: Tone }> = {
+export const MODE_APPEARANCES: Record<BeaconMode, Appearance> = {
   keepAway: { icon: 'ban-outline', tone: 'restricted' },
   keepClose: { icon: 'locate-outline', tone: 'safe' },
 };

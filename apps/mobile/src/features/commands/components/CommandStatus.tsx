@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/src/components/ui/Chip';
-import type { IconName } from '@/src/components/ui/Icon';
+import type { Appearance } from '@/src/components/ui/Icon';
 import { Text } from '@/src/components/ui/Text';
 import { useIsOffline } from '@/src/services/connectivity';
-import { spacing, type Tone } from '@/src/theme';
+import { spacing } from '@/src/theme';
 import { formatTime } from '@/src/utils/formatTime';
 
-const STATUS_APPEARANCES: Record<Command['status'], { icon: IconName; tone: Tone }> = {
+const STATUS_APPEARANCES: Record<Command['status'], Appearance> = {
   queued: { icon: 'time-outline', tone: 'neutral' },
   delivered: { icon: 'checkmark-outline', tone: 'primary' },
   executed: { icon: 'checkmark-done-outline', tone: 'safe' },

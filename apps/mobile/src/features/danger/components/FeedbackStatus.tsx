@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/src/components/feedback/Banner';
 import { Chip } from '@/src/components/ui/Chip';
-import type { IconName } from '@/src/components/ui/Icon';
+import type { Appearance } from '@/src/components/ui/Icon';
 import { useHousehold } from '@/src/features/household/hooks/useAccount';
-import type { Tone } from '@/src/theme';
 import { formatTime } from '@/src/utils/formatTime';
 
 import type { FeedbackState } from '../utils/liveIncident';
 
-const APPEARANCES: Record<FeedbackState, { icon: IconName; tone: Tone }> = {
+const APPEARANCES: Record<FeedbackState, Appearance> = {
   lowered: { icon: 'volume-medium-outline', tone: 'rest' },
   notLowered: { icon: 'alert-circle-outline', tone: 'error' },
   off: { icon: 'volume-mute-outline', tone: 'neutral' },

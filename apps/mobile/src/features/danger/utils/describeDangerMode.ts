@@ -1,8 +1,7 @@
-import type { IconName } from '@/src/components/ui/Icon';
+import type { Appearance } from '@/src/components/ui/Icon';
 import type { DogRecord } from '@/src/features/dogs/hooks/useDogs';
 import { getSettingConfirmation } from '@/src/features/dogs/utils/getSettingConfirmation';
 import { i18n } from '@/src/i18n';
-import type { Tone } from '@/src/theme';
 
 const APPEARANCES = {
   on: { icon: 'checkmark-circle-outline', tone: 'safe' },
@@ -22,7 +21,7 @@ function getConfirmation({ collarSync, dangerModeEnabled }: DogRecord): keyof ty
 }
 
 /** The Danger mode setting as far as the collar has confirmed it. */
-export function describeDangerMode(dog: DogRecord): { label: string; icon: IconName; tone: Tone } {
+export function describeDangerMode(dog: DogRecord): Appearance & { label: string } {
   const confirmation = getConfirmation(dog);
   return {
     ...APPEARANCES[confirmation],

@@ -1,14 +1,13 @@
 import type { Units } from '@roamwell/contracts/accounts';
 import type { DangerEvent, Incident, TimelineEntry } from '@roamwell/contracts/incidents';
 
-import type { IconName } from '@/src/components/ui/Icon';
+import type { Appearance } from '@/src/components/ui/Icon';
 import { describeFeedback } from '@/src/features/dogs/utils/describeFeedback';
 import { i18n } from '@/src/i18n';
-import type { Tone } from '@/src/theme';
 import { formatTime } from '@/src/utils/formatTime';
 import { formatSpeed } from '@/src/utils/formatUnits';
 
-type Description = { icon: IconName; tone: Tone; title: string; subtitle?: string };
+type Description = Appearance & { title: string; subtitle?: string };
 
 const OUTCOME_APPEARANCES = {
   backInside: { icon: 'home-outline', tone: 'safe' },

@@ -1,10 +1,7 @@
 import { type FeedbackKind, requiresIntensity } from '@roamwell/contracts/feedback';
 
-import type { IconName } from '@/src/components/ui/Icon';
+import type { Appearance } from '@/src/components/ui/Icon';
 import { i18n } from '@/src/i18n';
-import type { Tone } from '@/src/theme';
-
-type Appearance = { icon: IconName; tone: Tone };
 
 const APPEARANCES: Record<FeedbackKind, Appearance> = {
   tone: { icon: 'volume-medium-outline', tone: 'rest' },

@@ -1,8 +1,7 @@
 import type { HealthReminder } from '@roamwell/contracts/healthReminders';
 
-import type { IconName } from '@/src/components/ui/Icon';
+import type { Appearance } from '@/src/components/ui/Icon';
 import { i18n } from '@/src/i18n';
-import type { Tone } from '@/src/theme';
 
 const APPEARANCES = {
   warn: { icon: 'warning-outline', tone: 'warning' },
@@ -13,11 +12,10 @@ const APPEARANCES = {
 } as const;
 
 /** An open reminder shows its severity, and a closed one its outcome. */
-export function getReminderAppearance({ status, severity }: HealthReminder): {
-  icon: IconName;
-  tone: Tone;
-  label: string;
-} {
+export function getReminderAppearance({
+  status,
+  severity,
+}: HealthReminder): Appearance & { label: string } {
   const state = status === 'open' ? severity : status;
   return { ...APPEARANCES[state], label: i18n.t(`health:reminders.states.${state}`) };
 }
