@@ -1,7 +1,7 @@
 import { isDangerActive } from '@roamwell/domain/danger';
 import { buildDogStatus, clampFutureTimestamp } from '@roamwell/domain/tracking';
 
-import { cancelQueuedStatic } from '../services/commands';
+import { cancelQueuedStatic } from '../services/commandDelivery';
 import { reduceDangerReports } from '../services/dangerReports';
 import { type Batch, selectUplinks } from './batch';
 import { filterRecords } from './telemetrySteps';

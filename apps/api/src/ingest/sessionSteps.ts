@@ -1,5 +1,5 @@
 import { applyBeaconAcks } from '../services/beacons';
-import { applyCommandAcks, sendOpenCommands } from '../services/commands';
+import { applyCommandAcks, sendOpenCommands } from '../services/commandDelivery';
 import { applyConfigReports } from '../services/configSync';
 import { type Batch, selectUplinks } from './batch';
 

@@ -1,7 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 
 import type { ServiceContext } from '../core/context';
-import { expireCommands } from '../services/commands';
+import { expireCommands } from '../services/commandDelivery';
 import { resendDueConfigs } from '../services/configSync';
 import { applyDogDeadlines } from '../services/dogStates';
 import { runDueHealthJobs } from '../services/healthJob';
