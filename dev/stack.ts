@@ -32,7 +32,7 @@ export async function startDevStack(settings: DevSettings): Promise<DevStack> {
     return resource;
   }
 
-  async function close(): Promise<void> {
+  async function closeStack(): Promise<void> {
     for (const resource of resources.splice(0)) await resource.close();
   }
 
@@ -62,9 +62,9 @@ export async function startDevStack(settings: DevSettings): Promise<DevStack> {
     const { port: consolePort } = trackResource(
       await startConsole({ db: context.db, fleet, pushGateway, smtpSink }, settings),
     );
-    return { apiPort: httpPort, mqttPort, consolePort, fleet, close };
+    return { apiPort: httpPort, mqttPort, consolePort, fleet, close: closeStack };
   } catch (error) {
-    await close();
+    await closeStack();
     throw error;
   }
 }

@@ -56,7 +56,7 @@ export function createMqttLink({
     if (activeClient && uplink) publishUplink(activeClient, uplink);
   }
 
-  function close(): void {
+  function closeLink(): void {
     const client = activeClient;
     activeClient = null;
     canPublish = false;
@@ -64,8 +64,8 @@ export function createMqttLink({
     client?.end(true);
   }
 
-  function open(): void {
-    close();
+  function openLink(): void {
+    closeLink();
     // One client per connection: mqtt.js would replay its in-flight message before `sessionStart`.
     const client = mqtt.connect(mqttUrl, {
       clientId: id,
@@ -78,8 +78,8 @@ export function createMqttLink({
 
     function scheduleReconnect(): void {
       if (client !== activeClient) return;
-      close();
-      reconnectTimer = setTimeout(open, reconnectDelayMs);
+      closeLink();
+      reconnectTimer = setTimeout(openLink, reconnectDelayMs);
       reconnectDelayMs = Math.min(reconnectDelayMs * 2, MAX_RECONNECT_DELAY_MS);
     }
 
@@ -99,5 +99,10 @@ export function createMqttLink({
     });
   }
 
-  return { open, close, flushBuffer, isConnected: () => activeClient?.connected ?? false };
+  return {
+    open: openLink,
+    close: closeLink,
+    flushBuffer,
+    isConnected: () => activeClient?.connected ?? false,
+  };
 }

@@ -102,13 +102,13 @@ export async function createServer(
   integrations: Integrations,
 ): Promise<Server> {
   const cleanups: Cleanup[] = [];
-  async function close(): Promise<void> {
+  async function closeServer(): Promise<void> {
     for (const runCleanup of cleanups.splice(0).reverse()) await runCleanup();
   }
   try {
-    return { ...(await startComponents(settings, integrations, cleanups)), close };
+    return { ...(await startComponents(settings, integrations, cleanups)), close: closeServer };
   } catch (error) {
-    await close();
+    await closeServer();
     throw error;
   }
 }

@@ -60,12 +60,12 @@ function wrapPool(pool: pg.Pool): PostgresPool {
       const client = await pool.connect().catch((error: unknown) => {
         throw new DatabaseUnavailableError(error);
       });
-      const query = (text: string, values: unknown[]): Promise<unknown> =>
+      const runQuery = (text: string, values: unknown[]): Promise<unknown> =>
         client.query(text, values).catch((error: unknown) => {
           throw convertQueryError(error);
         });
       // Kysely's type has a second overload for cursors, which this server does not use.
-      return { query: query as PostgresPoolClient['query'], release: client.release };
+      return { query: runQuery as PostgresPoolClient['query'], release: client.release };
     },
   };
 }

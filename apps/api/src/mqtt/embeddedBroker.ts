@@ -49,7 +49,7 @@ async function startListeners(
   let tcpServer: Server | undefined;
   const webSocketServer = attachWebSocketListener(httpServer, MAX_UPLINK_BYTES, acceptConnection);
 
-  async function close(): Promise<void> {
+  async function closeBroker(): Promise<void> {
     const tcpServerClosed = tcpServer && once(tcpServer.close(), 'close');
     webSocketServer.close();
     // aedes defers its writes by one turn of the event loop.
@@ -66,11 +66,11 @@ async function startListeners(
     tcpServer.listen({ host: settings.host, port: settings.mqttPort, backlog: TCP_BACKLOG });
     await waitForListener(once(tcpServer, 'listening'), 'MQTT_PORT', settings.mqttPort);
   } catch (error) {
-    await close();
+    await closeBroker();
     throw error;
   }
   tcpServer.on('error', (error) => logger.error(error, 'Accepting an MQTT connection failed'));
-  return { port: (tcpServer.address() as AddressInfo).port, close };
+  return { port: (tcpServer.address() as AddressInfo).port, close: closeBroker };
 }
 
 export function createEmbeddedBroker(): BrokerTransport {

@@ -20,17 +20,17 @@ export async function purgeHouseholdData(householdId: string): Promise<void> {
   const ids = [householdId, ...dogs.map(({ id }) => id)];
   const containsId = (text: string): boolean => ids.some((id) => text.includes(id));
   // Resetting the account would unmount every signed-in screen, and it is already current.
-  const predicate = ({ queryKey, queryHash, state }: Query): boolean =>
+  const isHouseholdQuery = ({ queryKey, queryHash, state }: Query): boolean =>
     queryKey[0] !== 'account' && containsId(queryHash + JSON.stringify(state.data));
 
   clearPhotoCache();
-  queryClient.removeQueries({ predicate, type: 'inactive' });
+  queryClient.removeQueries({ predicate: isHouseholdQuery, type: 'inactive' });
   await Promise.all([
     // Storage operations run in call order, so a reset query cannot restore its stored copy.
     deviceStorage.removeMatchingItems(
       (key, value) => PERSISTED_QUERY_KEY_PATTERN.test(key) && containsId(key + value),
     ),
-    queryClient.resetQueries({ predicate }),
+    queryClient.resetQueries({ predicate: isHouseholdQuery }),
     fenceOutbox.updateEdits((edits) => edits.filter((edit) => edit.householdId !== householdId)),
     localNotifications.dismissAllAlerts(),
   ]);

@@ -50,7 +50,7 @@ function checkPermission(response: Promise<PermissionResponse>): Promise<boolean
   return response.then(({ status }) => status === 'granted').catch(() => false);
 }
 
-function watchIfPermitted(): () => void {
+function addConsumer(): () => void {
   consumerCount++;
   void checkPermission(getForegroundPermissionsAsync()).then((isGranted) => {
     if (isGranted) startWatch();
@@ -60,7 +60,7 @@ function watchIfPermitted(): () => void {
 
 /** The phone's position while the calling screen is in focus. It never asks for permission. */
 export function usePhonePosition(): PhonePosition | null {
-  useFocusEffect(watchIfPermitted);
+  useFocusEffect(addConsumer);
   return usePositionStore(({ position }) => position);
 }
 
