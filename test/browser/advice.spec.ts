@@ -2,6 +2,7 @@ import { createMember } from '../support/accounts';
 import { createFakeAdviceModel } from '../support/fakeAdviceModel';
 import { createDog } from '../support/records';
 import { startTestServer } from '../support/testServer';
+import { getButton } from './support/buttons';
 import { expect, expectAccessibleScreen, test } from './support/fixtures';
 import { openApp } from './support/openApp';
 import { WEB_ROOT } from './support/webBuild';
@@ -14,10 +15,6 @@ const testWithFakeModel = test.extend({
     await server.close();
   },
 });
-
-function getButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true });
-}
 
 test('acceptance check 11: a nutrition plan is saved, renamed and deleted', async ({
   page,

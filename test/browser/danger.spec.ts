@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { createMember, createOwner } from '../support/accounts';
 import { getPosition } from '../support/coordinates';
 import { getTimestamp } from '../support/trackedDog';
+import { getButton } from './support/buttons';
 import { advanceClocks, createFencedDog, getBanner, sendFeedbackMode } from './support/danger';
 import { expect, expectAccessibleScreen, test } from './support/fixtures';
 import { createLocatedDog, getDogPin, getDogRow } from './support/liveMap';
@@ -12,10 +13,6 @@ import { MINUTE_MS } from '@roamwell/domain/time';
 
 function getChip(page: Page, name = 'Biscuit') {
   return getDogRow(page, name).getByTestId('dog-state');
-}
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 test('acceptance check 8: the alert and push arrive, and the chip reads Danger for 10 min', async ({

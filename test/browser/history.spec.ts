@@ -2,7 +2,7 @@ import { getPosition } from '../support/coordinates';
 import { storeTrack } from '../support/tracks';
 import { createMember } from '../support/accounts';
 import { createPairedDog } from '../support/records';
-import { pressButton } from './support/fences';
+import { pressButton } from './support/buttons';
 import { expect, expectAccessibleScreen, test } from './support/fixtures';
 import { getPinTip, isTrailAt } from './support/liveMap';
 import { openApp } from './support/openApp';
@@ -15,7 +15,8 @@ test('a member picks a day, and plays its track with a gap and time-weighted hea
   owner,
 }) => {
   const { dog } = await createPairedDog(server, owner);
-  const createSamples = (length, getSample) => Array.from({ length }, (_, index) => getSample(index));
+  const createSamples = (length, getSample) =>
+    Array.from({ length }, (_, index) => getSample(index));
   // 20 min of rest in 21 fixes, a 40 s walk in 40, a 5 min gap with a weak fix, and another walk.
   await storeTrack(server, dog, `${DATE}T10:00:00Z`, [
     ...createSamples(21, (index) => ({ timeS: index * 60, ...getPosition(0, 0) })),

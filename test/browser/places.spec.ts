@@ -1,5 +1,5 @@
 import { getPosition } from '../support/coordinates';
-import { pressButton } from './support/fences';
+import { pressButton } from './support/buttons';
 import { expect, expectAccessibleScreen, test } from './support/fixtures';
 import { createLocatedDog, getDogPin } from './support/liveMap';
 import { openApp } from './support/openApp';
@@ -22,7 +22,9 @@ test('the Map finds a town near its center, and pasted coordinates while offline
   await expect(field).toBeFocused();
   await field.pressSequentially('northf');
   const firstResult = page.getByTestId('place-results').getByRole('button').first();
-  await expect(firstResult).toContainText(/Northfield.*Minnesota/, { timeout: FIRST_SEARCH_TIMEOUT_MS });
+  await expect(firstResult).toContainText(/Northfield.*Minnesota/, {
+    timeout: FIRST_SEARCH_TIMEOUT_MS,
+  });
   await expect(page.getByText('GeoNames')).toBeAttached();
   await expectAccessibleScreen(page);
   await firstResult.click();

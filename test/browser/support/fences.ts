@@ -11,7 +11,3 @@ export function getFenceStatus(page: Page, name: string) {
 export function getVertexHandles(page: Page) {
   return page.getByTestId('vertex-handle');
 }
-
-export function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}

@@ -6,6 +6,7 @@ import { Image } from 'expo-image';
 import { Linking, Platform } from 'react-native';
 
 import { createHousehold } from '@/test/household';
+import { pressButton } from '@/test/pressButton';
 import { publishMessage, renderApp } from '@/test/renderApp';
 
 const mockRequestPermission = jest.fn();
@@ -13,10 +14,6 @@ jest.mock('expo-camera', () => ({
   CameraView: 'CameraView',
   useCameraPermissions: () => [null, mockRequestPermission],
 }));
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
 
 async function chooseBirthDate(date) {
   if (Platform.OS === 'android') {

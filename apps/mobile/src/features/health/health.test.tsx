@@ -13,6 +13,7 @@ import { shareAsync } from 'expo-sharing';
 import { Text as SvgText } from 'react-native-svg';
 
 import { createHousehold } from '@/test/household';
+import { pressButton } from '@/test/pressButton';
 import { renderApp } from '@/test/renderApp';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
@@ -41,10 +42,6 @@ async function createScenario() {
     content: `${format} content`,
   }));
   return { api, owner, member };
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 test('draws a chart whose days a screen reader can step through and open', async () => {

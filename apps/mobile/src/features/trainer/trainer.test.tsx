@@ -5,11 +5,8 @@ import { getCommandTopic } from '@roamwell/contracts/topics';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createHousehold } from '@/test/household';
+import { pressButton } from '@/test/pressButton';
 import { publishMessage, renderApp } from '@/test/renderApp';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
 
 async function createBeaconHousehold() {
   const household = await createHousehold();
