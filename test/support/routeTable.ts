@@ -66,7 +66,7 @@ const addBody =
 
 async function buildIncidentParams({ collar, getStatus }: RouteFixture) {
   await collar.sendDanger();
-  return { params: { id: (await getStatus()).danger.incidentId } };
+  return { params: { id: (await getStatus()).danger!.incidentId } };
 }
 
 async function buildReminderParams({ server, sendDays, listReminders }: RouteFixture) {

@@ -6,10 +6,11 @@ import { getStaticRefusal } from '@roamwell/domain/feedback';
 import { DateTime } from 'luxon';
 
 import type { Actor, ServiceContext } from '../core/context';
-import { InvalidInputError } from '../core/errors';
+import { InvalidInputError, NotFoundError } from '../core/errors';
 import { announceChange, runTransaction, type Transaction } from '../core/transaction';
 import { lockHousehold } from '../repositories/configVersions';
 import { deleteDogRow, insertDog, updateDogRow } from '../repositories/dogs';
+import { isFixPurgePending } from '../repositories/fixPurges';
 import { lockHouseholdNotifications } from '../repositories/notifications';
 import { requireDogAccess, requireHouseholdAccess } from './access';
 import { unpairCollar } from './collars';
@@ -74,6 +75,8 @@ export function createDog(
     await lockHousehold(db, householdId);
     const fenceFeedback = DEFAULT_FENCE_FEEDBACK;
     if (await insertDog(db, { ...profile, id, householdId, fenceFeedback, createdAt: now })) {
+      // The new dog would inherit the fixes of a deleted dog with the same id.
+      if (await isFixPurgePending(db, id)) throw new NotFoundError('dog');
       await initializeDogState(transaction, { dogId: id, householdId });
       const { weightKg } = profile;
       await initializeDogHealth(transaction, { dogId: id, householdId, timeZone, weightKg });

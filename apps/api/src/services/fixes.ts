@@ -7,11 +7,14 @@ import { getLocalDate, getLocalDayRange } from '../core/localDays';
 import { SerializedJson } from '../core/serializedJson';
 import { announceChange, type Transaction } from '../core/transaction';
 import { insertFixes, listFixesAsJson } from '../repositories/fixes';
+import { purgeFixBatch } from '../repositories/fixPurges';
 import { requireDogAccess } from './access';
 import type { LockedDog } from './lockedDogs';
 
 /** Bounds a `since` query, which keeps the newest fixes. It exceeds a day at one fix a second. */
 const MAX_RECENT_FIX_COUNT = 100_000;
+/** Bounds the disk traffic that a purge adds to ingest. */
+const MAX_PURGE_BATCHES_PER_SWEEP = 10;
 
 export type ReducedFix = { dog: LockedDog; fix: PositionFix; zone: Partial<FixZone> };
 
@@ -31,6 +34,13 @@ export async function storeFixes(transaction: Transaction, fixes: ReducedFix[]):
   );
   for (const { dog } of fixes) {
     if (backfilledDogIds.delete(dog.dogId)) announceChange(transaction, dog.householdId, 'fixes');
+  }
+}
+
+/** Deleting a dog removes one batch of its fixes. This removes the others. */
+export async function purgeDeletedFixes({ db }: ServiceContext): Promise<void> {
+  for (let batchCount = 0; batchCount < MAX_PURGE_BATCHES_PER_SWEEP; batchCount++) {
+    if (!(await purgeFixBatch(db))) return;
   }
 }
 

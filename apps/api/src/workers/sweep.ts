@@ -4,6 +4,7 @@ import type { ServiceContext } from '../core/context';
 import { expireCommands } from '../services/commandDelivery';
 import { resendDueConfigs } from '../services/configSync';
 import { applyDogDeadlines } from '../services/dogStates';
+import { purgeDeletedFixes } from '../services/fixes';
 import { runDueHealthJobs } from '../services/healthJob';
 import { expireInvites } from '../services/invites';
 import { sendDueMagicLinks } from '../services/magicLinks';
@@ -39,6 +40,7 @@ export function startSweep(context: ServiceContext): { stop: () => Promise<void>
     applyDogDeadlines: createDogDeadlineTask(),
     expireCommands,
     expireInvites,
+    purgeDeletedFixes,
     resendDueConfigs,
     runDueHealthJobs,
     sendDueMagicLinks,
