@@ -14,6 +14,8 @@ export type BannerProps = {
   action?: { label: string; onPress: () => void };
   /** True for standing advice, which a screen reader should not announce on arrival. */
   isStatic?: boolean;
+  /** A thin strip with square corners, for the edge of a small map. */
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -24,6 +26,7 @@ export function Banner({
   message,
   action,
   isStatic,
+  isCompact,
   style,
 }: BannerProps): ReactElement {
   const backgroundColor = useColors().tones[tone].background;
@@ -31,10 +34,10 @@ export function Banner({
     <View
       aria-live={isStatic ? 'off' : 'polite'}
       role={isStatic ? 'note' : 'alert'}
-      style={[styles.banner, { backgroundColor }, style]}
+      style={[styles.banner, isCompact && styles.compactBanner, { backgroundColor }, style]}
     >
-      <Icon name={icon} size={22} tone={tone} />
-      <View style={styles.text}>
+      <Icon name={icon} size={isCompact ? 18 : 22} tone={tone} />
+      <View style={[styles.text, isCompact && styles.compactText]}>
         {!!title && (
           <Text tone={tone} variant="label">
             {title}
@@ -66,6 +69,14 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: spacing.md,
     paddingHorizontal: spacing.md,
+  },
+  compactBanner: { borderRadius: 0, gap: spacing.sm },
+  compactText: {
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingVertical: spacing.xs,
   },
   text: { flex: 1, paddingVertical: spacing.md },
 });

@@ -5,17 +5,17 @@ import { useIsOffline } from '@/src/services/connectivity';
 
 import { Banner, type BannerProps } from './Banner';
 
-type Props = Pick<BannerProps, 'message' | 'style'>;
+type Props = Pick<BannerProps, 'message' | 'isCompact' | 'style'>;
 
 /** Renders nothing while the API is reachable. */
-export function OfflineBanner({ message, style }: Props): ReactElement | null {
+export function OfflineBanner({ message, ...bannerProps }: Props): ReactElement | null {
   const { t } = useTranslation();
   if (!useIsOffline()) return null;
   return (
     <Banner
+      {...bannerProps}
       icon="cloud-offline-outline"
       message={message ?? t('offline.message')}
-      style={style}
       title={t('offline.title')}
       tone="warning"
     />

@@ -102,8 +102,8 @@ export function MapScreen(): ReactElement {
     <View style={styles.searchRow}>
       <PlaceSearch
         getCamera={() => useMapViewStore.getState().camera}
-        isCompact={isShortWindow}
         onSelect={showSearchResult}
+        variant={isShortWindow ? 'floatingButton' : 'box'}
       />
       <LayerButton />
     </View>
@@ -140,7 +140,11 @@ export function MapScreen(): ReactElement {
         )}
 
         <View onLayout={handleTopOverlayLayout} style={styles.topOverlay}>
-          <OfflineBanner message={t('offlineMessage')} style={styles.banner} />
+          <OfflineBanner
+            isCompact={isShortWindow}
+            message={t('offlineMessage')}
+            style={isShortWindow ? styles.compactBanner : styles.banner}
+          />
           {!isShortWindow && searchRow}
         </View>
         {/* Round buttons cover only a corner, so they do not count as padding. */}
@@ -194,6 +198,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: spacing.md,
   },
+  compactBanner: { marginHorizontal: -spacing.md },
   footer: { bottom: 0, left: 0, maxHeight: '85%', position: 'absolute', right: 0 },
   searchRow: {
     flexDirection: 'row',

@@ -15,14 +15,14 @@ import { PlaceSearchSheet } from './PlaceSearchSheet';
 const MIN_BIAS_ZOOM = 4;
 
 type Props = {
-  /** Shows a round button instead of the search box, where the map has little room. */
-  isCompact: boolean;
+  /** `floatingButton` is for a map with little room, and `button` for a title bar. */
+  variant: 'box' | 'floatingButton' | 'button';
   getCamera: () => MapCamera | null;
   onSelect: (result: SearchResult) => void;
 };
 
-/** The control that opens place search, for a row above a map. */
-export function PlaceSearch({ isCompact, getCamera, onSelect }: Props): ReactElement {
+/** The control that opens place search. */
+export function PlaceSearch({ variant, getCamera, onSelect }: Props): ReactElement {
   const { t } = useTranslation('places');
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
@@ -36,8 +36,13 @@ export function PlaceSearch({ isCompact, getCamera, onSelect }: Props): ReactEle
 
   return (
     <>
-      {isCompact ? (
-        <IconButton icon="search-outline" isFloating label={t('search')} onPress={openSheet} />
+      {variant !== 'box' ? (
+        <IconButton
+          icon="search-outline"
+          isFloating={variant === 'floatingButton'}
+          label={t('search')}
+          onPress={openSheet}
+        />
       ) : (
         <Touchable aria-label={t('search')} onPress={openSheet} style={styles.box}>
           <Icon name="search-outline" />
