@@ -33,7 +33,7 @@ function ReadoutText({ caption, value, detail }: Readout): ReactElement {
 
 type Props<Point extends Interval> = Omit<ChartProps<Point>, 'formatInterval'> &
   PlotProps & {
-    legendItems: LegendItem[];
+    legendItems?: LegendItem[];
     describePoint: (point: Point) => Readout;
     valueColumns: string[];
     buildRow: (point: Point) => TableRow;
@@ -113,7 +113,7 @@ export function ChartCard<Point extends Interval>({
             valueText={[caption, value, detail].filter(Boolean).join(', ')}
             width={size?.width}
           />
-          <Legend items={legendItems} />
+          {legendItems && <Legend items={legendItems} />}
         </>
       )}
       {children}

@@ -58,7 +58,6 @@ export function LineChart({ series, unit, formatInterval, ...cardProps }: Props)
         caption: formatInterval(point),
         value: unit.formatValue(point.value),
       })}
-      legendItems={[{ ...series, shape: 'circle' }]}
       renderMarks={renderMarks}
       valueColumns={[series.label]}
       yAxis={createValueAxis(unit, [minValue, maxValue])}

@@ -27,7 +27,7 @@ export const settings = {
     search: 'Search a city or country',
     hints: {
       owner: 'Sets when a day starts in charts and history.',
-      member: "Only the household's owner can change this.",
+      member: 'Only the household owner can change this.',
     },
     details: '{{region}} · UTC{{offset}}',
     saved: 'Time zone set to {{name}}',

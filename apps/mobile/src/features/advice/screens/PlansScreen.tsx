@@ -56,9 +56,10 @@ function PlanList({ dog }: { dog: DogRecord }): ReactElement {
 export function PlansScreen(): ReactElement {
   const { t } = useTranslation('advice');
   const dog = useSelectedDog();
+  const { data: plans } = usePlans();
   return (
     <Screen header={<TitleBar title={t('plans.title')} />}>
-      <OfflineBanner />
+      {plans && <OfflineBanner />}
       <DogSwitcher />
       {dog ? <PlanList dog={dog} /> : <NoDogFallback message={t('noDog')} />}
     </Screen>

@@ -79,12 +79,14 @@ export function AlertsScreen(): ReactElement {
     setIsRefreshing(false);
   }
 
+  // After a failed refresh, a cached empty list must not read as "All quiet".
+  const hasList = sections.length > 0 || (!!data && !error);
   return (
     <Screen
       header={<TitleBar action={<MarkAllReadButton />} title={t('title')} />}
-      isScrollable={!data}
+      isScrollable={!hasList}
     >
-      {data ? (
+      {hasList ? (
         <SectionList
           contentContainerStyle={styles.content}
           keyExtractor={({ id }) => id}

@@ -58,7 +58,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.sm,
     maxWidth: '48%',
     paddingLeft: spacing.xs,
-    paddingRight: spacing.lg,
+    paddingRight: spacing.md,
   },
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   name: { flexShrink: 1 },

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OfflineBanner } from '@/src/components/feedback/OfflineBanner';
 import { Screen } from '@/src/components/layout/Screen';
 import { DogSwitcher } from '@/src/features/dogs/selection/DogSwitcher';
 import { NoDogFallback } from '@/src/features/dogs/selection/NoDogFallback';
@@ -31,7 +30,6 @@ export function HealthScreen(): ReactElement {
           }
           header={
             <>
-              <OfflineBanner />
               <DogSwitcher />
               <Overview dog={dog} />
             </>

@@ -76,7 +76,7 @@ function NoteList({ dog }: { dog: DogRecord }): ReactElement {
             <QueryFallback query={notesQuery} />
           )
         }
-        ListHeaderComponent={<OfflineBanner />}
+        ListHeaderComponent={notesQuery.data && <OfflineBanner />}
         renderItem={({ item }) => <NoteCard isEditable={isOwner} note={item} />}
         tabIndex={0}
       />

@@ -72,7 +72,7 @@ export function ReminderScreen(): ReactElement {
   );
   return (
     <Screen header={<TitleBar action={chartsButton} title={t('reminders.screenTitle')} />}>
-      <OfflineBanner />
+      {reminder && <OfflineBanner />}
       {reminder && dog ? (
         <ReminderDetail dog={dog} key={reminder.id} reminder={reminder} />
       ) : (

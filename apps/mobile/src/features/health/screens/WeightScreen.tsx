@@ -66,7 +66,7 @@ function WeightHistory({ dog }: { dog: DogRecord }): ReactElement {
       }
       header={<TitleBar title={t('weight.dogTitle', { name: dog.name })} />}
     >
-      <OfflineBanner />
+      {entries && <OfflineBanner />}
       {!entries && <QueryFallback query={weightsQuery} />}
       {!!entries?.length && (
         <>

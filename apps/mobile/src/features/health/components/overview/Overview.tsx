@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DogIllustration } from '@/src/components/brand/DogIllustration';
 import { MessageView } from '@/src/components/feedback/MessageView';
+import { OfflineBanner } from '@/src/components/feedback/OfflineBanner';
 import { QueryFallback } from '@/src/components/feedback/QueryFallback';
 import { Button } from '@/src/components/ui/Button';
 import type { DogRecord } from '@/src/features/dogs/hooks/useDogs';
@@ -42,6 +43,7 @@ export function Overview({ dog }: Props): ReactElement {
   const isMonitored = dog.collarId !== null || !!overview?.today.wearMinutes;
   return (
     <>
+      {overview && <OfflineBanner />}
       <OpenReminders dogId={dog.id} />
       {!isMonitored && <NoCollarMessage dog={dog} />}
       {isMonitored && !overview && <QueryFallback query={overviewQuery} />}
