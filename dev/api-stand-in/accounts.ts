@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { NotFoundError, RequestError } from '@roamwell/api/core/errors';
+import { NotFoundError } from '@roamwell/api/core/errors';
+import {
+  createCredentialsError,
+  createEmailTakenError,
+  createExpiredLinkError,
+} from '@roamwell/api/core/refusals';
 import {
   accountEndpoints,
   getDefaultDisplayName,
@@ -45,12 +50,7 @@ export function addAccountHandlers({ setHandler }: Router, tables: Tables): void
 
   setHandler(accountEndpoints.signUp, ({ body: { password, ...profile } }) => {
     if (tables.users.some(({ user }) => user.email === profile.email)) {
-      throw new RequestError(
-        409,
-        'emailTaken',
-        'That e-mail address already has an account. Sign in instead.',
-        { field: 'email' },
-      );
+      throw createEmailTakenError();
     }
     return createSession(insertUser(profile, password).user);
   });
@@ -58,12 +58,7 @@ export function addAccountHandlers({ setHandler }: Router, tables: Tables): void
     const row = tables.users.find(
       ({ user, password }) => user.email === body.email && password === body.password,
     );
-    if (!row)
-      throw new RequestError(
-        401,
-        'wrongCredentials',
-        "That e-mail address and password don't match",
-      );
+    if (!row) throw createCredentialsError();
     return createSession(row.user);
   });
   setHandler(accountEndpoints.requestMagicLink, ({ body: { email } }) => {
@@ -72,11 +67,7 @@ export function addAccountHandlers({ setHandler }: Router, tables: Tables): void
   setHandler(accountEndpoints.redeemMagicLink, ({ body: { token, ...regionalSettings } }) => {
     const email = tables.magicLinks.find((link) => link.token === token)?.email;
     if (!email) {
-      throw new RequestError(
-        410,
-        'linkExpired',
-        'This link has expired or was already used. Ask for a new one.',
-      );
+      throw createExpiredLinkError();
     }
     tables.magicLinks = tables.magicLinks.filter((link) => link.email !== email);
     const row =

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { NotFoundError, RequestError } from '@roamwell/api/core/errors';
+import { NotFoundError } from '@roamwell/api/core/errors';
+import { createCollarClaimedError } from '@roamwell/api/core/refusals';
 import { collarEndpoints } from '@roamwell/contracts/collars';
 import { parseSerial } from '@roamwell/contracts/collarSerials';
 import { type Dog, dogEndpoints } from '@roamwell/contracts/dogs';
@@ -52,7 +53,7 @@ export function addDogHandlers({ setHandler }: Router, tables: Tables): void {
     );
     if (!collar) throw new NotFoundError('collar');
     if (tables.dogs.some(({ id, collarId }) => collarId === collar.id && id !== dog.id)) {
-      throw new RequestError(409, 'collarClaimed', 'Collar is registered to another account');
+      throw createCollarClaimedError();
     }
     dog.collar = Object.assign(collar, { dogId: dog.id });
     dog.collarId = collar.id;

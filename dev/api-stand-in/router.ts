@@ -2,6 +2,7 @@ import type { IncomingMessage, ServerResponse } from 'node:http';
 import { text } from 'node:stream/consumers';
 
 import { InvalidInputError, NotFoundError, RequestError } from '@roamwell/api/core/errors';
+import { createUnauthorizedError } from '@roamwell/api/core/refusals';
 import {
   type Endpoint,
   type EndpointRequest,
@@ -39,8 +40,7 @@ export function createRouter(userIdsByToken: Map<string, string>): Router {
       if (!match || endpoint.method !== request.method) continue;
       const token = request.headers.authorization?.replace('Bearer ', '') ?? '';
       const userId = userIdsByToken.get(token);
-      if (!userId && !endpoint.isPublic)
-        throw new RequestError(401, 'unauthorized', 'Please sign in again');
+      if (!userId && !endpoint.isPublic) throw createUnauthorizedError();
       const input = {
         params: parseInput(endpoint.params, { ...match.groups }),
         query: parseInput(endpoint.query, Object.fromEntries(new URLSearchParams(queryString))),

@@ -3,6 +3,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
 import type { Actor, ServiceContext } from '../core/context';
 import { RequestError } from '../core/errors';
+import { createUnauthorizedError } from '../core/refusals';
 import { authenticateToken } from '../services/sessions';
 
 declare module 'fastify' {
@@ -42,7 +43,7 @@ export async function registerGuards(app: FastifyInstance, context: ServiceConte
     if (request.routeOptions.config.isPublic) return;
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     const actor = token && (await authenticateToken(context, token));
-    if (!actor) throw new RequestError(401, 'unauthorized', 'Please sign in again');
+    if (!actor) throw createUnauthorizedError();
     request.actor = actor;
 
     const limit = await checkUserRateLimit(request);

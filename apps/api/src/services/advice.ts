@@ -10,6 +10,7 @@ import { addDays, WINDOW_DAY_COUNT } from '@roamwell/domain/health';
 import type { Actor, ServiceContext } from '../core/context';
 import { RequestError } from '../core/errors';
 import { getLocalDate } from '../core/localDays';
+import { getNextCursor } from '../core/pagination';
 import { announceChange, runTransaction } from '../core/transaction';
 import { insertMessages, listMessageRows, type MessageRow } from '../repositories/aiMessages';
 import { lockHousehold } from '../repositories/configVersions';
@@ -91,6 +92,6 @@ export async function listMessages(
   const rows = await listMessageRows(context.db, { ...query, limit: limit + 1 });
   return {
     items: rows.slice(0, limit).map(buildMessage),
-    nextCursor: rows.length > limit ? rows[limit - 1].id : null,
+    nextCursor: getNextCursor(rows, limit, ({ id }) => id),
   };
 }

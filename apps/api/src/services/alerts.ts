@@ -5,6 +5,7 @@ import { getHouseholdTopic } from '@roamwell/contracts/topics';
 
 import type { Actor, JobContext, ServiceContext } from '../core/context';
 import { InvalidInputError, NotFoundError } from '../core/errors';
+import { getNextCursor } from '../core/pagination';
 import {
   announceChange,
   publishAfterCommit,
@@ -132,7 +133,7 @@ export async function listAlerts(
   ]);
   return {
     items: rows.slice(0, limit).map(({ alert }) => alert),
-    nextCursor: rows.length > limit ? formatCursor(rows[limit - 1].sortKey) : null,
+    nextCursor: getNextCursor(rows, limit, ({ sortKey }) => formatCursor(sortKey)),
     unreadCount,
   };
 }

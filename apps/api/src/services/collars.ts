@@ -12,6 +12,7 @@ import { createConfigState } from '@roamwell/domain/sync';
 
 import type { Actor, ServiceContext } from '../core/context';
 import { InvalidInputError, NotFoundError, RequestError } from '../core/errors';
+import { createCollarClaimedError } from '../core/refusals';
 import { generateBase32, generateSecret, hashSecret } from '../core/secrets';
 import { runTransaction, type Transaction } from '../core/transaction';
 import {
@@ -86,7 +87,7 @@ async function pairCollar(
   }
   await unpairCollar(transaction, dog);
   if (!(await attachCollar(transaction.db, collar.id, dog.id, transaction.now))) {
-    throw new RequestError(409, 'collarClaimed', 'Collar is registered to another account');
+    throw createCollarClaimedError();
   }
   await applyDogEvents(transaction, [{ dogId: dog.id, event: { type: 'collarChanged' } }]);
   await syncPairing(transaction, dog.householdId, collar.id, await loadDog(transaction, dog.id));

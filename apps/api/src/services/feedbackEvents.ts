@@ -3,6 +3,7 @@ import type { FeedbackEvent } from '@roamwell/contracts/feedback';
 
 import type { Actor, ServiceContext } from '../core/context';
 import { InvalidInputError } from '../core/errors';
+import { getNextCursor } from '../core/pagination';
 import { announceChange, type Transaction } from '../core/transaction';
 import { insertFeedbackEvents, listFeedbackEvents } from '../repositories/feedbackEvents';
 import { requireDogAccess } from './access';
@@ -42,6 +43,6 @@ export async function listFeedback(
   });
   return {
     items: rows.slice(0, limit).map((row) => ({ ...row, ts: row.ts.toISOString() })),
-    nextCursor: rows.length > limit ? rows[limit - 1].eventId : null,
+    nextCursor: getNextCursor(rows, limit, ({ eventId }) => eventId),
   };
 }

@@ -17,6 +17,7 @@ import {
 
 import type { Actor, ServiceContext } from '../core/context';
 import { NotFoundError } from '../core/errors';
+import { getNextCursor } from '../core/pagination';
 import { listDangerEvents } from '../repositories/dangerEvents';
 import { listResponders } from '../repositories/incidentActions';
 import { listIncidentFixes, listTimelineRecords } from '../repositories/incidentHistory';
@@ -116,7 +117,7 @@ export async function listDogIncidents(
   const rows = await listIncidentRows(context.db, filter);
   return {
     items: (await buildIncidents(context, rows.slice(0, limit))).map(({ incident }) => incident),
-    nextCursor: rows.length > limit ? rows[limit - 1].id : null,
+    nextCursor: getNextCursor(rows, limit, ({ id }) => id),
   };
 }
 

@@ -8,7 +8,7 @@ import {
 import { MINUTE_MS } from '@roamwell/domain/time';
 
 import type { ServiceContext } from '../core/context';
-import { RequestError } from '../core/errors';
+import { createExpiredLinkError } from '../core/refusals';
 import { generateSecret, hashSecret } from '../core/secrets';
 import { runTransaction, type Transaction } from '../core/transaction';
 import { listDogRows } from '../repositories/dogs';
@@ -87,14 +87,6 @@ async function verifyEmail(transaction: Transaction, userId: string): Promise<Ve
   for (const { id } of revokedMembers) await revokeMembership(transaction, householdId, id);
   const memberNames = revokedMembers.map(({ displayName }) => displayName);
   return { user, revokedAccess: { memberNames, inviteEmails } };
-}
-
-function createExpiredLinkError(): RequestError {
-  return new RequestError(
-    410,
-    'linkExpired',
-    'This link has expired or was already used. Ask for a new one.',
-  );
 }
 
 async function upsertVerifiedUser(

@@ -2,7 +2,8 @@ import { hash, verify } from '@node-rs/argon2';
 import { MINUTE_MS } from '@roamwell/domain/time';
 
 import type { Actor, ServiceContext } from '../core/context';
-import { InvalidInputError, RequestError } from '../core/errors';
+import { InvalidInputError } from '../core/errors';
+import { createUnauthorizedError } from '../core/refusals';
 import type { Transaction } from '../core/transaction';
 import { findSessionOrigin } from '../repositories/sessions';
 import { lockUserRow, type UserRow } from '../repositories/users';
@@ -46,7 +47,7 @@ export async function reauthenticateUser(
   currentPassword = '',
 ): Promise<UserRow> {
   const user = await lockUserRow(transaction.db, actor.userId);
-  if (!user) throw new RequestError(401, 'unauthorized', 'Please sign in again');
+  if (!user) throw createUnauthorizedError();
   if (!(await requiresCurrentPassword(transaction, actor, user))) return user;
   if (await verifyPassword(user, currentPassword)) return user;
   // Not 401, which tells clients that their token is revoked.

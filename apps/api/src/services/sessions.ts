@@ -6,7 +6,7 @@ import type {
 } from '@roamwell/contracts/accounts';
 
 import type { Actor, ServiceContext } from '../core/context';
-import { RequestError } from '../core/errors';
+import { createCredentialsError, createEmailTakenError } from '../core/refusals';
 import { generateSecret, hashSecret } from '../core/secrets';
 import { runTransaction, type Transaction } from '../core/transaction';
 import { insertHousehold } from '../repositories/households';
@@ -54,20 +54,11 @@ export async function signUp(
       createdAt: transaction.now,
     });
     if (!user) {
-      throw new RequestError(
-        409,
-        'emailTaken',
-        'That e-mail address already has an account. Sign in instead.',
-        { field: 'email' },
-      );
+      throw createEmailTakenError();
     }
     await insertHousehold(transaction.db, user.id, timeZone);
     return createSession(transaction, user);
   });
-}
-
-function createCredentialsError(): RequestError {
-  return new RequestError(401, 'wrongCredentials', "That e-mail address and password don't match");
 }
 
 export async function signIn(
