@@ -1,8 +1,6 @@
 import {
   type Activity,
   type ActivityQuery,
-  type BaselineStatus,
-  type ChartGuide,
   type DaySummary,
   type HealthMarker,
   type HealthOverview,
@@ -11,31 +9,28 @@ import {
 import {
   addDays,
   buildBucket,
-  buildChartGuide,
   buildReminderText,
   buildTimeline,
   compareWithUsualDay,
-  computeBaseline,
   computeDayMeans,
   computeUsualSoFar,
   getEpochMinute,
-  getRequiredRange,
   listLocalHours,
   mergeUsualValues,
   type MinuteSeries,
-  summarizeDay,
   WINDOW_DAY_COUNT,
 } from '@roamwell/domain/health';
 
 import type { Actor, ServiceContext } from '../core/context';
 import { NotFoundError } from '../core/errors';
-import { getLocalDate, getLocalDay, listLocalDays } from '../core/localDays';
+import { getLocalDate, getLocalDay } from '../core/localDays';
 import { announceChange, runTransaction } from '../core/transaction';
 import { listIncidentTimes, listNoteRows } from '../repositories/healthRecords';
 import { listRecentReminders, type ReminderRow } from '../repositories/healthReminders';
 import { findHealthProfile, updateGoalMinutes } from '../repositories/healthStates';
 import { requireDogAccess } from './access';
-import { findFirstSampleTime, loadSeries } from './activitySamples';
+import { loadBaselines, loadDays } from './activityDays';
+import { findFirstSampleTime } from './activitySamples';
 
 type Subject = {
   dogId: string;
@@ -45,8 +40,6 @@ type Subject = {
   now: Date;
   today: string;
 };
-
-type LoadedDays = { series: MinuteSeries; days: DaySummary[] };
 
 async function requireSubject(
   context: ServiceContext,
@@ -58,61 +51,6 @@ async function requireSubject(
   if (!profile) throw new NotFoundError('dog');
   const now = context.clock.getNow();
   return { ...profile, dogId, timeZone, now, today: getLocalDate(now, timeZone) };
-}
-
-export async function loadDays(
-  context: ServiceContext,
-  { dogId, timeZone, now }: Pick<Subject, 'dogId' | 'timeZone' | 'now'>,
-  endDate: string,
-  dayCount: number,
-): Promise<LoadedDays> {
-  const localDays = listLocalDays(addDays(endDate, 1 - dayCount), endDate, timeZone);
-  const range = { dogId, ...getRequiredRange(localDays) };
-  const [series] = await loadSeries(context, [range], { includesSteps: true });
-  return { series, days: localDays.map((day) => summarizeDay(series, day, now.getTime())) };
-}
-
-/** Returns the days that `guide` averages. Those of a frozen baseline can predate `recent`. */
-async function loadGuideDays(
-  context: ServiceContext,
-  subject: Subject,
-  recent: LoadedDays,
-  guide: ChartGuide | null,
-): Promise<LoadedDays> {
-  if (!guide) return { ...recent, days: [] };
-  const { startDate, endDate } = guide;
-  const { series, days } =
-    startDate >= recent.days[0].date
-      ? recent
-      : await loadDays(context, subject, endDate, WINDOW_DAY_COUNT);
-  return {
-    series,
-    days: days.filter(({ date, isValid }) => isValid && date >= startDate && date <= endDate),
-  };
-}
-
-/** The source of every "usual" figure. `recent` must cover the baseline window. */
-async function loadBaselines(
-  context: ServiceContext,
-  subject: Subject,
-  recent: LoadedDays,
-  reminders: ReminderRow[],
-): Promise<
-  Pick<Activity, 'guides' | 'usualDay'> & { status: BaselineStatus; guideDays: LoadedDays[] }
-> {
-  const lastDate = addDays(subject.today, -1);
-  const status = computeBaseline(recent.days, lastDate);
-  const [activity, rest] = (['activity', 'rest'] as const).map((metric) =>
-    buildChartGuide({ days: recent.days, reminders }, metric, lastDate),
-  );
-  const guideDays = await Promise.all(
-    [activity, rest].map((guide) =>
-      loadGuideDays(context, subject, recent, status.baseline && guide),
-    ),
-  );
-  const [activityMeans, restMeans] = guideDays.map(({ days }) => computeDayMeans(days));
-  const usualDay = mergeUsualValues(activityMeans, restMeans);
-  return { status, guides: { activity, rest }, guideDays, usualDay };
 }
 
 async function listMarkers(

@@ -17,7 +17,7 @@ import { lockHousehold } from '../repositories/configVersions';
 import { listRecentReminders } from '../repositories/healthReminders';
 import { getUserRow } from '../repositories/users';
 import { requireDogAccess } from './access';
-import { loadDays } from './activity';
+import { loadDays } from './activityDays';
 import { loadDog } from './dogRecords';
 
 /** Even, so that the messages start with a question, as chat templates require. */
