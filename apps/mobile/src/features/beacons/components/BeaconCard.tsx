@@ -6,7 +6,7 @@ import { Chip } from '@/src/components/ui/Chip';
 import { ListRow, type ListRowProps } from '@/src/components/ui/ListRow';
 import { Text } from '@/src/components/ui/Text';
 import type { FenceStatus } from '@/src/features/fences/utils/fenceStatus';
-import { BatteryLevel } from '@/src/features/live-map/components/DogVitals';
+import { BatteryLevel } from '@/src/features/live-map/components/BatteryLevel';
 import { spacing } from '@/src/theme';
 
 type Props = ListRowProps & { status: FenceStatus; batteryPct: number | null };

@@ -6,10 +6,10 @@ import { Section } from '@/src/components/layout/Section';
 import { Button } from '@/src/components/ui/Button';
 import { Card } from '@/src/components/ui/Card';
 import type { DogRecord } from '@/src/features/dogs/hooks/useDogs';
+import { useToday } from '@/src/features/household/hooks/useToday';
 import { formatDate } from '@/src/utils/formatTime';
 
 import { useHealthOverview } from '../hooks/useActivity';
-import { useToday } from '../hooks/useToday';
 import { DAILY_TOTALS } from '../utils/dailyTotals';
 import { showDogHealth } from '../utils/showDogHealth';
 import { StatisticGrid } from './StatisticGrid';

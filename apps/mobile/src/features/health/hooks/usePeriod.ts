@@ -8,9 +8,9 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import type { DogRecord } from '@/src/features/dogs/hooks/useDogs';
+import { useToday } from '@/src/features/household/hooks/useToday';
 
 import { useActivity, useActivityPrefetch } from './useActivity';
-import { useToday } from './useToday';
 
 export type Period = DateRange & {
   range: ActivityRange;

@@ -9,7 +9,7 @@ import { QueryFallback } from '@/src/components/feedback/QueryFallback';
 import { Screen } from '@/src/components/layout/Screen';
 import { TitleBar } from '@/src/components/layout/TitleBar';
 import { DogRoute } from '@/src/features/dogs/components/DogRoute';
-import { useToday } from '@/src/features/health/hooks/useToday';
+import { useToday } from '@/src/features/household/hooks/useToday';
 
 import { DayPicker } from '../components/DayPicker';
 import { DayPlayer } from '../components/DayPlayer';

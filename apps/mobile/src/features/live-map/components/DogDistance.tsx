@@ -1,8 +1,9 @@
 import type { PositionFix } from '@roamwell/contracts/tracking';
 import type { ReactElement } from 'react';
 
+import { IconText } from '@/src/components/ui/IconText';
+
 import { useDistanceText } from '../hooks/useDistanceText';
-import { IconText } from './IconText';
 
 type Props = { fix: PositionFix };
 

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/src/components/ui/Chip';
+import { IconText } from '@/src/components/ui/IconText';
 
 import { useDogAppearance } from '../hooks/useDogAppearance';
-import { IconText } from './IconText';
 
 type Props = { dog: Dog };
 

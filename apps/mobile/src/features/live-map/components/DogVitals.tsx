@@ -1,12 +1,13 @@
 import type { Dog } from '@roamwell/contracts/dogs';
 import type { ActivityState } from '@roamwell/contracts/tracking';
 import { HOUR_MS } from '@roamwell/domain/time';
-import { getSignalProblem, LOW_BATTERY_PCT } from '@roamwell/domain/tracking';
+import { getSignalProblem } from '@roamwell/domain/tracking';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/src/components/ui/Icon';
+import { IconText } from '@/src/components/ui/IconText';
 import { Text } from '@/src/components/ui/Text';
 import { useHousehold } from '@/src/features/household/hooks/useAccount';
 import { useServerNow } from '@/src/hooks/useServerNow';
@@ -14,9 +15,8 @@ import { useIsOffline } from '@/src/services/connectivity';
 import { spacing } from '@/src/theme';
 import { formatDateTime, formatDuration, formatTime } from '@/src/utils/formatTime';
 
-import { IconText } from './IconText';
+import { BatteryLevel } from './BatteryLevel';
 
-const FULL_BATTERY_ICON_PCT = 70;
 /** An older time is ambiguous without its date. */
 const MAX_TIME_ONLY_AGE_MS = 12 * HOUR_MS;
 
@@ -26,29 +26,6 @@ const ACTIVITY_ICONS: Record<ActivityState, IconName> = {
   rest: 'moon-outline',
   jump: 'trending-up-outline',
 };
-
-export function BatteryLevel({
-  percent,
-  isCharging,
-}: {
-  percent: number;
-  isCharging: boolean;
-}): ReactElement {
-  const { t } = useTranslation('liveMap');
-  const isLow = percent <= LOW_BATTERY_PCT && !isCharging;
-  const level = t(isCharging ? 'battery.charging' : 'battery.level', { percent });
-  let icon: IconName = percent >= FULL_BATTERY_ICON_PCT ? 'battery-full' : 'battery-half';
-  if (isLow) icon = 'battery-dead';
-  if (isCharging) icon = 'battery-charging';
-  return (
-    <IconText
-      accessibilityLabel={t('battery.label', { level })}
-      icon={icon}
-      text={level}
-      tone={isLow ? 'error' : undefined}
-    />
-  );
-}
 
 type Props = { dog: Dog };
 

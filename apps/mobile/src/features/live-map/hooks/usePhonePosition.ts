@@ -11,7 +11,7 @@ import { create } from 'zustand';
 import { showToast } from '@/src/components/feedback/Toasts';
 import { i18n } from '@/src/i18n';
 
-import { watchCoordinates } from '../api/watchCoordinates';
+import { watchCoordinates } from '../services/watchCoordinates';
 
 const FIRST_READING_TIMEOUT_MS = 15_000;
 

@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/src/components/ui/Card';
+import { IconText } from '@/src/components/ui/IconText';
 import { Text } from '@/src/components/ui/Text';
 import { FittedMap } from '@/src/features/history/components/FittedMap';
 import { useHousehold } from '@/src/features/household/hooks/useAccount';
-import { IconText } from '@/src/features/live-map/components/IconText';
 import { lightColors, spacing } from '@/src/theme';
 import { formatDateTime } from '@/src/utils/formatTime';
 

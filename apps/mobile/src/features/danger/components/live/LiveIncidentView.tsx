@@ -9,6 +9,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Screen } from '@/src/components/layout/Screen';
 import { Section } from '@/src/components/layout/Section';
 import { ListCard } from '@/src/components/ui/Card';
+import { IconText } from '@/src/components/ui/IconText';
 import { ListRow } from '@/src/components/ui/ListRow';
 import {
   useToastSuppression,
@@ -16,7 +17,6 @@ import {
 } from '@/src/features/alerts/hooks/useToastSuppression';
 import { QuickCommands } from '@/src/features/commands/components/QuickCommands';
 import { useAccount, useHousehold } from '@/src/features/household/hooks/useAccount';
-import { IconText } from '@/src/features/live-map/components/IconText';
 import { spacing } from '@/src/theme';
 import { formatTime } from '@/src/utils/formatTime';
 

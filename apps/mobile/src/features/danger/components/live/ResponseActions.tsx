@@ -6,10 +6,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { showErrorToast } from '@/src/components/feedback/Toasts';
 import { Icon, type IconName } from '@/src/components/ui/Icon';
+import { IconText } from '@/src/components/ui/IconText';
 import { Text } from '@/src/components/ui/Text';
 import { Touchable } from '@/src/components/ui/Touchable';
 import { useAccount, useHousehold } from '@/src/features/household/hooks/useAccount';
-import { IconText } from '@/src/features/live-map/components/IconText';
 import { getVetAction } from '@/src/features/vet/utils/getVetAction';
 import { useIsOffline } from '@/src/services/connectivity';
 import { radius, spacing, useColors } from '@/src/theme';
@@ -17,8 +17,8 @@ import { buildDirectionsUrl, buildPositionUrl, openExternalUrl } from '@/src/uti
 import { formatDateTime, formatTime } from '@/src/utils/formatTime';
 
 import { useSetResponding } from '../../hooks/useIncidentChanges';
+import { shareMessage } from '../../services/shareMessage';
 import { getLastPosition } from '../../utils/liveIncident';
-import { shareMessage } from '../../utils/shareMessage';
 
 type ActionProps = {
   label: string;

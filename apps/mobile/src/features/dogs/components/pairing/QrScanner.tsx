@@ -9,7 +9,7 @@ import { Banner } from '@/src/components/feedback/Banner';
 import { Button } from '@/src/components/ui/Button';
 import { useIsShortWindow } from '@/src/hooks/useIsShortWindow';
 
-import { prepareQrDecoder } from './prepareQrDecoder';
+import { prepareQrDecoder } from '../../services/prepareQrDecoder';
 import { Viewfinder } from './Viewfinder';
 
 type ScannerState =

@@ -8,9 +8,9 @@ import { useStore } from 'zustand';
 import { Banner } from '@/src/components/feedback/Banner';
 import { Button } from '@/src/components/ui/Button';
 import { Text } from '@/src/components/ui/Text';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { createThemedStyles, radius, shadow, spacing } from '@/src/theme';
 
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { FenceViolation } from '../../hooks/useFenceForm';
 import type { DraftStore } from '../../stores/draftStore';
 

@@ -9,10 +9,10 @@ import { Button } from '@/src/components/ui/Button';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { Text } from '@/src/components/ui/Text';
 import { useAccount } from '@/src/features/household/hooks/useAccount';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { spacing } from '@/src/theme';
 import { formatDistance, METERS_PER_FOOT } from '@/src/utils/formatUnits';
 
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { FenceCamera } from '../../hooks/useFenceCamera';
 import type { DraftStore } from '../../stores/draftStore';
 import { createEdgeHandle } from '../../utils/handles';

@@ -14,13 +14,13 @@ import { Button } from '@/src/components/ui/Button';
 import { FormSubmit } from '@/src/components/ui/FormSubmit';
 import { FormTextField } from '@/src/components/ui/FormTextField';
 import type { DogRecord } from '@/src/features/dogs/hooks/useDogs';
+import { useToday } from '@/src/features/household/hooks/useToday';
 import { useDiscardGuard } from '@/src/hooks/useDiscardGuard';
 import { useFormSubmit } from '@/src/hooks/useFormSubmit';
 import { formatDate } from '@/src/utils/formatTime';
 import { navigateBack } from '@/src/utils/navigateBack';
 
 import { useDeleteNote, useSaveNote } from '../../hooks/useHealthChanges';
-import { useToday } from '../../hooks/useToday';
 import { RecordDateField } from './RecordDateField';
 
 /** Without `note`, the form adds one. */

@@ -10,12 +10,12 @@ import { FormTextField } from '@/src/components/ui/FormTextField';
 import type { DogRecord } from '@/src/features/dogs/hooks/useDogs';
 import { createWeightSchema } from '@/src/features/dogs/utils/dogForm';
 import { useAccount } from '@/src/features/household/hooks/useAccount';
+import { useToday } from '@/src/features/household/hooks/useToday';
 import { useFormSubmit } from '@/src/hooks/useFormSubmit';
 import { formatWeight } from '@/src/utils/formatUnits';
 
 import { useSaveWeight } from '../../hooks/useHealthChanges';
 import { useWeights } from '../../hooks/useHealthRecords';
-import { useToday } from '../../hooks/useToday';
 import { RecordDateField } from './RecordDateField';
 
 type Props = { dog: DogRecord; onClose: () => void };

@@ -15,10 +15,10 @@ import type { ValueUnit } from '@/src/components/charts/types';
 import { QueryFallback } from '@/src/components/feedback/QueryFallback';
 import { Section } from '@/src/components/layout/Section';
 import { Card } from '@/src/components/ui/Card';
+import { useToday } from '@/src/features/household/hooks/useToday';
 import { useColors } from '@/src/theme';
 
 import { useActivity } from '../../hooks/useActivity';
-import { useToday } from '../../hooks/useToday';
 import { buildDayBars, buildGuides } from '../../utils/chartData';
 import { getChartUnit, type UnitName } from '../../utils/chartUnits';
 import { formatDateRange, formatHoursMinutes, formatShortDate } from '../../utils/formatHealth';

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from '@/src/components/ui/Icon';
-import { Text } from '@/src/components/ui/Text';
 import { spacing, type Tone } from '@/src/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
 
 type Props = { icon: IconName; text: string; tone?: Tone; accessibilityLabel?: string };
 

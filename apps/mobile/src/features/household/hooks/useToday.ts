@@ -1,7 +1,8 @@
 import { DateTime } from 'luxon';
 
-import { useHousehold } from '@/src/features/household/hooks/useAccount';
 import { useServerNow } from '@/src/hooks/useServerNow';
+
+import { useHousehold } from './useAccount';
 
 const TICK_INTERVAL_MS = 60_000;
 
