@@ -1,7 +1,13 @@
 import { z } from 'zod';
 
 import { DOG_ALERT_KINDS } from './alerts';
-import { createLineSchema, idSchema, normalizeLine, timestampSchema } from './common';
+import {
+  createBoundedArraySchema,
+  createLineSchema,
+  idSchema,
+  normalizeLine,
+  timestampSchema,
+} from './common';
 import type { Endpoint } from './endpoint';
 import { householdSchema, timeZoneSchema } from './households';
 
@@ -40,7 +46,7 @@ export function getDefaultDisplayName(email: string): string {
   return normalizeLine(email.split('@')[0].slice(0, MAX_DISPLAY_NAME_LENGTH));
 }
 
-const mutedAlertKindsSchema = z.array(z.enum(DOG_ALERT_KINDS, 'Choose a known type of alert'));
+const dogAlertKindSchema = z.enum(DOG_ALERT_KINDS, 'Choose a known type of alert');
 
 const userSchema = z.object({
   id: idSchema,
@@ -48,7 +54,7 @@ const userSchema = z.object({
   displayName: z.string(),
   units: unitsSchema,
   /** Listed in Alerts, but not delivered. */
-  mutedAlertKinds: mutedAlertKindsSchema,
+  mutedAlertKinds: z.array(dogAlertKindSchema),
   /** False from the first use of a magic link until a password is set. */
   hasPassword: z.boolean(),
   createdAt: timestampSchema,
@@ -118,7 +124,9 @@ const userUpdateSchema = z
   .object({
     displayName: displayNameSchema,
     units: unitsSchema,
-    mutedAlertKinds: mutedAlertKindsSchema.overwrite((kinds) => [...new Set(kinds)]),
+    mutedAlertKinds: createBoundedArraySchema(dogAlertKindSchema).overwrite((kinds) => [
+      ...new Set(kinds),
+    ]),
   })
   .partial();
 export type UserUpdate = z.infer<typeof userUpdateSchema>;
