@@ -81,6 +81,40 @@ test('signs in from an e-mailed link, sets a password, and cannot use the link t
   expect((await owner.send(accountEndpoints.signIn, { body })).status).toBe(200);
 });
 
+for (const [description, isSameAccount] of [
+  ['the same', true],
+  ['another', false],
+]) {
+  test(`keeps the session of a link to ${description} account that opens in a second tab`, async ({
+    page,
+    context,
+    server,
+    owner,
+    smtpSink,
+  }) => {
+    const recipient = isSameAccount ? owner : await createOwner(server);
+    await createDog(recipient);
+    await page.goto('/');
+    await fillField(page, 'E-mail', owner.user.email);
+    await fillField(page, 'Password', owner.password);
+    await pressButton(page, 'Sign in');
+    await pressButton(page, 'Your profile');
+    await owner.call(accountEndpoints.requestMagicLink, { body: { email: recipient.user.email } });
+
+    const linkPage = await context.newPage();
+    await linkPage.goto(await waitForLink(smtpSink));
+    const refusal = page.waitForResponse((response) => response.status() === 401);
+    await pressButton(linkPage, 'Sign in');
+    await expectText(linkPage, 'your other devices are signed out');
+    await refusal;
+    await pressButton(linkPage, "Not now, I'll use links");
+    await expectText(linkPage, 'Biscuit');
+    await linkPage.reload();
+    await expectText(linkPage, 'Biscuit');
+    await expectText(page, 'Biscuit');
+  });
+}
+
 test('invites someone who signs up from the link, and clears their browser on removal', async ({
   page,
   browser,

@@ -13,7 +13,7 @@ import { i18n } from '@/src/i18n';
 import { ApiError } from './apiError';
 import { useConnectivityStore } from './connectivity';
 import { synchronizeClock } from './serverClock';
-import { endSession, getSessionSignal, useSessionStore } from './session';
+import { expireSession, getSessionSignal, useSessionStore } from './session';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 /** 32 kbit/s, a weak 2G link. */
@@ -83,7 +83,7 @@ export async function sendRequest<Body>(
   if (response.headers['cache-control'] === 'no-store') synchronizeClock(serverTimeMs, sentAtMs);
 
   if (response.status < 300) return response.data;
-  if (response.status === 401 && token && token === getToken()) endSession();
+  if (response.status === 401 && token && token === getToken()) expireSession(token);
   throw new ApiError(response.status, errorBody);
 }
 

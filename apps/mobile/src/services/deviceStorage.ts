@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
 import { largeValueStorage } from './largeValueStorage';
+import { SESSION_STORAGE_KEY } from './session';
 
 /**
  * AsyncStorage holds about 2 MB a value and 6 MB in all on Android, and 5 MB in a browser. A longer
@@ -63,8 +64,10 @@ async function deleteMatchingItems(isMatch: ItemPredicate): Promise<void> {
   }
 }
 
+/** In a browser, the same localStorage holds the session, which may already be the next user's. */
 async function deleteAllItems(): Promise<void> {
-  await Promise.all([AsyncStorage.clear(), largeValueStorage.removeAllValues()]);
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key !== SESSION_STORAGE_KEY);
+  await Promise.all([AsyncStorage.multiRemove(keys), largeValueStorage.removeAllValues()]);
 }
 
 /** Storage for the signed-in user's data, as JSON text of any size. Signing out empties it. */

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
@@ -6,9 +7,11 @@ import { secureStorage } from './secureStorage';
 export type Credentials = { token: string; userId: string };
 type SessionState = { credentials: Credentials | null };
 
+export const SESSION_STORAGE_KEY = 'roamwell.session';
+
 export const useSessionStore = create<SessionState>()(
   persist((): SessionState => ({ credentials: null }), {
-    name: 'roamwell.session',
+    name: SESSION_STORAGE_KEY,
     version: 1,
     storage: createJSONStorage(() => secureStorage),
     skipHydration: true,
@@ -21,6 +24,14 @@ export function startSession(credentials: Credentials): void {
 
 export function endSession(): void {
   useSessionStore.setState({ credentials: null });
+}
+
+/** Ends the session of a `token` that the API refused, unless another session has replaced it. */
+export function expireSession(token: string): void {
+  // Browser tabs share the stored session, and an e-mailed link replaces it from a new tab.
+  // Rehydration from localStorage is synchronous.
+  if (Platform.OS === 'web') void useSessionStore.persist.rehydrate();
+  if (useSessionStore.getState().credentials?.token === token) endSession();
 }
 
 /** Calls `listener` when a user's session ends. Each store of user data resets itself here. */
