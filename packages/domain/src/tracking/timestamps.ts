@@ -1,6 +1,7 @@
+import { DAY_MS, MINUTE_MS } from '../time';
+
 const MAX_CLOCK_LEAD_MS = 30_000;
-const MAX_REPORT_AGE_MS = 30 * 24 * 3_600_000;
-const MINUTE_MS = 60_000;
+const MAX_REPORT_AGE_MS = 30 * DAY_MS;
 const SECONDS_SUFFIX = '00.000Z';
 
 let cachedMinute = { startMs: NaN, prefix: '' };
