@@ -9,7 +9,7 @@ import { classifyPosition, type ZoneFence } from '@roamwell/domain/zones';
 import { computeClearanceM } from '../clearance';
 
 /** Exceeds the warning distance plus the largest GPS error and the dog's lateral sway. */
-export const ROAMING_CLEARANCE_M = 9;
+const ROAMING_CLEARANCE_M = 9;
 const ESCAPE_DISTANCE_M = 35;
 const MIN_STEP_M = 2;
 const MAX_STEP_COUNT = 200;

@@ -15,7 +15,7 @@ import { fenceFeedbackSchema } from './feedback';
 import { phoneNumberSchema } from './phoneNumbers';
 import { dogStatusSchema } from './tracking';
 
-export const MAX_DOG_NAME_LENGTH = 40;
+const MAX_DOG_NAME_LENGTH = 40;
 export const KILOGRAMS_PER_POUND = 0.45359237;
 export const MIN_WEIGHT_KG = 0.5;
 export const MAX_WEIGHT_KG = 150;

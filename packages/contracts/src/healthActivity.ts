@@ -5,8 +5,8 @@ import type { Endpoint } from './endpoint';
 import { activityStateSchema } from './tracking';
 
 export const MAX_SAMPLE_BATCH_SIZE = 1500;
-export const MIN_GOAL_MINUTES = 10;
-export const MAX_GOAL_MINUTES = 720;
+const MIN_GOAL_MINUTES = 10;
+const MAX_GOAL_MINUTES = 720;
 const GOAL_MESSAGE = `Enter a whole number of minutes from ${MIN_GOAL_MINUTES} to ${MAX_GOAL_MINUTES}`;
 
 /** The dominant state of the minute that starts at `minuteTs`. */
@@ -40,7 +40,6 @@ const restDetailSchema = z.object({
   /** Of the night that ended that morning; null when under half of that night has samples. */
   nightInterruptionCount: z.number().nullable(),
 });
-export type RestDetail = z.infer<typeof restDetailSchema>;
 
 const dayValuesSchema = activityTotalsSchema.extend(restDetailSchema.shape);
 export type DayValues = z.infer<typeof dayValuesSchema>;

@@ -11,7 +11,7 @@ import {
 import { dogProfileSchema } from './dogs';
 import type { Endpoint } from './endpoint';
 
-export const MAX_NOTE_LENGTH = 2000;
+const MAX_NOTE_LENGTH = 2000;
 
 export const noteContentSchema = z.object({
   date: dateSchema,

@@ -13,7 +13,7 @@ import { dogSchema } from './dogs';
 import type { Endpoint } from './endpoint';
 import { feedbackEventSchema } from './feedback';
 
-export const MAX_INCIDENT_NOTE_LENGTH = 500;
+const MAX_INCIDENT_NOTE_LENGTH = 500;
 
 export const incidentCauseSchema = z.enum(
   ['animal', 'loudNoise', 'vehicle', 'person', 'chase', 'falseAlarm', 'other'],

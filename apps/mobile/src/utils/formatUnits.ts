@@ -4,7 +4,7 @@ import { KILOGRAMS_PER_POUND } from '@roamwell/contracts/dogs';
 import { i18n } from '@/src/i18n';
 
 export const METERS_PER_FOOT = 0.3048;
-export const METERS_PER_MILE = 1609.344;
+const METERS_PER_MILE = 1609.344;
 
 const numberFormats = [0, 1, 2].map(
   (maximumFractionDigits) => new Intl.NumberFormat(undefined, { maximumFractionDigits }),

@@ -18,12 +18,10 @@ const APPEARANCES = {
 type Props = {
   dog: Pick<Dog, 'name' | 'vetPhone'>;
   urgency: keyof typeof APPEARANCES;
-  /** Replaces the default advice for `urgency`. */
-  message?: string;
 };
 
 /** Says how soon a dog needs a vet, with a button that reaches one. It needs no network. */
-export function VetNotice({ dog, urgency, message }: Props): ReactElement {
+export function VetNotice({ dog, urgency }: Props): ReactElement {
   const { t } = useTranslation('vet');
   const { icon, tone, buttonVariant } = APPEARANCES[urgency];
   const backgroundColor = useColors().tones[tone].background;
@@ -31,7 +29,7 @@ export function VetNotice({ dog, urgency, message }: Props): ReactElement {
     <View style={[styles.notice, { backgroundColor }]} testID="vet-notice">
       <Banner
         icon={icon}
-        message={message ?? t(`notices.${urgency}.message`, { name: dog.name })}
+        message={t(`notices.${urgency}.message`, { name: dog.name })}
         title={t(`notices.${urgency}.title`)}
         tone={tone}
       />
