@@ -5,6 +5,7 @@ import { type SmtpSink, startSmtpSink } from '@roamwell/dev/stand-ins/smtpSink';
 import { createInvite, createOwner } from '../support/accounts';
 import { createAlert, LOW_BATTERY } from '../support/alerts';
 import { createDog, createFence, createPairedDog } from '../support/records';
+import { pressButton } from './support/buttons';
 import { test as baseTest, expect, expectAccessibleScreen } from './support/fixtures';
 import { openApp } from './support/openApp';
 
@@ -24,7 +25,6 @@ async function waitForLink(smtpSink, messageCount = 1) {
   return /http\S+/.exec(smtpSink.listMessages()[0].text)[0];
 }
 
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 const fillField = (page, label, value) =>
   page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(value);
 const expectText = (page, text) =>

@@ -8,10 +8,10 @@ import { QueryFallback } from '@/src/components/feedback/QueryFallback';
 import { Screen } from '@/src/components/layout/Screen';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { Text } from '@/src/components/ui/Text';
+import { DogSwitcher } from '@/src/features/dogs/components/DogSwitcher';
+import { NoDogFallback } from '@/src/features/dogs/components/NoDogFallback';
 import { type DogRecord, useDogs } from '@/src/features/dogs/hooks/useDogs';
-import { DogSwitcher } from '@/src/features/dogs/selection/DogSwitcher';
-import { NoDogFallback } from '@/src/features/dogs/selection/NoDogFallback';
-import { useSelectedDog } from '@/src/features/dogs/selection/useSelectedDog';
+import { useSelectedDog } from '@/src/features/dogs/stores/useSelectedDog';
 import { AppHeader } from '@/src/features/shell/components/AppHeader';
 import { spacing, TOUCH_TARGET_SIZE } from '@/src/theme';
 

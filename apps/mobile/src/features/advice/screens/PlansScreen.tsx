@@ -11,10 +11,10 @@ import { TitleBar } from '@/src/components/layout/TitleBar';
 import { Button } from '@/src/components/ui/Button';
 import { ListCard } from '@/src/components/ui/Card';
 import { ListRow } from '@/src/components/ui/ListRow';
+import { DogSwitcher } from '@/src/features/dogs/components/DogSwitcher';
+import { NoDogFallback } from '@/src/features/dogs/components/NoDogFallback';
 import type { DogRecord } from '@/src/features/dogs/hooks/useDogs';
-import { DogSwitcher } from '@/src/features/dogs/selection/DogSwitcher';
-import { NoDogFallback } from '@/src/features/dogs/selection/NoDogFallback';
-import { useSelectedDog } from '@/src/features/dogs/selection/useSelectedDog';
+import { useSelectedDog } from '@/src/features/dogs/stores/useSelectedDog';
 import { useHousehold } from '@/src/features/household/hooks/useAccount';
 import { formatDateTime } from '@/src/utils/formatTime';
 

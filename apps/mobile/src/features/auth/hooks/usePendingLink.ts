@@ -35,7 +35,7 @@ export function clearPendingLink(): void {
   usePendingLinkStore.setState({ href: null });
 }
 
-/** Remembers a link that is opened while signed out, since the route guard drops it. */
+/** Stores a link that is opened while signed out, since the route guard drops it. */
 export function useLinkCapture(isSessionRestored: boolean): void {
   const url = useLinkingURL();
   useEffect(() => {
@@ -45,7 +45,7 @@ export function useLinkCapture(isSessionRestored: boolean): void {
   }, [url, isSessionRestored]);
 }
 
-/** Opens the remembered link once the signed-in navigator is mounted. */
+/** Opens the stored link once the signed-in navigator is mounted. */
 export function usePendingLink(isNavigatorMounted: boolean): void {
   useEffect(() => {
     const { href } = usePendingLinkStore.getState();

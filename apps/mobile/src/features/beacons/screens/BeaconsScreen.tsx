@@ -12,7 +12,7 @@ import { TitleBar } from '@/src/components/layout/TitleBar';
 import { Button } from '@/src/components/ui/Button';
 import { type DogRecord, useDogs } from '@/src/features/dogs/hooks/useDogs';
 import { getRemovalStatus } from '@/src/features/fences/utils/fenceStatus';
-import { useAccount, useHousehold } from '@/src/features/household/hooks/useAccount';
+import { useAccount, useHousehold, useIsOwner } from '@/src/features/household/hooks/useAccount';
 import { formatDistance } from '@/src/utils/formatUnits';
 
 import { BeaconCard } from '../components/BeaconCard';
@@ -68,7 +68,7 @@ export function BeaconsScreen(): ReactElement {
   const { t } = useTranslation('beacons');
   const beaconsQuery = useBeacons();
   const dogsQuery = useDogs();
-  const isOwner = useHousehold().role === 'owner';
+  const isOwner = useIsOwner();
   return (
     <Screen
       footer={

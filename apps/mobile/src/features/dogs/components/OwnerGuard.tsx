@@ -5,14 +5,14 @@ import { MessageView } from '@/src/components/feedback/MessageView';
 import { Screen } from '@/src/components/layout/Screen';
 import { TitleBar } from '@/src/components/layout/TitleBar';
 import { IconCircle } from '@/src/components/ui/IconCircle';
-import { useHousehold } from '@/src/features/household/hooks/useAccount';
+import { useIsOwner } from '@/src/features/household/hooks/useAccount';
 
 type Props = { title: string; householdId?: string; children: ReactElement };
 
 /** Replaces an owner's screen when a member opens it by a link. */
 export function OwnerGuard({ title, householdId, children }: Props): ReactElement {
   const { t } = useTranslation('dogs');
-  if (useHousehold(householdId).role === 'owner') return children;
+  if (useIsOwner(householdId)) return children;
   return (
     <Screen header={<TitleBar title={title} />}>
       <MessageView

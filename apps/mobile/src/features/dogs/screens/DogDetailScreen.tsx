@@ -11,7 +11,7 @@ import { IconButton } from '@/src/components/ui/IconButton';
 import { DogDangerModeSection } from '@/src/features/danger/components/settings/DangerModeSections';
 import { TodayTotals } from '@/src/features/health/components/TodayTotals';
 import { HistoryLink } from '@/src/features/history/components/HistoryLink';
-import { useHousehold } from '@/src/features/household/hooks/useAccount';
+import { useIsOwner } from '@/src/features/household/hooks/useAccount';
 
 import { CollarSection } from '../components/detail/CollarSection';
 import { DeleteDogButton } from '../components/detail/DeleteDogButton';
@@ -27,7 +27,7 @@ type Props = { dog: Dog };
 
 function DogDetail({ dog }: Props): ReactElement {
   const { t } = useTranslation('dogs');
-  const isOwner = useHousehold(dog.householdId).role === 'owner';
+  const isOwner = useIsOwner(dog.householdId);
   const editButton = isOwner && (
     <IconButton
       icon="create-outline"

@@ -9,7 +9,7 @@ import { Screen } from '@/src/components/layout/Screen';
 import { TitleBar } from '@/src/components/layout/TitleBar';
 import { Button } from '@/src/components/ui/Button';
 import { useDogs } from '@/src/features/dogs/hooks/useDogs';
-import { useHousehold } from '@/src/features/household/hooks/useAccount';
+import { useIsOwner } from '@/src/features/household/hooks/useAccount';
 
 import { FenceEditor } from '../components/editor/FenceEditor';
 import { FenceViewer } from '../components/FenceViewer';
@@ -20,7 +20,7 @@ import type { LocalFence } from '../utils/mergeFences';
 export function FenceEditorScreen(): ReactElement {
   const { t } = useTranslation('fences');
   const { fenceId } = useLocalSearchParams<{ fenceId?: string }>();
-  const isOwner = useHousehold().role === 'owner';
+  const isOwner = useIsOwner();
   const query = useFences();
   // The first camera frames the dogs.
   const { isFetched: areDogsFetched } = useDogs();

@@ -6,7 +6,7 @@ import { QueryFallback } from '@/src/components/feedback/QueryFallback';
 import { Screen } from '@/src/components/layout/Screen';
 import { TitleBar } from '@/src/components/layout/TitleBar';
 import { Button } from '@/src/components/ui/Button';
-import { useHousehold } from '@/src/features/household/hooks/useAccount';
+import { useIsOwner } from '@/src/features/household/hooks/useAccount';
 
 import { FenceList } from '../components/list/FenceList';
 import { useFences } from '../hooks/useFences';
@@ -14,7 +14,7 @@ import { useFences } from '../hooks/useFences';
 export function FencesScreen(): ReactElement {
   const { t } = useTranslation('fences');
   const query = useFences();
-  const isOwner = useHousehold().role === 'owner';
+  const isOwner = useIsOwner();
   return (
     <Screen
       footer={

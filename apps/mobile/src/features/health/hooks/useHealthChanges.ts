@@ -7,7 +7,6 @@ import {
 import { reminderEndpoints } from '@roamwell/contracts/healthReminders';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { useHouseholdEvents } from '@/src/features/household/hooks/useHouseholdEvents';
 import { callApi } from '@/src/services/apiClient';
 import { invalidateResource } from '@/src/services/queryClient';
 
@@ -20,14 +19,6 @@ function useHealthMutation<Input>(mutationFn: (input: Input) => Promise<unknown>
   return useMutation({
     mutationFn,
     onSuccess: () => Promise.all(AFFECTED_RESOURCES.map(invalidateResource)),
-  });
-}
-
-/** Refetches the charts when the daily job or another phone changes a health record. */
-export function useHealthUpdates(): void {
-  useHouseholdEvents((event) => {
-    if (event.type === 'recordsChanged' && event.resource === 'health')
-      void invalidateResource('activity');
   });
 }
 

@@ -16,7 +16,7 @@ import { IconButton } from '@/src/components/ui/IconButton';
 import { Text } from '@/src/components/ui/Text';
 import { DogRoute } from '@/src/features/dogs/components/DogRoute';
 import type { DogRecord } from '@/src/features/dogs/hooks/useDogs';
-import { useHousehold } from '@/src/features/household/hooks/useAccount';
+import { useIsOwner } from '@/src/features/household/hooks/useAccount';
 import { spacing, TOUCH_TARGET_SIZE } from '@/src/theme';
 import { formatDate } from '@/src/utils/formatTime';
 
@@ -46,7 +46,7 @@ function NoteCard({ note, isEditable }: { note: HealthNote; isEditable: boolean 
 
 function NoteList({ dog }: { dog: DogRecord }): ReactElement {
   const { t } = useTranslation('health');
-  const isOwner = useHousehold(dog.householdId).role === 'owner';
+  const isOwner = useIsOwner(dog.householdId);
   const notesQuery = useNotes(dog.id);
   return (
     <Screen

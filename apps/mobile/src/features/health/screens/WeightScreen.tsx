@@ -15,7 +15,7 @@ import { IconButton } from '@/src/components/ui/IconButton';
 import { ListRow } from '@/src/components/ui/ListRow';
 import { DogRoute } from '@/src/features/dogs/components/DogRoute';
 import type { DogRecord } from '@/src/features/dogs/hooks/useDogs';
-import { useAccount, useHousehold } from '@/src/features/household/hooks/useAccount';
+import { useAccount, useIsOwner } from '@/src/features/household/hooks/useAccount';
 import { formatDate } from '@/src/utils/formatTime';
 import { formatWeight } from '@/src/utils/formatUnits';
 
@@ -55,7 +55,7 @@ function WeightRow({ dogId, entry, isDeletable }: RowProps): ReactElement {
 
 function WeightHistory({ dog }: { dog: DogRecord }): ReactElement {
   const { t } = useTranslation('health');
-  const isOwner = useHousehold(dog.householdId).role === 'owner';
+  const isOwner = useIsOwner(dog.householdId);
   const weightsQuery = useWeights(dog.id);
   const entries = weightsQuery.data;
   const [isAdding, setIsAdding] = useState(false);

@@ -37,3 +37,7 @@ export function useHousehold(householdId?: string): Household {
   const targetId = householdId ?? scopedHouseholdId ?? selectedHouseholdId;
   return households.find(({ id }) => id === targetId) ?? households[0];
 }
+
+export function useIsOwner(householdId?: string): boolean {
+  return useHousehold(householdId).role === 'owner';
+}

@@ -9,7 +9,7 @@ import { QueryFallback } from '@/src/components/feedback/QueryFallback';
 import { Button } from '@/src/components/ui/Button';
 import { QuickCommands } from '@/src/features/commands/components/QuickCommands';
 import { type DogRecord, useDogs } from '@/src/features/dogs/hooks/useDogs';
-import { useHousehold } from '@/src/features/household/hooks/useAccount';
+import { useIsOwner } from '@/src/features/household/hooks/useAccount';
 import { createThemedStyles, radius, shadow, spacing } from '@/src/theme';
 
 function EmptyMessage({ isOwner }: { isOwner: boolean }): ReactElement {
@@ -34,7 +34,7 @@ type Props = { selectedDog: DogRecord | undefined };
 export function MapFooter({ selectedDog }: Props): ReactElement {
   const { t } = useTranslation('liveMap');
   const styles = useStyles();
-  const isOwner = useHousehold().role === 'owner';
+  const isOwner = useIsOwner();
   const dogsQuery = useDogs();
 
   if (!selectedDog) {

@@ -1,4 +1,4 @@
-import { useLinkedDog } from '@/src/features/dogs/selection/useLinkedDog';
+import { useLinkedDog } from '@/src/features/dogs/hooks/useLinkedDog';
 
 import { setMapFocus } from '../stores/useMapFocusStore';
 

@@ -5,7 +5,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { OfflineBanner } from '@/src/components/feedback/OfflineBanner';
 import { Screen } from '@/src/components/layout/Screen';
 import { centerCamera, NO_PADDING, WORLD_CAMERA } from '@/src/components/map/camera';
-import { MapView } from '@/src/components/map/MapView';
 import type { MapViewHandle } from '@/src/components/map/MapView.types';
 import {
   useToastSuppression,
@@ -15,7 +14,7 @@ import { TriggerPins } from '@/src/features/danger/components/TriggerPins';
 import { useBannerHeight } from '@/src/features/danger/hooks/useBannerHeight';
 import { useDogsByUrgency } from '@/src/features/danger/hooks/useDogsByUrgency';
 import { useFencePolygons } from '@/src/features/fences/hooks/useFencePolygons';
-import { useAccount, useHousehold } from '@/src/features/household/hooks/useAccount';
+import { useHousehold } from '@/src/features/household/hooks/useAccount';
 import { PlaceSearch } from '@/src/features/places/components/PlaceSearch';
 import { SearchResultPin } from '@/src/features/places/components/SearchResultPin';
 import type { SearchResult } from '@/src/features/places/utils/searchResult';
@@ -33,6 +32,7 @@ import { DogTrail } from '../components/DogTrail';
 import { LayerButton } from '../components/LayerButton';
 import { MapFooter } from '../components/MapFooter';
 import { PhoneDot } from '../components/PhoneDot';
+import { UserMapView } from '../components/UserMapView';
 import { useDogLink } from '../hooks/useDogLink';
 import { type CameraMode, setMapFocus, useMapFocus } from '../stores/useMapFocusStore';
 import { rememberCamera, useMapViewStore } from '../stores/useMapViewStore';
@@ -45,11 +45,9 @@ const MIN_HEIGHT_WITH_HEADER = 568;
 export function MapScreen(): ReactElement {
   const { t } = useTranslation('liveMap');
   const { initialMapCamera = WORLD_CAMERA } = useAppServices();
-  const { units } = useAccount().user;
   const householdId = useHousehold().id;
   const { dogs, endangeredDogIds } = useDogsByUrgency();
   const fences = useFencePolygons();
-  const layer = useMapViewStore((state) => state.layer);
   const focus = useMapFocus();
   useDogLink();
 
@@ -111,15 +109,13 @@ export function MapScreen(): ReactElement {
   return (
     <Screen header={hasHeader && <AppHeader />} isScrollable={false} isTab>
       <View onLayout={handleLayout} style={styles.area} testID="map-area">
-        <MapView
+        <UserMapView
           initialCamera={initialMapCamera}
-          layer={layer}
           onCameraChange={(camera) => rememberCamera(camera, padding)}
           onGestureStart={() => focus.cameraMode !== 'manual' && setCameraMode('manual')}
           padding={padding}
           polygons={fences}
           ref={mapRef}
-          units={units}
         >
           {trailDogs.map(({ id }) => (
             <DogTrail dogId={id} key={id} />
@@ -128,7 +124,7 @@ export function MapScreen(): ReactElement {
           {searchResult && <SearchResultPin result={searchResult} />}
           <PhoneDot />
           <DogPins onSelect={followDog} selectedDogId={selectedDog?.id} />
-        </MapView>
+        </UserMapView>
         {size && (sheetHeight > 0 || !selectedDog) && (
           <CameraController
             fences={fences}

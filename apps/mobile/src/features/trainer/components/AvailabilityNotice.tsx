@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/src/components/feedback/Banner';
 import { type DogRecord, useDogSelection } from '@/src/features/dogs/hooks/useDogs';
-import { useHousehold } from '@/src/features/household/hooks/useAccount';
+import { useIsOwner } from '@/src/features/household/hooks/useAccount';
 import { useIsOffline } from '@/src/services/connectivity';
 
 type Props = { dog: DogRecord };
@@ -12,7 +12,7 @@ type Props = { dog: DogRecord };
 /** Why a command cannot be sent or may not arrive. Renders nothing for a reachable collar. */
 export function AvailabilityNotice({ dog }: Props): ReactElement | null {
   const { t } = useTranslation(['trainer', 'commands', 'common']);
-  const isOwner = useHousehold(dog.householdId).role === 'owner';
+  const isOwner = useIsOwner(dog.householdId);
   const isOffline = useIsOffline();
   const isCollarOnline = useDogSelection((dogs) =>
     dogs.filter(({ id }) => id === dog.id).map(({ status }) => status.online),

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/src/components/layout/Screen';
 import { Section } from '@/src/components/layout/Section';
-import { DogSwitcher } from '@/src/features/dogs/selection/DogSwitcher';
-import { NoDogFallback } from '@/src/features/dogs/selection/NoDogFallback';
-import { useSelectedDog } from '@/src/features/dogs/selection/useSelectedDog';
+import { DogSwitcher } from '@/src/features/dogs/components/DogSwitcher';
+import { NoDogFallback } from '@/src/features/dogs/components/NoDogFallback';
+import { useSelectedDog } from '@/src/features/dogs/stores/useSelectedDog';
 import { LibrarySection } from '@/src/features/library/components/LibrarySection';
 import { AppHeader } from '@/src/features/shell/components/AppHeader';
 

@@ -11,7 +11,7 @@ import { FormTextField } from '@/src/components/ui/FormTextField';
 import { ListRow } from '@/src/components/ui/ListRow';
 import { useUpdateDog } from '@/src/features/dogs/hooks/useDogChanges';
 import type { DogRecord } from '@/src/features/dogs/hooks/useDogs';
-import { useHousehold } from '@/src/features/household/hooks/useAccount';
+import { useIsOwner } from '@/src/features/household/hooks/useAccount';
 import { useFormSubmit } from '@/src/hooks/useFormSubmit';
 
 const formSchema = z.object({ vetPhone: phoneNumberSchema });
@@ -47,7 +47,7 @@ function VetPhoneSheet({ dog, onClose }: Props & { onClose: () => void }): React
 /** A `ListCard` row with the vet's number, which the owner can edit. */
 export function VetPhoneRow({ dog }: Props): ReactElement {
   const { t } = useTranslation('vet');
-  const isOwner = useHousehold(dog.householdId).role === 'owner';
+  const isOwner = useIsOwner(dog.householdId);
   const [isEditing, setIsEditing] = useState(false);
   return (
     <>

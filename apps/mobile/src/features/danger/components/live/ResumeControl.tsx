@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ErrorBanner } from '@/src/components/feedback/ErrorBanner';
 import { Button } from '@/src/components/ui/Button';
 import { Text } from '@/src/components/ui/Text';
-import { useHousehold } from '@/src/features/household/hooks/useAccount';
+import { useIsOwner } from '@/src/features/household/hooks/useAccount';
 import { useIsOffline } from '@/src/services/connectivity';
 
 import { useResumeFeedback } from '../../hooks/useIncidentChanges';
@@ -14,7 +14,7 @@ type Props = { dog: Dog; eventId: string };
 
 export function ResumeControl({ dog, eventId }: Props): ReactElement {
   const { t } = useTranslation('danger');
-  const isOwner = useHousehold(dog.householdId).role === 'owner';
+  const isOwner = useIsOwner(dog.householdId);
   const isOffline = useIsOffline();
   const resumeFeedback = useResumeFeedback(dog.id);
   return (

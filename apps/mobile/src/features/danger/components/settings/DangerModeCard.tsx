@@ -12,7 +12,7 @@ import { SwitchRow } from '@/src/components/ui/SwitchRow';
 import { Text } from '@/src/components/ui/Text';
 import { useUpdateDog } from '@/src/features/dogs/hooks/useDogChanges';
 import type { DogRecord } from '@/src/features/dogs/hooks/useDogs';
-import { useHousehold } from '@/src/features/household/hooks/useAccount';
+import { useIsOwner } from '@/src/features/household/hooks/useAccount';
 import { VetPhoneRow } from '@/src/features/vet/components/VetPhoneRow';
 import { spacing } from '@/src/theme';
 
@@ -22,7 +22,7 @@ type Props = { dog: DogRecord };
 
 function DangerModeSwitch({ dog }: Props): ReactElement {
   const { t } = useTranslation('danger');
-  const isOwner = useHousehold(dog.householdId).role === 'owner';
+  const isOwner = useIsOwner(dog.householdId);
   const updateDog = useUpdateDog(dog.id);
 
   async function setDangerMode(dangerModeEnabled: boolean): Promise<void> {

@@ -9,7 +9,7 @@ import { Text } from '@/src/components/ui/Text';
 import { TileGrid } from '@/src/components/ui/Tile';
 import { Touchable } from '@/src/components/ui/Touchable';
 import type { DogRecord } from '@/src/features/dogs/hooks/useDogs';
-import { useHousehold } from '@/src/features/household/hooks/useAccount';
+import { useIsOwner } from '@/src/features/household/hooks/useAccount';
 import { spacing, useColors } from '@/src/theme';
 
 import { DAILY_TOTALS } from '../../utils/dailyTotals';
@@ -49,7 +49,7 @@ type Props = { dog: DogRecord; overview: HealthOverview };
 export function TotalTiles({ dog, overview }: Props): ReactElement {
   const { t } = useTranslation(['health', 'charts']);
   const colors = useColors();
-  const isOwner = useHousehold(dog.householdId).role === 'owner';
+  const isOwner = useIsOwner(dog.householdId);
   const [isEditingGoal, setIsEditingGoal] = useState(false);
   const { today, usualSoFar, goalMinutes } = overview;
   const [activeTotal, ...otherTotals] = DAILY_TOTALS;

@@ -9,7 +9,7 @@ import { Section } from '@/src/components/layout/Section';
 import { Button } from '@/src/components/ui/Button';
 import { Card } from '@/src/components/ui/Card';
 import { Text } from '@/src/components/ui/Text';
-import { useHousehold } from '@/src/features/household/hooks/useAccount';
+import { useIsOwner } from '@/src/features/household/hooks/useAccount';
 
 import { useAcceptNewNormal } from '../../hooks/useHealthChanges';
 import { LabeledProgressBar } from '../ProgressBar';
@@ -19,7 +19,7 @@ type Props = { reminder: HealthReminder; householdId: string };
 /** The two ways in which an open reminder closes. */
 export function RecoverySection({ reminder, householdId }: Props): ReactElement | null {
   const { t } = useTranslation('health');
-  const isOwner = useHousehold(householdId).role === 'owner';
+  const isOwner = useIsOwner(householdId);
   const acceptNewNormal = useAcceptNewNormal(reminder.id);
   const { dayCount, requiredDayCount } = reminder.recovery;
   if (reminder.status !== 'open') return null;

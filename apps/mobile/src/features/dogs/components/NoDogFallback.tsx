@@ -6,7 +6,7 @@ import { DogIllustration } from '@/src/components/brand/DogIllustration';
 import { MessageView } from '@/src/components/feedback/MessageView';
 import { QueryFallback } from '@/src/components/feedback/QueryFallback';
 import { Button } from '@/src/components/ui/Button';
-import { useHousehold } from '@/src/features/household/hooks/useAccount';
+import { useIsOwner } from '@/src/features/household/hooks/useAccount';
 
 import { useDogs } from '../hooks/useDogs';
 
@@ -17,7 +17,7 @@ type Props = { message: string };
 export function NoDogFallback({ message }: Props): ReactElement {
   const { t } = useTranslation('dogs');
   const dogsQuery = useDogs();
-  const isOwner = useHousehold().role === 'owner';
+  const isOwner = useIsOwner();
   if (!dogsQuery.data) return <QueryFallback query={dogsQuery} />;
   return (
     <MessageView

@@ -6,10 +6,10 @@ import { Text } from '@/src/components/ui/Text';
 import { Touchable } from '@/src/components/ui/Touchable';
 import { createThemedStyles, radius, spacing } from '@/src/theme';
 
-import { DogAvatar } from '../components/DogAvatar';
 import { useDogs } from '../hooks/useDogs';
-import { useLinkedDog } from './useLinkedDog';
-import { selectDog, useSelectedDog } from './useSelectedDog';
+import { useLinkedDog } from '../hooks/useLinkedDog';
+import { selectDog, useSelectedDog } from '../stores/useSelectedDog';
+import { DogAvatar } from './DogAvatar';
 
 /** Sets `useSelectedDog` from a press or from `?dogId=`. Renders nothing for under two dogs. */
 export function DogSwitcher(): ReactElement | null {

@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 
 import { selectHousehold } from '@/src/features/household/stores/useHouseholdStore';
 
-import { useDogSelection } from '../hooks/useDogs';
+import { useDogSelection } from './useDogs';
 
 /**
  * Selects the household of the dog that the route's `?dogId=` names, then calls `onLink`, which
