@@ -13,7 +13,7 @@ export async function startDeployment() {
     resources.unshift(resource);
     return resource;
   }
-  async function close() {
+  async function closeDeployment() {
     for (const resource of resources) await resource.close();
   }
 
@@ -39,9 +39,14 @@ export async function startDeployment() {
     });
     // If one fails, the other must be tracked before the cleanup runs.
     await Promise.allSettled(startingReplicas);
-    return { node, smtpSink, replicas: await Promise.all(startingReplicas), close };
+    return {
+      node,
+      smtpSink,
+      replicas: await Promise.all(startingReplicas),
+      close: closeDeployment,
+    };
   } catch (error) {
-    await close();
+    await closeDeployment();
     throw error;
   }
 }

@@ -74,7 +74,7 @@ export async function startRabbitmqNode(authBackendPort: number) {
   );
   const managementUrl = `http://127.0.0.1:${managementPort}`;
 
-  async function close() {
+  async function closeNode() {
     await node.stop();
     await portMapper.stop();
     await rm(directory, { recursive: true });
@@ -84,7 +84,7 @@ export async function startRabbitmqNode(authBackendPort: number) {
     await portMapper.start();
     await node.start();
   } catch (error) {
-    await close();
+    await closeNode();
     throw error;
   }
   return {
@@ -94,6 +94,6 @@ export async function startRabbitmqNode(authBackendPort: number) {
     webMqttUrl: `http://127.0.0.1:${webMqttPort}`,
     managementUrl,
     ca,
-    close,
+    close: closeNode,
   };
 }

@@ -11,7 +11,7 @@ export function createRabbitmqBroker(url: string): BrokerTransport {
   let consumer: AmqpConnection | undefined;
   let revoker: ConnectionRevoker | undefined;
 
-  async function close(): Promise<void> {
+  async function closeBroker(): Promise<void> {
     await consumer?.close();
     await Promise.all([publisher?.close(), revoker?.close()]);
   }
@@ -34,10 +34,10 @@ export function createRabbitmqBroker(url: string): BrokerTransport {
           consumeUplinks(context, session, handleUplink),
         );
       } catch (error) {
-        await close();
+        await closeBroker();
         throw error;
       }
-      return { port: 0, close };
+      return { port: 0, close: closeBroker };
     },
   };
 }

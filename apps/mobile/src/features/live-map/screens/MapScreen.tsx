@@ -35,7 +35,7 @@ import { PhoneDot } from '../components/PhoneDot';
 import { UserMapView } from '../components/UserMapView';
 import { useDogLink } from '../hooks/useDogLink';
 import { type CameraMode, setMapFocus, useMapFocus } from '../stores/useMapFocusStore';
-import { rememberCamera, useMapViewStore } from '../stores/useMapViewStore';
+import { storeCamera, useMapViewStore } from '../stores/useMapViewStore';
 
 /** With less of the map in view, the camera buttons form rows of two. */
 const BUTTON_COLUMN_HEIGHT = 180;
@@ -111,7 +111,7 @@ export function MapScreen(): ReactElement {
       <View onLayout={handleLayout} style={styles.area} testID="map-area">
         <UserMapView
           initialCamera={initialMapCamera}
-          onCameraChange={(camera) => rememberCamera(camera, padding)}
+          onCameraChange={(camera) => storeCamera(camera, padding)}
           onGestureStart={() => focus.cameraMode !== 'manual' && setCameraMode('manual')}
           padding={padding}
           polygons={fences}

@@ -13,7 +13,7 @@ type MapViewState = { camera: MapCamera | null; layer: MapLayer };
 export const useMapViewStore = create<MapViewState>(() => ({ camera: null, layer: 'satellite' }));
 
 /** Stores `camera` centered on the area that `padding` leaves visible, for other screens to open at. */
-export function rememberCamera(camera: MapCamera, padding: MapPadding): void {
+export function storeCamera(camera: MapCamera, padding: MapPadding): void {
   useMapViewStore.setState({ camera: { ...camera, ...getPaddedCenter(camera, padding) } });
 }
 
