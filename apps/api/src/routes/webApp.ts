@@ -1,14 +1,30 @@
-import { resolve } from 'node:path';
+import { basename, resolve } from 'node:path';
 
+import compress from '@fastify/compress';
 import fastifyStatic from '@fastify/static';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyReply } from 'fastify';
+
+/** Expo names scripts `name-HASH.js`, and assets `name.HASH.png` or `name.HASH@2x.png`. */
+const HASHED_FILE_NAME = /[.-][0-9a-f]{32}[.@]/;
+
+/** A file without a content hash, above all index.html, is revalidated so a release shows at once. */
+function setCacheHeader(reply: FastifyReply, filePath: string): void {
+  const isHashed = HASHED_FILE_NAME.test(basename(filePath));
+  void reply.header('cache-control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache');
+}
 
 /**
  * Serves the exported browser app from `webRoot`. Its routes share paths with the API (`/fences`),
  * so a page load is told from an API call by its Accept header.
  */
 export async function registerWebApp(app: FastifyInstance, webRoot: string): Promise<void> {
-  await app.register(fastifyStatic, { root: resolve(webRoot) });
+  const staticOptions = { root: resolve(webRoot), setHeaders: setCacheHeader };
+  await app.register(fastifyStatic, { ...staticOptions, serve: false });
+  // The scope keeps compression away from API responses.
+  await app.register(async (scope) => {
+    await scope.register(compress);
+    await scope.register(fastifyStatic, { ...staticOptions, decorateReply: false });
+  });
   app.addHook('onRequest', async (request, reply) => {
     const { accept, authorization } = request.headers;
     const isPageLoad =
