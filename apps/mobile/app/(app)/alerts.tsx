@@ -1,1 +1,3 @@
-export { AlertsScreen as default } from '@/src/features/alerts/screens/AlertsScreen';
+import { getDeferredScreen } from '@/src/features/shell/deferred/getDeferredScreen';
+
+export default getDeferredScreen('AlertsScreen');

@@ -1,1 +1,3 @@
-export { CreditsScreen as default } from '@/src/features/settings/screens/CreditsScreen';
+import { getDeferredScreen } from '@/src/features/shell/deferred/getDeferredScreen';
+
+export default getDeferredScreen('CreditsScreen');

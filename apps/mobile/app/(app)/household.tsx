@@ -1,1 +1,3 @@
-export { HouseholdScreen as default } from '@/src/features/household/screens/HouseholdScreen';
+import { getDeferredScreen } from '@/src/features/shell/deferred/getDeferredScreen';
+
+export default getDeferredScreen('HouseholdScreen');

@@ -1,1 +1,3 @@
-export { JoinScreen as default } from '@/src/features/household/screens/JoinScreen';
+import { getDeferredScreen } from '@/src/features/shell/deferred/getDeferredScreen';
+
+export default getDeferredScreen('JoinScreen');

@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '@/src/features/settings/screens/SettingsScreen';
+import { getDeferredScreen } from '@/src/features/shell/deferred/getDeferredScreen';
+
+export default getDeferredScreen('SettingsScreen');

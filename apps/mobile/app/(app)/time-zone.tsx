@@ -1,1 +1,3 @@
-export { TimeZoneScreen as default } from '@/src/features/settings/screens/TimeZoneScreen';
+import { getDeferredScreen } from '@/src/features/shell/deferred/getDeferredScreen';
+
+export default getDeferredScreen('TimeZoneScreen');

@@ -1,10 +1,11 @@
 import { MQTT_WEBSOCKET_PATH } from '@roamwell/contracts/service';
 import type { Topic } from '@roamwell/contracts/topics';
 import { randomUUID } from 'expo-crypto';
-import mqtt, { type MqttClient } from 'mqtt';
+import type { connect, MqttClient } from 'mqtt';
 
 import { resolveApiUrl } from './apiClient';
 import { useConnectivityStore } from './connectivity';
+import { loadMqtt } from './loadMqtt';
 import type { Credentials } from './session';
 
 const KEEPALIVE_S = 10;
@@ -62,14 +63,31 @@ export function openLiveConnection(
 ): LiveConnection {
   let reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+  /** An attempt that still awaits the library is cancelled when this changes. */
+  let currentAttemptId = 0;
 
   function stopConnecting(): void {
+    currentAttemptId++;
     clearTimeout(reconnectTimer);
     closeSocket();
   }
 
+  function scheduleReconnect(): void {
+    // Jitter keeps phones from reconnecting in step after a server restart.
+    reconnectTimer = setTimeout(openSocket, reconnectDelayMs * (0.5 + Math.random() / 2));
+    reconnectDelayMs = Math.min(reconnectDelayMs * 2, MAX_RECONNECT_DELAY_MS);
+  }
+
   function openSocket(): void {
     stopConnecting();
+    const attemptId = currentAttemptId;
+    loadMqtt().then(
+      (mqtt) => attemptId === currentAttemptId && connectClient(mqtt),
+      () => attemptId === currentAttemptId && scheduleReconnect(),
+    );
+  }
+
+  function connectClient(mqtt: { connect: typeof connect }): void {
     const client = mqtt.connect(resolveApiUrl(MQTT_WEBSOCKET_PATH).replace(/^http/, 'ws'), {
       clientId: `${userId}:${randomUUID()}`,
       username: userId,
@@ -82,20 +100,18 @@ export function openLiveConnection(
     current = { client, listeners };
     let connectedAtMs = Infinity;
 
-    function scheduleReconnect(): void {
+    function handleDisconnect(): void {
       if (current?.client !== client) return;
       const wasLive = useConnectivityStore.getState().isLive;
       closeSocket();
       if (Date.now() - connectedAtMs >= STABLE_CONNECTION_MS)
         reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
-      // Jitter keeps phones from reconnecting in step after a server restart.
-      reconnectTimer = setTimeout(openSocket, reconnectDelayMs * (0.5 + Math.random() / 2));
-      reconnectDelayMs = Math.min(reconnectDelayMs * 2, MAX_RECONNECT_DELAY_MS);
+      scheduleReconnect();
       if (wasLive) listeners.onConnectionLost();
     }
 
-    client.on('close', scheduleReconnect);
-    client.on('error', scheduleReconnect);
+    client.on('close', handleDisconnect);
+    client.on('error', handleDisconnect);
     client.on('connect', () => {
       connectedAtMs = Date.now();
       useConnectivityStore.setState({ isLive: true });

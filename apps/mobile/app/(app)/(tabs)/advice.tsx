@@ -1,1 +1,3 @@
-export { AdviceScreen as default } from '@/src/features/advice/screens/AdviceScreen';
+import { getDeferredScreen } from '@/src/features/shell/deferred/getDeferredScreen';
+
+export default getDeferredScreen('AdviceScreen');

@@ -1,1 +1,3 @@
-export { HealthScreen as default } from '@/src/features/health/screens/HealthScreen';
+import { getDeferredScreen } from '@/src/features/shell/deferred/getDeferredScreen';
+
+export default getDeferredScreen('HealthScreen');

@@ -1,1 +1,3 @@
-export { MoreScreen as default } from '@/src/features/shell/screens/MoreScreen';
+import { getDeferredScreen } from '@/src/features/shell/deferred/getDeferredScreen';
+
+export default getDeferredScreen('MoreScreen');

@@ -1,1 +1,3 @@
-export { TrainerScreen as default } from '@/src/features/trainer/screens/TrainerScreen';
+import { getDeferredScreen } from '@/src/features/shell/deferred/getDeferredScreen';
+
+export default getDeferredScreen('TrainerScreen');

@@ -1,1 +1,3 @@
-export { DeleteAccountScreen as default } from '@/src/features/auth/screens/DeleteAccountScreen';
+import { getDeferredScreen } from '@/src/features/shell/deferred/getDeferredScreen';
+
+export default getDeferredScreen('DeleteAccountScreen');

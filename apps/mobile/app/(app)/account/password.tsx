@@ -1,1 +1,3 @@
-export { PasswordScreen as default } from '@/src/features/auth/screens/PasswordScreen';
+import { getDeferredScreen } from '@/src/features/shell/deferred/getDeferredScreen';
+
+export default getDeferredScreen('PasswordScreen');

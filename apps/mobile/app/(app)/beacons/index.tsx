@@ -1,1 +1,3 @@
-export { BeaconsScreen as default } from '@/src/features/beacons/screens/BeaconsScreen';
+import { getDeferredScreen } from '@/src/features/shell/deferred/getDeferredScreen';
+
+export default getDeferredScreen('BeaconsScreen');

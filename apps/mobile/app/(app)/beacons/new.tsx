@@ -1,1 +1,3 @@
-export { BeaconEditorScreen as default } from '@/src/features/beacons/screens/BeaconEditorScreen';
+import { getDeferredScreen } from '@/src/features/shell/deferred/getDeferredScreen';
+
+export default getDeferredScreen('BeaconEditorScreen');

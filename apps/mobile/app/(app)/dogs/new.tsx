@@ -1,1 +1,3 @@
-export { AddDogScreen as default } from '@/src/features/dogs/screens/AddDogScreen';
+import { getDeferredScreen } from '@/src/features/shell/deferred/getDeferredScreen';
+
+export default getDeferredScreen('AddDogScreen');

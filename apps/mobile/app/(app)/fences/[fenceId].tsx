@@ -1,1 +1,3 @@
-export { FenceEditorScreen as default } from '@/src/features/fences/screens/FenceEditorScreen';
+import { getDeferredScreen } from '@/src/features/shell/deferred/getDeferredScreen';
+
+export default getDeferredScreen('FenceEditorScreen');

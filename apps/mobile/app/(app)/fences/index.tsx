@@ -1,1 +1,3 @@
-export { FencesScreen as default } from '@/src/features/fences/screens/FencesScreen';
+import { getDeferredScreen } from '@/src/features/shell/deferred/getDeferredScreen';
+
+export default getDeferredScreen('FencesScreen');

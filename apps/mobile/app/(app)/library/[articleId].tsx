@@ -1,1 +1,3 @@
-export { ArticleScreen as default } from '@/src/features/library/screens/ArticleScreen';
+import { getDeferredScreen } from '@/src/features/shell/deferred/getDeferredScreen';
+
+export default getDeferredScreen('ArticleScreen');

@@ -1,1 +1,3 @@
-export { LibraryScreen as default } from '@/src/features/library/screens/LibraryScreen';
+import { getDeferredScreen } from '@/src/features/shell/deferred/getDeferredScreen';
+
+export default getDeferredScreen('LibraryScreen');

@@ -1,1 +1,3 @@
-export { PlanScreen as default } from '@/src/features/advice/screens/PlanScreen';
+import { getDeferredScreen } from '@/src/features/shell/deferred/getDeferredScreen';
+
+export default getDeferredScreen('PlanScreen');

@@ -1,1 +1,3 @@
-export { PlansScreen as default } from '@/src/features/advice/screens/PlansScreen';
+import { getDeferredScreen } from '@/src/features/shell/deferred/getDeferredScreen';
+
+export default getDeferredScreen('PlansScreen');

@@ -1,1 +1,3 @@
-export { DangerModeScreen as default } from '@/src/features/danger/screens/DangerModeScreen';
+import { getDeferredScreen } from '@/src/features/shell/deferred/getDeferredScreen';
+
+export default getDeferredScreen('DangerModeScreen');

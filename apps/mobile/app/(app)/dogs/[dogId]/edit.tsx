@@ -1,1 +1,3 @@
-export { EditDogScreen as default } from '@/src/features/dogs/screens/EditDogScreen';
+import { getDeferredScreen } from '@/src/features/shell/deferred/getDeferredScreen';
+
+export default getDeferredScreen('EditDogScreen');

@@ -1,1 +1,3 @@
-export { HistoryScreen as default } from '@/src/features/history/screens/HistoryScreen';
+import { getDeferredScreen } from '@/src/features/shell/deferred/getDeferredScreen';
+
+export default getDeferredScreen('HistoryScreen');

@@ -1,1 +1,3 @@
-export { IncidentHistoryScreen as default } from '@/src/features/danger/screens/IncidentHistoryScreen';
+import { getDeferredScreen } from '@/src/features/shell/deferred/getDeferredScreen';
+
+export default getDeferredScreen('IncidentHistoryScreen');

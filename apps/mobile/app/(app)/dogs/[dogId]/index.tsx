@@ -1,1 +1,3 @@
-export { DogDetailScreen as default } from '@/src/features/dogs/screens/DogDetailScreen';
+import { getDeferredScreen } from '@/src/features/shell/deferred/getDeferredScreen';
+
+export default getDeferredScreen('DogDetailScreen');

@@ -1,1 +1,3 @@
-export { PairCollarScreen as default } from '@/src/features/dogs/screens/PairCollarScreen';
+import { getDeferredScreen } from '@/src/features/shell/deferred/getDeferredScreen';
+
+export default getDeferredScreen('PairCollarScreen');

@@ -1,1 +1,3 @@
-export { WeightScreen as default } from '@/src/features/health/screens/WeightScreen';
+import { getDeferredScreen } from '@/src/features/shell/deferred/getDeferredScreen';
+
+export default getDeferredScreen('WeightScreen');

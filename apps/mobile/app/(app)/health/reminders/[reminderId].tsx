@@ -1,1 +1,3 @@
-export { ReminderScreen as default } from '@/src/features/health/screens/ReminderScreen';
+import { getDeferredScreen } from '@/src/features/shell/deferred/getDeferredScreen';
+
+export default getDeferredScreen('ReminderScreen');

@@ -1,1 +1,3 @@
-export { IncidentReplayScreen as default } from '@/src/features/danger/screens/IncidentReplayScreen';
+import { getDeferredScreen } from '@/src/features/shell/deferred/getDeferredScreen';
+
+export default getDeferredScreen('IncidentReplayScreen');

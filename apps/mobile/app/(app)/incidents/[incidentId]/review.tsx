@@ -1,1 +1,3 @@
-export { IncidentReviewScreen as default } from '@/src/features/danger/screens/IncidentReviewScreen';
+import { getDeferredScreen } from '@/src/features/shell/deferred/getDeferredScreen';
+
+export default getDeferredScreen('IncidentReviewScreen');

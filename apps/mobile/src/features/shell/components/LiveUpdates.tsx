@@ -6,6 +6,8 @@ import { useHouseholdEvents } from '@/src/features/household/hooks/useHouseholdE
 import { useHouseholdRemoval } from '@/src/features/household/hooks/useHouseholdRemoval';
 import { invalidateResource } from '@/src/services/queryClient';
 
+import { useScreenPrefetch } from '../deferred/useScreenPrefetch';
+
 /** Runs each feature's background work for as long as a user is signed in. */
 export function LiveUpdates(): null {
   useHouseholdEvents((event) => {
@@ -16,5 +18,6 @@ export function LiveUpdates(): null {
   useFenceUpdates();
   useAlertUpdates();
   useCommandUpdates();
+  useScreenPrefetch();
   return null;
 }

@@ -1,1 +1,3 @@
-export { NotesScreen as default } from '@/src/features/health/screens/NotesScreen';
+import { getDeferredScreen } from '@/src/features/shell/deferred/getDeferredScreen';
+
+export default getDeferredScreen('NotesScreen');

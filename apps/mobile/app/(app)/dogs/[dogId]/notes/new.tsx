@@ -1,1 +1,3 @@
-export { NoteEditorScreen as default } from '@/src/features/health/screens/NoteEditorScreen';
+import { getDeferredScreen } from '@/src/features/shell/deferred/getDeferredScreen';
+
+export default getDeferredScreen('NoteEditorScreen');

@@ -1,0 +1,5 @@
+import mqtt from 'mqtt';
+
+export function loadMqtt(): Promise<typeof mqtt> {
+  return Promise.resolve(mqtt);
+}
