@@ -72,6 +72,8 @@ test('offline edits survive a restart and end at Synced with no duplicate', asyn
   await renameFence(page, 'Safe area 1', 'Meadow');
   await expect(getFenceStatus(page, 'Meadow')).toHaveText('Saved on this phone');
 
+  // The address changes after the screen does, since history traversal is asynchronous.
+  await expect(page).toHaveURL('/fences');
   await page.reload();
   const statuses = page.getByTestId('fence-status');
   await expect(statuses).toHaveText(['Saved on this phone', 'Saved on this phone']);
