@@ -1,7 +1,7 @@
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import { text } from 'node:stream/consumers';
 
-import { InvalidInputError, NotFoundError, RequestError } from '@roamwell/api/core/errors';
+import { InvalidInputError, NotFoundError, type RequestError } from '@roamwell/api/core/errors';
 import { createUnauthorizedError } from '@roamwell/api/core/refusals';
 import {
   type Endpoint,

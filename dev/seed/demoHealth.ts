@@ -10,9 +10,8 @@ import { addDays, getEpochMinute, listDates } from '@roamwell/domain/health';
 
 import { storeGeneratedSamples } from '../activity/backfill';
 import { getSeedRhythm, INJURED_DOG_NAME, INJURY_AGE_DAYS } from '../activity/demoRhythms';
-import { createApiClient } from '../apiClient';
 import { DEMO_OWNER } from './demoData';
-import type { SeedServer } from './seedServer';
+import { type SeedServer, signInUser } from './seedServer';
 
 const HISTORY_DAY_COUNT = 45;
 /** The collars are off from 06:00 to 22:00 of this day, which makes it incomplete. */
@@ -45,10 +44,7 @@ const INJURED_RECORDS = {
 };
 
 export async function seedDemoHealth({ context, apiUrl, clock }: SeedServer): Promise<void> {
-  const { token } = await createApiClient(apiUrl).call(accountEndpoints.signIn, {
-    body: DEMO_OWNER,
-  });
-  const owner = createApiClient(apiUrl, token);
+  const owner = await signInUser(apiUrl, DEMO_OWNER);
   const [{ timeZone }] = (await owner.call(accountEndpoints.getAccount)).households;
   const today = getLocalDate(clock.getNow(), timeZone);
   const datesByAge = listDates(addDays(today, -HISTORY_DAY_COUNT), today).reverse();

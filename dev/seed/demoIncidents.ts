@@ -7,7 +7,6 @@ import { incidentEndpoints, type IncidentReview } from '@roamwell/contracts/inci
 import { DANGER_DURATION_MS } from '@roamwell/domain/danger';
 import { offsetPosition } from '@roamwell/domain/geometry';
 
-import { type ApiClient, createApiClient } from '../apiClient';
 import { STEP_DURATION_MS } from '../collar/device';
 import {
   type CollarSimulator,
@@ -17,7 +16,7 @@ import {
 import { listSimulatedCollars } from '../database/simulatedCollars';
 import { FARM_ORIGIN, type FarmPoint } from '../demo-farm/layout';
 import { DEMO_MEMBER, DEMO_OWNER } from './demoData';
-import type { SeedServer } from './seedServer';
+import { type SeedServer, signInUser } from './seedServer';
 
 const POLL_INTERVAL_MS = 2;
 const COLLAR_TIMEOUT_MS = 30_000;
@@ -48,11 +47,6 @@ export const DEMO_INCIDENTS: DemoIncident[] = [
   },
   { ageHours: 49, start: [54, 4], isRecalled: true, review: { cause: 'animal' } },
 ];
-
-async function signInUser(apiUrl: string, body: typeof DEMO_OWNER): Promise<ApiClient> {
-  const { token } = await createApiClient(apiUrl).call(accountEndpoints.signIn, { body });
-  return createApiClient(apiUrl, token);
-}
 
 async function waitForCollar(
   simulator: CollarSimulator,

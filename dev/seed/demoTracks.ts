@@ -13,7 +13,7 @@ import type { SeedServer } from './seedServer';
 
 const PAST_DAY_COUNT = 3;
 /** A track keeps this far from a seeded incident and from the live simulator, which have their own. */
-const CLEARANCE_MINUTES = 20;
+const MARGIN_MINUTES = 20;
 const MOVING_FIX_INTERVAL_S = 10;
 const RESTING_FIX_INTERVAL_S = 60;
 const POSITION_DEVIATION_M = 0.9;
@@ -93,7 +93,7 @@ export async function seedDemoTracks({ context: { db }, clock }: SeedServer): Pr
     .select(['dogs.id as dogId', 'collars.id as collarId', 'dogs.name', 'timeZone'])
     .execute();
   const incidents = await db.selectFrom('incidents').select(['dogId', 'startedAt']).execute();
-  const endMinute = getEpochMinute(clock.getNow().getTime()) - CLEARANCE_MINUTES;
+  const endMinute = getEpochMinute(clock.getNow().getTime()) - MARGIN_MINUTES;
 
   for (const { dogId, collarId, name, timeZone } of dogs) {
     const seed = getDogSeed(dogId);
@@ -114,9 +114,7 @@ export async function seedDemoTracks({ context: { db }, clock }: SeedServer): Pr
       .filter(
         ({ minute }) =>
           minute < endMinute &&
-          incidentMinutes.every(
-            (startMinute) => Math.abs(minute - startMinute) > CLEARANCE_MINUTES,
-          ),
+          incidentMinutes.every((startMinute) => Math.abs(minute - startMinute) > MARGIN_MINUTES),
       );
     const fixes = generateFixes(minutes, createRandom(seed));
     await insertFixes(

@@ -3,6 +3,9 @@ import type { ServiceContext } from '@roamwell/api/core/context';
 import type { Settings } from '@roamwell/api/core/settings';
 import { createAdviceModel } from '@roamwell/api/integrations/advice/createAdviceModel';
 import { createServer } from '@roamwell/api/server';
+import { accountEndpoints, type SignInRequest } from '@roamwell/contracts/accounts';
+
+import { type ApiClient, createApiClient } from '../apiClient';
 
 const HOST = '127.0.0.1';
 
@@ -40,4 +43,9 @@ export async function runSeedServer<Result>(
   } finally {
     await server.close();
   }
+}
+
+export async function signInUser(apiUrl: string, body: SignInRequest): Promise<ApiClient> {
+  const { token } = await createApiClient(apiUrl).call(accountEndpoints.signIn, { body });
+  return createApiClient(apiUrl, token);
 }

@@ -3,6 +3,7 @@ import {
   computeDistanceM,
   offsetPosition,
   type Position,
+  RADIANS_PER_DEGREE,
 } from '@roamwell/domain/geometry';
 import { classifyPosition, type ZoneFence } from '@roamwell/domain/zones';
 
@@ -19,7 +20,7 @@ const MAX_GRID_NODE_COUNT = 2000;
 const COMPASS_BEARINGS_DEG = Array.from({ length: 16 }, (_, index) => index * 22.5);
 
 export function movePosition(origin: Position, bearingDeg: number, distanceM: number): Position {
-  const bearingRad = (bearingDeg * Math.PI) / 180;
+  const bearingRad = bearingDeg * RADIANS_PER_DEGREE;
   return offsetPosition(origin, distanceM * Math.sin(bearingRad), distanceM * Math.cos(bearingRad));
 }
 
