@@ -50,7 +50,7 @@ export const DogRow = memo(function DogRow({
           <RowAvatar id={dogId} photoUrl={dog.photoUrl} />
           <View style={styles.lines}>
             <View style={styles.title}>
-              <Text style={styles.name} variant="heading">
+              <Text numberOfLines={1} style={styles.name} variant="heading">
                 {dog.name}
               </Text>
               <DogStateChip dog={dog} />

@@ -77,6 +77,7 @@ export function TimeZoneScreen(): ReactElement {
           />
         }
         renderItem={renderOption}
+        tabIndex={0}
         windowSize={5}
       />
     </Screen>

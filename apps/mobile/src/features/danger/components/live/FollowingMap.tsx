@@ -61,7 +61,8 @@ export function FollowingMap({ dog, incident }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  area: { minHeight: 152, overflow: 'hidden' },
+  // Tall enough for the three buttons to end above the map's attribution.
+  area: { minHeight: 168, overflow: 'hidden' },
   buttons: {
     gap: spacing.xs,
     pointerEvents: 'box-none',
