@@ -5,7 +5,7 @@ import { createPolygon, createRectangle, getPosition } from '../support/coordina
 import { createFence, listFences } from '../support/records';
 import type { TestServer } from '../support/testServer';
 import { pressButton } from './support/buttons';
-import { getFenceRow, getFenceStatus, getVertexHandles } from './support/fences';
+import { drawVertices, getFenceRow, getFenceStatus, getVertexHandles } from './support/fences';
 import { expect, expectAccessibleScreen, test } from './support/fixtures';
 import { createLocatedDog, getPinPoint } from './support/liveMap';
 import { openApp } from './support/openApp';
@@ -27,13 +27,6 @@ async function openCalibratedEditor(page: Page, server: TestServer, owner: TestA
   const pixelsPerMeter = (second.x + second.width / 2 - origin.x) / REFERENCE_DISTANCE_M;
   return ([eastM, northM]: number[]) =>
     offsetPoint(origin, eastM * pixelsPerMeter, -northM * pixelsPerMeter);
-}
-
-async function drawVertices(page: Page, points: Point[]) {
-  for (const [index, { x, y }] of points.entries()) {
-    await page.touchscreen.tap(x, y);
-    await expect(getVertexHandles(page)).toHaveCount(index + 1);
-  }
 }
 
 function getHighlightedLabels(page: Page) {

@@ -1,4 +1,6 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+
+import type { Point } from './pointer';
 
 export function getFenceRow(page: Page, name: string) {
   return page.getByTestId('fence-row').filter({ has: page.getByText(name, { exact: true }) });
@@ -10,4 +12,11 @@ export function getFenceStatus(page: Page, name: string) {
 
 export function getVertexHandles(page: Page) {
   return page.getByTestId('vertex-handle');
+}
+
+export async function drawVertices(page: Page, points: Point[]) {
+  for (const [index, { x, y }] of points.entries()) {
+    await page.touchscreen.tap(x, y);
+    await expect(getVertexHandles(page)).toHaveCount(index + 1);
+  }
 }
