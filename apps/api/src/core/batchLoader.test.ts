@@ -17,8 +17,7 @@ test('lookups during a load share the next one, even after a failure', async () 
 
   loads[0].reject(new Error('Unavailable'));
   await expect(firstLookup).rejects.toThrow('Unavailable');
-  await setImmediate();
-  expect(loads.map(({ keys }) => keys)).toEqual([['a'], ['a', 'b']]);
+  await expect.poll(() => loads.map(({ keys }) => keys)).toEqual([['a'], ['a', 'b']]);
   loads[1].resolve(new Map([['a', 1]]));
   expect(await laterLookups).toEqual([1, undefined]);
 });

@@ -1,4 +1,9 @@
+import { setTimeout } from 'node:timers/promises';
+
 type Batch<Value> = { keys: string[]; values: Promise<Map<string, Value>> };
+
+/** Lets the next batch fill. A lookup after a longer pause starts at once. */
+const LOAD_INTERVAL_MS = 10;
 
 /**
  * Returns a lookup function that runs one `loadValues` call at a time. Lookups made meanwhile share
@@ -16,7 +21,7 @@ export function createBatchLoader<Value>(
       openBatch = undefined;
       return loadValues(keys);
     });
-    previousLoad = values.catch(() => undefined);
+    previousLoad = Promise.allSettled([values]).then(() => setTimeout(LOAD_INTERVAL_MS));
     return { keys, values };
   }
 

@@ -18,8 +18,14 @@ type PartitionOptions = {
   onRejected: (uplinks: Uplink[], error: unknown) => void;
 };
 
-/** How long an idle partition waits for more messages. A busy one does not wait. */
+/** How long an idle partition waits for more messages. */
 const BATCH_DELAY_MS = 2;
+/**
+ * The pause between a commit and a batch whose cost would be mostly fixed. Without it, such batches
+ * fill every turn of the event loop, and Node accepts only one connection a turn.
+ */
+const SMALL_BATCH_DELAY_MS = 10;
+const SMALL_BATCH_BYTES = 16 * 1024;
 /** Bounds the event loop time of a batch of `fixBatch` messages. */
 const MAX_BATCH_BYTES = 512 * 1024;
 /** Bounds memory while the database is slower than the collars. */
@@ -81,6 +87,7 @@ export class Partition {
       try {
         this.settleCommittedBatch(batch, await commitBatch(batch));
         batchSize = Math.min(batchSize * 2, maxBatchSize);
+        if (this.isNextBatchSmall(batchSize)) await setTimeout(SMALL_BATCH_DELAY_MS);
       } catch (error) {
         if (batch.length > 1 && classifyFailure(error) !== 'unavailable') {
           // Halving the batch isolates the message that fails, and keeps the order.
@@ -92,6 +99,11 @@ export class Partition {
       }
     }
     this.processing = undefined;
+  }
+
+  private isNextBatchSmall(batchSize: number): boolean {
+    const uplinkCount = this.queue.length;
+    return uplinkCount > 0 && uplinkCount < batchSize && this.queuedBytes < SMALL_BATCH_BYTES;
   }
 
   private takeBatch(batchSize: number): QueuedUplink[] {
