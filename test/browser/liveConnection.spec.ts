@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { getPosition } from '../support/coordinates';
 import { createFence } from '../support/records';
 import { expect, expectAccessibleScreen, test } from './support/fixtures';
-import { createLocatedDog, getDogPin, getPinPoint } from './support/liveMap';
+import { createLocatedDog, getDogPin, getDogRow, getPinPoint } from './support/liveMap';
 import { openApp } from './support/openApp';
 
 const CONNACK_SERVER_UNAVAILABLE = Buffer.from([0x20, 0x02, 0x00, 0x03]);
@@ -134,4 +134,27 @@ test('starts offline with the cached pin, and does not claim that the dog is ins
   await page.unroute('**/*');
   await expect(page.getByTestId('dog-state')).toHaveText('Inside');
   await expect(page.getByText('Offline', { exact: true })).toHaveCount(0);
+});
+
+test('follows the dog after a database restore has lowered its status revision', async ({
+  page,
+  server,
+  owner,
+}) => {
+  const { db } = server.context;
+  await createFence(owner);
+  const { collar } = await createLocatedDog(server, owner, getPosition(50, 50));
+  const { state } = await db.selectFrom('dogStates').select('state').executeTakeFirstOrThrow();
+  for (const eastM of [51, 52, 53, 54]) await collar.sendFix(getPosition(eastM, 50));
+  await openApp(page, owner);
+  await expect(getDogRow(page, 'Biscuit')).toContainText('Inside');
+
+  await page.goto('about:blank');
+  await db
+    .updateTable('dogStates')
+    .set({ state: JSON.stringify(state) })
+    .execute();
+  await collar.sendFix(getPosition(150, 50));
+  await page.goto('/');
+  await expect(getDogRow(page, 'Biscuit')).toContainText('Outside');
 });

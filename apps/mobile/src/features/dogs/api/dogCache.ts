@@ -21,10 +21,21 @@ function mergeStatus(dog: Dog, status: DogStatus | undefined): Dog {
   return { ...dog, status, collarSync: { ...collarSync, pendingChanges } };
 }
 
+function getCachedStatuses(householdId: string): Map<string, DogStatus> {
+  const dogs = queryClient.getQueryData<Dog[]>(getDogsKey(householdId));
+  return new Map(dogs?.map(({ id, status }) => [id, status]));
+}
+
 async function fetchDogs(householdId: string): Promise<Dog[]> {
+  const initialStatuses = getCachedStatuses(householdId);
   const { items } = await callApi(dogEndpoints.listDogs, { query: { householdId } });
-  const cachedDogs = queryClient.getQueryData<Dog[]>(getDogsKey(householdId));
-  return items.map((dog) => mergeStatus(dog, cachedDogs?.find(({ id }) => id === dog.id)?.status));
+  const statuses = getCachedStatuses(householdId);
+  return items.map((dog) => {
+    const status = statuses.get(dog.id);
+    // A status from before the request never wins, since a database restore lowers revisions.
+    const predatesRequest = status?.revision === initialStatuses.get(dog.id)?.revision;
+    return predatesRequest ? dog : mergeStatus(dog, status);
+  });
 }
 
 export function getDogsQueryOptions(
