@@ -49,3 +49,9 @@ test('does not mark a missing script as immutable', async () => {
   expect(response.status).toBe(404);
   expect(response.headers.get('cache-control')).toBeNull();
 });
+
+test('refuses to start when WEB_ROOT has no index.html', async () => {
+  await expect(startTestServer({ webRoot: join(webRoot, 'missing') })).rejects.toThrow(
+    'index.html does not exist: run npm run build:web, or correct WEB_ROOT.',
+  );
+});

@@ -1,8 +1,11 @@
+import { existsSync } from 'node:fs';
 import { basename, resolve } from 'node:path';
 
 import compress from '@fastify/compress';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance, FastifyReply } from 'fastify';
+
+import { StartupError } from '../core/startupError';
 
 /** Expo names scripts `name-HASH.js`, and assets `name.HASH.png` or `name.HASH@2x.png`. */
 const HASHED_FILE_NAME = /[.-][0-9a-f]{32}[.@]/;
@@ -18,6 +21,12 @@ function setCacheHeader(reply: FastifyReply, filePath: string): void {
  * so a page load is told from an API call by its Accept header.
  */
 export async function registerWebApp(app: FastifyInstance, webRoot: string): Promise<void> {
+  const indexPath = resolve(webRoot, 'index.html');
+  if (!existsSync(indexPath)) {
+    throw new StartupError(
+      `${indexPath} does not exist: run npm run build:web, or correct WEB_ROOT.`,
+    );
+  }
   const staticOptions = { root: resolve(webRoot), setHeaders: setCacheHeader };
   await app.register(fastifyStatic, { ...staticOptions, serve: false });
   // The scope keeps compression away from API responses.
