@@ -21,6 +21,10 @@ await runEntryPoint(async () => {
   loadGazetteer().catch((error: unknown) =>
     server.context.logger.error(error, 'Loading the gazetteer failed'),
   );
-  await new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  const signal = await new Promise((resolve) =>
+    process.on('SIGINT', resolve).on('SIGTERM', resolve),
+  );
+  server.context.logger.info({ signal }, 'Shutdown started');
   await server.close();
+  server.context.logger.info('Shutdown completed');
 });

@@ -70,7 +70,9 @@ async function startListeners(
     throw error;
   }
   tcpServer.on('error', (error) => logger.error(error, 'Accepting an MQTT connection failed'));
-  return { port: (tcpServer.address() as AddressInfo).port, close: closeBroker };
+  const { port } = tcpServer.address() as AddressInfo;
+  logger.info({ port, isTls: Boolean(settings.mqttTlsCertFile) }, 'Collar listener started');
+  return { port, close: closeBroker };
 }
 
 export function createEmbeddedBroker(): BrokerTransport {
