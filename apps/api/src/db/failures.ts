@@ -7,11 +7,14 @@ import pg from 'pg';
  */
 type FailureKind = 'invalidData' | 'processing' | 'unavailable';
 
-/** Keyed by SQLSTATE class. */
+/** Keyed by SQLSTATE, or by its class. */
 const FAILURE_KINDS: Record<string, FailureKind | undefined> = {
   21: 'processing', // cardinality violation
   22: 'invalidData', // data exception
   23: 'invalidData', // integrity constraint violation
+  // No valid message causes these two. A race or a newer schema does, so the message must be kept.
+  23502: 'processing', // not-null violation
+  23503: 'processing', // foreign key violation
   40: 'processing', // transaction rollback, such as a deadlock
   54: 'processing', // program limit exceeded
 };
@@ -45,7 +48,8 @@ export function convertQueryError(error: unknown): unknown {
 
 export function classifyFailure(error: unknown): FailureKind {
   if (error instanceof pg.DatabaseError) {
-    return FAILURE_KINDS[String(error.code).slice(0, 2)] ?? 'unavailable';
+    const sqlState = String(error.code);
+    return FAILURE_KINDS[sqlState] ?? FAILURE_KINDS[sqlState.slice(0, 2)] ?? 'unavailable';
   }
   return error instanceof UnavailableError ? 'unavailable' : 'processing';
 }
