@@ -80,6 +80,8 @@ test('a lost database connection acknowledges nothing, and no later fix overtake
 
 test.each([
   { failure: 'check_violation', expectedResult: 'fulfilled', expectedSpeeds: [1, 3] },
+  { failure: 'not_null_violation', expectedResult: 'rejected', expectedSpeeds: [1] },
+  { failure: 'foreign_key_violation', expectedResult: 'rejected', expectedSpeeds: [1] },
   { failure: 'deadlock_detected', expectedResult: 'rejected', expectedSpeeds: [1] },
 ])(
   'isolates a message that fails with $failure',

@@ -96,10 +96,12 @@ test("shows another person's pause as unconfirmed while the collar's state is ol
   await screen.findByText('Pause fences');
 
   const pause = { until: new Date(Date.now() + 1_800_000).toISOString(), userId: member.user.id };
+  dog.status = { ...dog.status, revision: dog.status.revision + 1, pause };
+  dog.collarSync = { ...dog.collarSync, pendingChanges: ['pause'] };
   await publishMessage(getHouseholdTopic(householdId), {
     type: 'dogStatus',
     dogId: dog.id,
-    status: { ...dog.status, revision: dog.status.revision + 1, pause },
+    status: dog.status,
   });
   expect(
     await screen.findByText(/Paused by Test Member\. The collar hasn't confirmed/),
