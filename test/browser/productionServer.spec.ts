@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
 import { systemClock } from '@roamwell/api/core/clock';
-import { type SmtpSink, startSmtpSink } from '@roamwell/dev/stand-ins/smtpSink';
+import { startSmtpSink } from '@roamwell/dev/stand-ins/smtpSink';
 
 import { createCertificate } from '../support/certificates';
 import { getPosition } from '../support/coordinates';
@@ -25,17 +25,13 @@ async function runScript(scriptArguments: string[], environment = {}) {
 }
 
 /** Replaces the in-process server with the release bundle, configured only by its environment. */
-const test = baseTest.extend<{ smtpSink: SmtpSink }>({
-  smtpSink: async ({}, provide) => {
-    const smtpSink = await startSmtpSink(systemClock);
-    await provide(smtpSink);
-    await smtpSink.close();
-  },
-  server: async ({ smtpSink }, provide, testInfo) => {
+const test = baseTest.extend({
+  server: async ({}, provide, testInfo) => {
     await runScript(['build:api']);
     const { certFile, keyFile, ca } = await createCertificate(testInfo.outputPath());
     const [internalPort] = await findFreePorts(1);
     const database = await createTestDatabase();
+    const smtpSink = await startSmtpSink(systemClock);
     const server = await startServerProcess(
       {
         DATABASE_URL: database.url,
@@ -56,14 +52,13 @@ const test = baseTest.extend<{ smtpSink: SmtpSink }>({
       metricsUrl: `http://127.0.0.1:${internalPort}/metrics`,
     });
     await server.close();
-    await database.drop();
+    await Promise.all([smtpSink.close(), database.drop()]);
   },
 });
 
 test('the release builds take a new user from sign-up to a synced fence and an exit alert', async ({
   page,
   server,
-  smtpSink,
 }) => {
   const credentials = JSON.parse(
     await runScript(['collars:provision', '--', '--count', '1'], {
