@@ -9,7 +9,7 @@ import type { TestServer } from './testServer';
 import { createTrackedDog } from './trackedDog';
 
 /** Sends one `activitySamples` message per plan. The last plan is yesterday. */
-async function sendDays(
+export async function sendDays(
   { clock }: Pick<TestServer, 'clock'>,
   collar: TestCollar,
   plans: DayPlan[],
