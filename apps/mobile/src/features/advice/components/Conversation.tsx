@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/src/components/ui/Button';
 import type { DogRecord } from '@/src/features/dogs/hooks/useDogs';
+import { useNextPage } from '@/src/hooks/useNextPage';
 import { spacing } from '@/src/theme';
 
 import { useExchanges } from '../hooks/useChat';
@@ -14,12 +15,9 @@ type Props = { dog: DogRecord };
 /** Memoized, so that typing a question does not re-render the answers. */
 export const Conversation = memo(function Conversation({ dog }: Props): ReactElement {
   const { t } = useTranslation('advice');
-  const {
-    data: exchanges = [],
-    hasNextPage,
-    isFetchingNextPage,
-    fetchNextPage,
-  } = useExchanges(dog.id);
+  const query = useExchanges(dog.id);
+  const { data: exchanges = [], hasNextPage } = query;
+  const { isLoadingNextPage, loadNextPage } = useNextPage(query, exchanges.length);
   const scrollViewRef = useRef<ScrollView>(null);
   const revealedAnswerId = useRef<string>(null);
 
@@ -40,10 +38,10 @@ export const Conversation = memo(function Conversation({ dog }: Props): ReactEle
     >
       {hasNextPage && (
         <Button
-          isBusy={isFetchingNextPage}
+          isBusy={isLoadingNextPage}
           isCompact
           label={t('chat.showEarlier')}
-          onPress={fetchNextPage}
+          onPress={loadNextPage}
           variant="plain"
         />
       )}

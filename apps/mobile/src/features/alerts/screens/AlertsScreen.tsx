@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
@@ -14,6 +14,7 @@ import { TitleBar } from '@/src/components/layout/TitleBar';
 import { Button } from '@/src/components/ui/Button';
 import { Text } from '@/src/components/ui/Text';
 import { useAccount } from '@/src/features/household/hooks/useAccount';
+import { useNextPage } from '@/src/hooks/useNextPage';
 import { useServerNow } from '@/src/hooks/useServerNow';
 import { useIsOffline } from '@/src/services/connectivity';
 import { spacing } from '@/src/theme';
@@ -56,22 +57,14 @@ export function AlertsScreen(): ReactElement {
   const nowMs = useServerNow(CLOCK_INTERVAL_MS);
   const openAlert = useOpenAlert();
   const query = useAlerts();
-  const { data, error, hasNextPage, isFetching, isFetchingNextPage, fetchNextPage, refetch } =
-    query;
+  const { data, error, hasNextPage, refetch } = query;
+  const { isLoadingNextPage, loadNextPage } = useNextPage(query, data?.pages.length);
   // Separate from `isFetching`, so that a poll does not show the pull-to-refresh spinner.
   const [isRefreshing, setIsRefreshing] = useState(false);
   const sections = useMemo(
     () => groupAlertsByDay(data?.pages.flatMap(({ items }) => items) ?? [], households, nowMs),
     [data, households, nowMs],
   );
-
-  // `onEndReached` fires once, so its request has to outlast a poll that delays or cancels it.
-  const [requestedPageCount, setRequestedPageCount] = useState(0);
-  const pageCount = data?.pages.length ?? 0;
-  const isNextPageDue = pageCount < requestedPageCount && hasNextPage && !isFetching && !error;
-  useEffect(() => {
-    if (isNextPageDue) void fetchNextPage();
-  }, [isNextPageDue, fetchNextPage]);
 
   async function refreshAlerts(): Promise<void> {
     setIsRefreshing(true);
@@ -106,10 +99,10 @@ export function AlertsScreen(): ReactElement {
           ListFooterComponent={
             hasNextPage ? (
               <Button
-                isBusy={isFetchingNextPage}
+                isBusy={isLoadingNextPage}
                 isDisabled={isOffline}
                 label={t('showOlder')}
-                onPress={fetchNextPage}
+                onPress={loadNextPage}
                 variant="plain"
               />
             ) : null
@@ -124,7 +117,8 @@ export function AlertsScreen(): ReactElement {
               <NotificationBanner />
             </View>
           }
-          onEndReached={() => setRequestedPageCount(pageCount + 1)}
+          onEndReached={hasNextPage ? loadNextPage : undefined}
+          onEndReachedThreshold={1}
           onRefresh={refreshAlerts}
           refreshing={isRefreshing}
           renderItem={({ item }) => <AlertRow alert={item} onPress={openAlert} />}

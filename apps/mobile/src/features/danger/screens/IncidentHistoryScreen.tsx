@@ -15,6 +15,7 @@ import { ListCard } from '@/src/components/ui/Card';
 import { DogRoute } from '@/src/features/dogs/components/DogRoute';
 import { showDogOnMap } from '@/src/features/dogs/utils/showDogOnMap';
 import { HouseholdScopeContext } from '@/src/features/household/hooks/useAccount';
+import { useNextPage } from '@/src/hooks/useNextPage';
 
 import { ClusterCard } from '../components/history/ClusterCard';
 import { IncidentRow } from '../components/history/IncidentRow';
@@ -26,6 +27,7 @@ const MAX_CLUSTER_COUNT = 3;
 function IncidentHistory({ dog }: { dog: Dog }): ReactElement {
   const { t } = useTranslation('danger');
   const query = useDogIncidents(dog.id);
+  const { isLoadingNextPage, loadNextPage } = useNextPage(query, query.data?.length);
   const { data: clusters = [] } = useIncidentClusters(dog.id);
   if (!query.data) return <QueryFallback query={query} />;
   if (query.data.length === 0) {
@@ -62,9 +64,9 @@ function IncidentHistory({ dog }: { dog: Dog }): ReactElement {
         <ErrorBanner error={query.isFetchNextPageError && query.error} />
         {query.hasNextPage && (
           <Button
-            isBusy={query.isFetchingNextPage}
+            isBusy={isLoadingNextPage}
             label={t('history.showOlder')}
-            onPress={query.fetchNextPage}
+            onPress={loadNextPage}
             variant="secondary"
           />
         )}

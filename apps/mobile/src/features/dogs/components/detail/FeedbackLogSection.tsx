@@ -9,6 +9,7 @@ import { Button } from '@/src/components/ui/Button';
 import { ListCard } from '@/src/components/ui/Card';
 import { ListRow } from '@/src/components/ui/ListRow';
 import { useHousehold } from '@/src/features/household/hooks/useAccount';
+import { useNextPage } from '@/src/hooks/useNextPage';
 import { formatDateTime } from '@/src/utils/formatTime';
 
 import { useFeedbackLog } from '../../hooks/useFeedbackLog';
@@ -20,6 +21,7 @@ export function FeedbackLogSection({ dog }: Props): ReactElement {
   const { t } = useTranslation('dogs');
   const { timeZone } = useHousehold(dog.householdId);
   const logQuery = useFeedbackLog(dog.id);
+  const { isLoadingNextPage, loadNextPage } = useNextPage(logQuery, logQuery.data?.length);
   return (
     <Section title={t('log.title')}>
       {logQuery.data ? (
@@ -46,10 +48,10 @@ export function FeedbackLogSection({ dog }: Props): ReactElement {
       {logQuery.isFetchNextPageError && <ErrorBanner error={logQuery.error} />}
       {logQuery.hasNextPage && (
         <Button
-          isBusy={logQuery.isFetchingNextPage}
+          isBusy={isLoadingNextPage}
           isCompact
           label={t('log.more')}
-          onPress={logQuery.fetchNextPage}
+          onPress={loadNextPage}
           variant="plain"
         />
       )}
