@@ -15,6 +15,7 @@ import {
   panMap,
 } from './support/liveMap';
 import { openApp } from './support/openApp';
+import { createPointer, getCenter } from './support/pointer';
 
 test('acceptance check 1: a new account sees "Add your first dog" and no pins', async ({
   page,
@@ -102,17 +103,20 @@ test('lists dogs without a fix or a collar beside a located one', async ({
   await expect(page.getByTestId('dog-pin')).toHaveCount(1);
 
   await page.setViewportSize({ width: 320, height: 568 });
-  await page.getByRole('button', { name: 'Show all dogs' }).click();
-  await getDogRow(page, 'Moss').getByText('Moss').click();
+  // A locator action on a moving element scrolls the sheet's clipping box, which no finger can.
+  const pointer = await createPointer(page, 'mouse');
+  const expandButton = page.getByRole('button', { name: 'Show all dogs' });
+  await expect(getDogRow(page, 'Moss')).not.toBeInViewport();
+  await expect(getDogRow(page, 'Biscuit')).toBeInViewport({ ratio: 1 });
+  await pointer.tapAt(await getCenter(expandButton));
+  await expect(getDogRow(page, 'Moss')).toBeInViewport({ ratio: 1 });
+  await pointer.tapAt(await getCenter(getDogRow(page, 'Moss').getByText('Moss')));
   await expect(page.getByTestId('dog-row').first()).toContainText('Moss');
   await expect(getDogRow(page, 'Moss')).toBeInViewport({ ratio: 1 });
   await expectAccessibleScreen(page);
 
   // A drag that starts on a button moves the sheet and does not press the button.
-  await page.getByRole('button', { name: 'Draw fence' }).hover();
-  await page.mouse.down();
-  await page.mouse.move(260, 430, { steps: 10 });
-  await page.mouse.up();
+  await pointer.dragBy(await getCenter(page.getByRole('button', { name: 'Draw fence' })), 0, 150);
   await expect(getDogRow(page, 'Moss').getByText('Moss')).not.toBeInViewport();
   await page.getByRole('button', { name: 'Pair collar' }).click();
   await expect(page).toHaveURL(`/dogs/${unpairedDog.id}/pair`);
