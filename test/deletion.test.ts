@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { runHealthJob } from '@roamwell/api/services/healthJob';
+import { runHealthJob } from '@roamwell/api/services/health/healthJob';
 import { accountEndpoints } from '@roamwell/contracts/accounts';
 import { adviceEndpoints } from '@roamwell/contracts/advice';
 import { alertEndpoints } from '@roamwell/contracts/alerts';

@@ -24,7 +24,10 @@ const { metafile, outputFiles } = await build({
   absWorkingDir: ROOT_DIRECTORY,
   entryPoints: [
     './apps/api/src/main.ts',
-    { in: './apps/api/src/services/fenceValidation/validatorProcess.ts', out: 'validatorProcess' },
+    {
+      in: './apps/api/src/services/fences/validation/validatorProcess.ts',
+      out: 'validatorProcess',
+    },
     ...cliFileNames
       .filter((fileName) => !TOOLING_PATH_PATTERN.test(fileName))
       .map((fileName) => `./apps/api/src/cli/${fileName}`),

@@ -1,8 +1,8 @@
 import type { ServiceContext } from '@roamwell/api/core/context';
 import { getLocalDate, listLocalDays } from '@roamwell/api/core/localDays';
 import { runTransaction } from '@roamwell/api/core/transaction';
-import { storeActivitySamples } from '@roamwell/api/services/activitySamples';
-import { lockDogs } from '@roamwell/api/services/lockedDogs';
+import { storeActivitySamples } from '@roamwell/api/services/health/activitySamples';
+import { lockDogs } from '@roamwell/api/services/tracking/lockedDogs';
 import {
   GAP_CODE,
   getEpochMinute,

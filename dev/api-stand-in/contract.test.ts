@@ -1,5 +1,5 @@
-import { provisionCollars } from '@roamwell/api/services/collars';
 import { insertMembership } from '@roamwell/api/repositories/households';
+import { provisionCollars } from '@roamwell/api/services/devices/collars';
 import { accountEndpoints } from '@roamwell/contracts/accounts';
 import { adviceEndpoints } from '@roamwell/contracts/advice';
 import { alertEndpoints } from '@roamwell/contracts/alerts';

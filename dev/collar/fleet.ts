@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { ServiceContext } from '@roamwell/api/core/context';
-import { provisionCollars } from '@roamwell/api/services/collars';
-import { getDogStatuses } from '@roamwell/api/services/dogStates';
+import { provisionCollars } from '@roamwell/api/services/devices/collars';
+import { getDogStatuses } from '@roamwell/api/services/tracking/dogStates';
 
 import {
   insertSimulatedCollars,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { getLocalDate, getLocalDay } from '@roamwell/api/core/localDays';
-import { runHealthJob } from '@roamwell/api/services/healthJob';
+import { runHealthJob } from '@roamwell/api/services/health/healthJob';
 import { accountEndpoints } from '@roamwell/contracts/accounts';
 import { dogEndpoints } from '@roamwell/contracts/dogs';
 import { activityEndpoints } from '@roamwell/contracts/healthActivity';

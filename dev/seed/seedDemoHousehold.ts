@@ -1,7 +1,7 @@
 import type { ServiceContext } from '@roamwell/api/core/context';
 import { insertMembership } from '@roamwell/api/repositories/households';
 import { updateUserRow } from '@roamwell/api/repositories/users';
-import { provisionCollars } from '@roamwell/api/services/collars';
+import { provisionCollars } from '@roamwell/api/services/devices/collars';
 import { accountEndpoints, type Session } from '@roamwell/contracts/accounts';
 import { beaconEndpoints } from '@roamwell/contracts/beacons';
 import { collarEndpoints } from '@roamwell/contracts/collars';

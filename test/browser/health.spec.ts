@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
-import { runHealthJob } from '@roamwell/api/services/healthJob';
+import { runHealthJob } from '@roamwell/api/services/health/healthJob';
 
 import { createMember } from '../support/accounts';
 import {

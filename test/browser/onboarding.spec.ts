@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { provisionCollars } from '@roamwell/api/services/collars';
+import { provisionCollars } from '@roamwell/api/services/devices/collars';
 import { dogEndpoints } from '@roamwell/contracts/dogs';
 import sharp from 'sharp';
 

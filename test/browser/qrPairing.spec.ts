@@ -2,7 +2,7 @@ import { rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { provisionCollars } from '@roamwell/api/services/collars';
+import { provisionCollars } from '@roamwell/api/services/devices/collars';
 import { dogEndpoints } from '@roamwell/contracts/dogs';
 import QRCode from 'qrcode';
 import sharp from 'sharp';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 
 import { insertMembership } from '@roamwell/api/repositories/households';
-import { sendDueMagicLinks } from '@roamwell/api/services/magicLinks';
+import { sendDueMagicLinks } from '@roamwell/api/services/accounts/magicLinks';
 import { accountEndpoints, type SignUpRequest } from '@roamwell/contracts/accounts';
 import { inviteEndpoints } from '@roamwell/contracts/invites';
 import { createApiClient } from '@roamwell/dev/apiClient';

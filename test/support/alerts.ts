@@ -1,5 +1,5 @@
 import { runTransaction } from '@roamwell/api/core/transaction';
-import { createAlerts } from '@roamwell/api/services/alerts';
+import { createAlerts } from '@roamwell/api/services/alerts/alerts';
 import type { AlertContent } from '@roamwell/contracts/alerts';
 
 import type { TestServer } from './testServer';

@@ -1,4 +1,4 @@
-import { provisionCollars } from '@roamwell/api/services/collars';
+import { provisionCollars } from '@roamwell/api/services/devices/collars';
 import { collarEndpoints } from '@roamwell/contracts/collars';
 import { type DogCreation, dogEndpoints } from '@roamwell/contracts/dogs';
 import { type FenceCreation, fenceEndpoints } from '@roamwell/contracts/fences';

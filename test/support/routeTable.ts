@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { subscribe } from 'node:diagnostics_channel';
 
 import type { createHttpServer } from '@roamwell/api/routes/httpServer';
-import { provisionCollars } from '@roamwell/api/services/collars';
-import { runHealthJob } from '@roamwell/api/services/healthJob';
+import { provisionCollars } from '@roamwell/api/services/devices/collars';
+import { runHealthJob } from '@roamwell/api/services/health/healthJob';
 import { buildPath, type Endpoint } from '@roamwell/contracts/endpoint';
 
 import { createInvite, createMember, requestMagicToken, type TestAccount } from './accounts';

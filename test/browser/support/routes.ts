@@ -3,7 +3,7 @@ import { readdirSync } from 'node:fs';
 import { sep } from 'node:path';
 
 import type { Page } from '@playwright/test';
-import { runHealthJob } from '@roamwell/api/services/healthJob';
+import { runHealthJob } from '@roamwell/api/services/health/healthJob';
 import { adviceEndpoints } from '@roamwell/contracts/advice';
 import { commandEndpoints } from '@roamwell/contracts/commands';
 import { healthRecordEndpoints } from '@roamwell/contracts/healthRecords';

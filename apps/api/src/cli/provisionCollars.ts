@@ -4,7 +4,7 @@ import { readSettings, settingsSchema } from '../core/settings';
 import { runEntryPoint, StartupError } from '../core/startupError';
 import { connectDatabase } from '../db/database';
 import { migrateDatabase } from '../db/migrate';
-import { provisionCollars } from '../services/collars';
+import { provisionCollars } from '../services/devices/collars';
 
 const MAX_COLLAR_COUNT = 100_000;
 

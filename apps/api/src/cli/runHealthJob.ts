@@ -6,7 +6,7 @@ import { readSettings, settingsSchema } from '../core/settings';
 import { runEntryPoint } from '../core/startupError';
 import { connectDatabase } from '../db/database';
 import { migrateDatabase } from '../db/migrate';
-import { runHealthJob } from '../services/healthJob';
+import { runHealthJob } from '../services/health/healthJob';
 
 await runEntryPoint(async () => {
   const settings = readSettings(settingsSchema.pick({ databaseUrl: true, logLevel: true }));

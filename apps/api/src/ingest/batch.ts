@@ -1,7 +1,7 @@
 import type { UplinkMessage, UplinkOf } from '@roamwell/contracts/collarMessages';
 
 import type { Transaction } from '../core/transaction';
-import type { LockedDog } from '../services/lockedDogs';
+import type { LockedDog } from '../services/tracking/lockedDogs';
 
 /** `message` is null for an invalid payload, which still counts as contact. */
 export type Uplink = { collarId: string; message: UplinkMessage | null };

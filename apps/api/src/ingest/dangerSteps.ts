@@ -1,8 +1,8 @@
 import { isDangerActive } from '@roamwell/domain/danger';
 import { buildDogStatus, clampFutureTimestamp } from '@roamwell/domain/tracking';
 
-import { cancelQueuedStatic } from '../services/commandDelivery';
-import { reduceDangerReports } from '../services/dangerReports';
+import { cancelQueuedStatic } from '../services/commands/commandDelivery';
+import { reduceDangerReports } from '../services/danger/dangerReports';
 import { type Batch, selectUplinks } from './batch';
 import { filterRecords } from './telemetrySteps';
 

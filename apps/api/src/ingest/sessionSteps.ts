@@ -1,6 +1,6 @@
-import { applyBeaconAcks } from '../services/beacons';
-import { applyCommandAcks, sendOpenCommands } from '../services/commandDelivery';
-import { applyConfigReports } from '../services/configSync';
+import { applyCommandAcks, sendOpenCommands } from '../services/commands/commandDelivery';
+import { applyBeaconAcks } from '../services/devices/beacons';
+import { applyConfigReports } from '../services/sync/configSync';
 import { type Batch, selectUplinks } from './batch';
 
 export async function ingestConfigReports(batch: Batch): Promise<void> {

@@ -1,6 +1,6 @@
 import type { ServiceContext } from '../core/context';
 import { runTransaction } from '../core/transaction';
-import { lockCollarDogs, saveLockedDogs } from '../services/lockedDogs';
+import { lockCollarDogs, saveLockedDogs } from '../services/tracking/lockedDogs';
 import { type Batch, deferUplinks, type Uplink } from './batch';
 import { cancelStaticDuringDanger, ingestDangerReports } from './dangerSteps';
 import {

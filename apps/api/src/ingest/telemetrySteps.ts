@@ -8,10 +8,10 @@ import {
   isStorableFix,
 } from '@roamwell/domain/tracking';
 
-import { storeActivitySamples } from '../services/activitySamples';
-import { storeFeedbackEvents } from '../services/feedbackEvents';
-import { type ReducedFix, storeFixes } from '../services/fixes';
-import { type LockedDog, reduceLockedDog } from '../services/lockedDogs';
+import { storeActivitySamples } from '../services/health/activitySamples';
+import { storeFeedbackEvents } from '../services/tracking/feedbackEvents';
+import { type ReducedFix, storeFixes } from '../services/tracking/fixes';
+import { type LockedDog, reduceLockedDog } from '../services/tracking/lockedDogs';
 import { type Batch, deferUplinks, selectUplinks } from './batch';
 
 /** Up to this count, a full `fixBatch` is quick even when each fix tests every edge. */

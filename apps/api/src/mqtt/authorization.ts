@@ -9,8 +9,8 @@ import {
 } from '@roamwell/contracts/topics';
 
 import type { Actor, ServiceContext } from '../core/context';
-import { authenticateCollar } from '../services/collarAuthentication';
-import { authenticateToken } from '../services/sessions';
+import { authenticateToken } from '../services/accounts/sessions';
+import { authenticateCollar } from '../services/devices/collarAuthentication';
 import { canReadCollar, canReadHousehold } from '../services/topicAccess';
 
 type CollarIdentity = { kind: 'collar'; collarId: string };

@@ -2,10 +2,10 @@ import { accountEndpoints } from '@roamwell/contracts/accounts';
 import type { FastifyInstance } from 'fastify';
 
 import type { ServiceContext } from '../core/context';
-import { deleteAccount } from '../services/accountDeletion';
-import { redeemMagicLink, requestMagicLink } from '../services/magicLinks';
-import { setPassword, signIn, signOut, signUp } from '../services/sessions';
-import { getAccount, updateUser } from '../services/users';
+import { deleteAccount } from '../services/accounts/accountDeletion';
+import { redeemMagicLink, requestMagicLink } from '../services/accounts/magicLinks';
+import { setPassword, signIn, signOut, signUp } from '../services/accounts/sessions';
+import { getAccount, updateUser } from '../services/accounts/users';
 import { registerEndpoint } from './registerEndpoint';
 
 export function registerAccountRoutes(app: FastifyInstance, context: ServiceContext): void {

@@ -12,8 +12,8 @@ import fc from 'fast-check';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
 import { runTransaction } from '../core/transaction';
-import { runHealthJob } from '../services/healthJob';
-import { rescheduleHealthJob } from '../services/healthSchedule';
+import { runHealthJob } from '../services/health/healthJob';
+import { rescheduleHealthJob } from '../services/health/healthSchedule';
 
 const STATES = ['run', 'walk', 'jump', 'rest'];
 

@@ -3,9 +3,9 @@ import { articleEndpoints } from '@roamwell/contracts/articles';
 import type { FastifyInstance } from 'fastify';
 
 import type { ServiceContext } from '../core/context';
-import { askAssistant, listMessages } from '../services/advice';
-import { getArticle, listArticles } from '../services/articles';
-import { createPlan, deletePlan, listPlans, renamePlan } from '../services/plans';
+import { askAssistant, listMessages } from '../services/advice/advice';
+import { getArticle, listArticles } from '../services/advice/articles';
+import { createPlan, deletePlan, listPlans, renamePlan } from '../services/advice/plans';
 import { registerEndpoint } from './registerEndpoint';
 
 export function registerAdviceRoutes(app: FastifyInstance, context: ServiceContext): void {

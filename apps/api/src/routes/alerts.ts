@@ -8,7 +8,7 @@ import {
   markAlertRead,
   markAllAlertsRead,
   sendTestAlert,
-} from '../services/alerts';
+} from '../services/alerts/alerts';
 import { registerEndpoint } from './registerEndpoint';
 
 export function registerAlertRoutes(app: FastifyInstance, context: ServiceContext): void {

@@ -2,7 +2,7 @@ import { beaconEndpoints } from '@roamwell/contracts/beacons';
 import type { FastifyInstance } from 'fastify';
 
 import type { ServiceContext } from '../core/context';
-import { createBeacon, deleteBeacon, listBeacons, updateBeacon } from '../services/beacons';
+import { createBeacon, deleteBeacon, listBeacons, updateBeacon } from '../services/devices/beacons';
 import { registerEndpoint } from './registerEndpoint';
 
 export function registerBeaconRoutes(app: FastifyInstance, context: ServiceContext): void {

@@ -12,8 +12,8 @@ import { createDog, createFence, createPairedDog, getDog } from '@roamwell/test/
 import { startTestServer } from '@roamwell/test/support/testServer';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 
-import { authenticateCollar } from '../services/collarAuthentication';
-import { provisionCollars } from '../services/collars';
+import { authenticateCollar } from '../services/devices/collarAuthentication';
+import { provisionCollars } from '../services/devices/collars';
 
 const server = await startTestServer();
 const owner = await createOwner(server);

@@ -3,7 +3,7 @@ import { dogEndpoints } from '@roamwell/contracts/dogs';
 import type { FastifyInstance } from 'fastify';
 
 import type { ServiceContext } from '../core/context';
-import { claimCollar, releaseCollar } from '../services/collars';
+import { claimCollar, releaseCollar } from '../services/devices/collars';
 import { registerEndpoint } from './registerEndpoint';
 
 export function registerCollarRoutes(app: FastifyInstance, context: ServiceContext): void {

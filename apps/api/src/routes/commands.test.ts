@@ -11,7 +11,7 @@ import { createDog, createPairedDog } from '@roamwell/test/support/records';
 import { startTestServer, type TestServer } from '@roamwell/test/support/testServer';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 
-import { expireCommands } from '../services/commandDelivery';
+import { expireCommands } from '../services/commands/commandDelivery';
 
 const STATIC = { kind: 'static', intensity: 4 };
 

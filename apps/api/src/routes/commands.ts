@@ -2,7 +2,7 @@ import { commandEndpoints } from '@roamwell/contracts/commands';
 import type { FastifyInstance } from 'fastify';
 
 import type { ServiceContext } from '../core/context';
-import { createCommand, getCommand, listCommands } from '../services/commands';
+import { createCommand, getCommand, listCommands } from '../services/commands/commands';
 import { registerEndpoint } from './registerEndpoint';
 
 export function registerCommandRoutes(app: FastifyInstance, context: ServiceContext): void {

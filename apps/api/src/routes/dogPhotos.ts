@@ -7,7 +7,7 @@ import { z } from 'zod';
 
 import type { ServiceContext } from '../core/context';
 import { InvalidInputError, RequestError } from '../core/errors';
-import { deleteDogPhoto, getDogPhoto, setDogPhoto } from '../services/dogPhotos';
+import { deleteDogPhoto, getDogPhoto, setDogPhoto } from '../services/dogs/dogPhotos';
 import { registerEndpoint } from './registerEndpoint';
 
 const MAX_MULTIPART_OVERHEAD_BYTES = 64 * 1024;

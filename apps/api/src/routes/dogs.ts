@@ -3,8 +3,8 @@ import { pauseEndpoints } from '@roamwell/contracts/pauses';
 import type { FastifyInstance } from 'fastify';
 
 import type { ServiceContext } from '../core/context';
-import { createDog, deleteDog, getDog, listDogs, updateDog } from '../services/dogs';
-import { endPause, startPause } from '../services/pauses';
+import { createDog, deleteDog, getDog, listDogs, updateDog } from '../services/dogs/dogs';
+import { endPause, startPause } from '../services/tracking/pauses';
 import { registerDogPhotoRoutes } from './dogPhotos';
 import { registerEndpoint } from './registerEndpoint';
 

@@ -3,8 +3,14 @@ import { fenceEndpoints, MAX_FENCE_REQUEST_BYTES } from '@roamwell/contracts/fen
 import type { FastifyInstance } from 'fastify';
 
 import type { ServiceContext } from '../core/context';
-import { createFence, deleteFence, listFences, retrySync, updateFence } from '../services/fences';
-import { listFenceSyncs } from '../services/fenceSyncs';
+import {
+  createFence,
+  deleteFence,
+  listFences,
+  retrySync,
+  updateFence,
+} from '../services/fences/fences';
+import { listFenceSyncs } from '../services/sync/fenceSyncs';
 import { registerEndpoint } from './registerEndpoint';
 
 export function registerFenceRoutes(app: FastifyInstance, context: ServiceContext): void {

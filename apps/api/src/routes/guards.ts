@@ -4,7 +4,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Actor, ServiceContext } from '../core/context';
 import { RequestError } from '../core/errors';
 import { createUnauthorizedError } from '../core/refusals';
-import { authenticateToken } from '../services/sessions';
+import { authenticateToken } from '../services/accounts/sessions';
 
 declare module 'fastify' {
   interface FastifyRequest {

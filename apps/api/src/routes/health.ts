@@ -4,11 +4,11 @@ import { reminderEndpoints } from '@roamwell/contracts/healthReminders';
 import type { FastifyInstance } from 'fastify';
 
 import type { ServiceContext } from '../core/context';
-import { getActivity, getHealthOverview, setActivityGoal } from '../services/activity';
-import { deleteNote, listNotes, saveNote } from '../services/healthNotes';
-import { acceptNewNormal, getReminder, listReminders } from '../services/healthReminders';
-import { getHealthReport } from '../services/healthReport';
-import { deleteWeight, listWeights, saveWeight } from '../services/weights';
+import { getActivity, getHealthOverview, setActivityGoal } from '../services/health/activity';
+import { deleteNote, listNotes, saveNote } from '../services/health/healthNotes';
+import { acceptNewNormal, getReminder, listReminders } from '../services/health/healthReminders';
+import { getHealthReport } from '../services/health/report';
+import { deleteWeight, listWeights, saveWeight } from '../services/health/weights';
 import { registerEndpoint } from './registerEndpoint';
 
 export function registerHealthRoutes(app: FastifyInstance, context: ServiceContext): void {

@@ -12,7 +12,7 @@ import { getDog } from '@roamwell/test/support/records';
 import { startTestServer, type TestServer } from '@roamwell/test/support/testServer';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
-import { runHealthJob } from '../services/healthJob';
+import { runHealthJob } from '../services/health/healthJob';
 
 const TODAY = '2027-02-10';
 

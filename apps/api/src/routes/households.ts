@@ -3,8 +3,13 @@ import { inviteEndpoints } from '@roamwell/contracts/invites';
 import type { FastifyInstance } from 'fastify';
 
 import type { ServiceContext } from '../core/context';
-import { removeMember, setTimeZone } from '../services/households';
-import { acceptInvite, createInvite, listInvites, revokeInvite } from '../services/invites';
+import { removeMember, setTimeZone } from '../services/accounts/households';
+import {
+  acceptInvite,
+  createInvite,
+  listInvites,
+  revokeInvite,
+} from '../services/accounts/invites';
 import { registerEndpoint } from './registerEndpoint';
 
 export function registerHouseholdRoutes(app: FastifyInstance, context: ServiceContext): void {

@@ -7,14 +7,14 @@ import {
   resumeFeedback,
   reviewIncident,
   setResponding,
-} from '../services/incidentResponses';
+} from '../services/danger/incidentResponses';
 import {
   getIncident,
   getIncidentReplay,
   listDogIncidents,
   listIncidentClusters,
   listOpenIncidents,
-} from '../services/incidents';
+} from '../services/danger/incidents';
 import { registerEndpoint } from './registerEndpoint';
 
 export function registerIncidentRoutes(app: FastifyInstance, context: ServiceContext): void {

@@ -3,8 +3,8 @@ import { trackingEndpoints } from '@roamwell/contracts/tracking';
 import type { FastifyInstance } from 'fastify';
 
 import type { ServiceContext } from '../core/context';
-import { listFeedback } from '../services/feedbackEvents';
-import { listFixes } from '../services/fixes';
+import { listFeedback } from '../services/tracking/feedbackEvents';
+import { listFixes } from '../services/tracking/fixes';
 import { registerEndpoint } from './registerEndpoint';
 
 export function registerTrackingRoutes(app: FastifyInstance, context: ServiceContext): void {

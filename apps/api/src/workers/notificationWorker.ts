@@ -1,6 +1,6 @@
 import type { ServiceContext } from '../core/context';
 import type { NotificationChannel } from '../db/tables/alerts';
-import { deliverDueNotifications } from '../services/notifications';
+import { deliverDueNotifications } from '../services/alerts/notifications';
 
 const POLL_INTERVAL_MS = 1000;
 

@@ -7,7 +7,7 @@ import { createTrackedDog } from '@roamwell/test/support/trackedDog';
 import { sql } from 'kysely';
 import { afterAll, expect, test, vi } from 'vitest';
 
-import { applyDogDeadlines } from '../services/dogStates';
+import { applyDogDeadlines } from '../services/tracking/dogStates';
 
 const server = await startTestServer({ logLevel: 'silent' });
 afterAll(() => server.close());

@@ -1,13 +1,13 @@
 import { setTimeout } from 'node:timers/promises';
 
 import type { ServiceContext } from '../core/context';
-import { expireCommands } from '../services/commandDelivery';
-import { resendDueConfigs } from '../services/configSync';
-import { applyDogDeadlines } from '../services/dogStates';
-import { purgeDeletedFixes } from '../services/fixes';
-import { runDueHealthJobs } from '../services/healthJob';
-import { expireInvites } from '../services/invites';
-import { sendDueMagicLinks } from '../services/magicLinks';
+import { expireInvites } from '../services/accounts/invites';
+import { sendDueMagicLinks } from '../services/accounts/magicLinks';
+import { expireCommands } from '../services/commands/commandDelivery';
+import { runDueHealthJobs } from '../services/health/healthJob';
+import { resendDueConfigs } from '../services/sync/configSync';
+import { applyDogDeadlines } from '../services/tracking/dogStates';
+import { purgeDeletedFixes } from '../services/tracking/fixes';
 
 /** Applies whatever is due. It must be safe to run on several replicas at once. */
 type SweepTask = (context: ServiceContext, signal: AbortSignal) => Promise<unknown>;
