@@ -1,4 +1,5 @@
 import { createTestDatabase } from '@roamwell/test/support/testDatabase';
+import { Migrator, sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { connectDatabase } from './database';
@@ -27,4 +28,30 @@ test('applies each migration once when replicas start together', async () => {
   const pools = await connectEmptyDatabase(4);
   const appliedNames = await Promise.all(pools.map(migrateDatabase));
   expect(appliedNames.flat()).toEqual(Object.keys(migrationScripts));
+});
+
+test('keeps the rows of a 1.0.0 database, and continues its config versions', async () => {
+  const [db] = await connectEmptyDatabase(1);
+  const migrations = Object.entries(migrationScripts).map(([name, script]) => [
+    name,
+    { up: (transaction) => sql.raw(script).execute(transaction) },
+  ]);
+  const provider = { getMigrations: async () => Object.fromEntries(migrations) };
+  await new Migrator({ db: db.withoutPlugins(), provider }).migrateTo('0010-advice');
+  const insertRow = (tableName, values) =>
+    db.insertInto(tableName).values(values).returningAll().executeTakeFirstOrThrow();
+  const profile = { email: 'ann@roamwell.test', displayName: 'Ann', units: 'metric' };
+  const user = await insertRow('users', { ...profile, createdAt: new Date() });
+  const household = await insertRow('households', { ownerId: user.id, timeZone: 'UTC' });
+  const secretHash = Buffer.alloc(32);
+  const collar = await insertRow('collars', { serial: 'RW', secretHash, configState: '{}' });
+
+  expect(await migrateDatabase(db)).toEqual(Object.keys(migrationScripts).slice(10));
+
+  expect(await db.selectFrom('households').selectAll().execute()).toMatchObject([household]);
+  expect(await db.selectFrom('collars').selectAll().execute()).toMatchObject([collar]);
+  const { rows } = await sql`UPDATE households SET config_version = DEFAULT RETURNING *`.execute(
+    db,
+  );
+  expect(rows[0].configVersion).toBeGreaterThan(household.configVersion);
 });

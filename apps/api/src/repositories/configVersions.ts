@@ -32,7 +32,7 @@ export async function lockSyncAnnouncements(db: Database, householdIds: string[]
 
 export async function allocateConfigVersion(db: Database): Promise<number> {
   const { version } = await db
-    .selectNoFrom(sql<number>`nextval('config_versions')`.as('version'))
+    .selectNoFrom(sql<number>`allocate_config_version()`.as('version'))
     .executeTakeFirstOrThrow();
   return version;
 }

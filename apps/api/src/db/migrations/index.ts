@@ -8,6 +8,7 @@ import { healthMigration } from './0007-health';
 import { accessMigration } from './0008-access';
 import { beaconsMigration } from './0009-beacons';
 import { adviceMigration } from './0010-advice';
+import { versionsMigration } from './0011-versions';
 
 /** Applied in name order. A released migration never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -21,4 +22,5 @@ export const migrationScripts: Record<string, string> = {
   '0008-access': accessMigration,
   '0009-beacons': beaconsMigration,
   '0010-advice': adviceMigration,
+  '0011-versions': versionsMigration,
 };
