@@ -24,15 +24,14 @@ const LOWER_BOUNDARY_RANK = -1;
 const CHILD_RANK = 0;
 const UPPER_BOUNDARY_RANK = 1;
 
-/** One endpoint of `edge`. An end refers to its `start`, which holds the edge's node. */
-type SweepEvent = {
-  x: number;
-  y: number;
-  edge: SweepEdge;
-  vertexIndex: number;
-  start: SweepEvent | null;
-  node: SweepNode | null;
+type SweepRing = {
+  ring: Ring;
+  /** The rank of an edge that the sweep passes in ring order. */
+  forwardRank: number;
+  /** Undefined until the edge starts, and null once it has ended or if the sweep skips it. */
+  nodesByEdge: (SweepNode | null | undefined)[];
 };
+type SweepVertex = { x: number; y: number; index: number; source: SweepRing };
 
 function isCounterclockwise(ring: Ring): boolean {
   let first = 0;
@@ -45,60 +44,40 @@ function isCounterclockwise(ring: Ring): boolean {
   return computeSide(xs[previous], ys[previous], xs[first], ys[first], xs[next], ys[next]) > 0;
 }
 
-/** Sorted by point; at one point, edges end before others start. */
-function createEvents(parent: Ring, child: Ring): SweepEvent[] {
-  const events: SweepEvent[] = [];
-
-  function addEdge(ring: Ring, index: number, forwardRank: number): void {
-    const nextIndex = getNextIndex(ring, index);
-    const isForward = compareVertices(ring, index, nextIndex) < 0;
-    const startIndex = isForward ? index : nextIndex;
-    const endIndex = isForward ? nextIndex : index;
-    const edge = createSweepEdge(
-      ring,
-      index,
-      startIndex,
-      isForward ? forwardRank : 0 - forwardRank,
-    );
-    const start: SweepEvent = {
-      x: edge.x1,
-      y: edge.y1,
-      edge,
-      vertexIndex: startIndex,
-      start: null,
-      node: null,
-    };
-    const end: SweepEvent = {
-      x: edge.x2,
-      y: edge.y2,
-      edge,
-      vertexIndex: endIndex,
-      start,
-      node: null,
-    };
-    // Ring order leaves monotone runs, which the sort only has to merge.
-    if (isForward) events.push(start, end);
-    else events.push(end, start);
+/** Returns the endpoints of the edges that reach into the range from `west` to `east`. */
+function listVertices(ring: Ring, forwardRank: number, west: number, east: number): SweepVertex[] {
+  const { vertexCount, xs, ys } = ring;
+  const source: SweepRing = { ring, forwardRank, nodesByEdge: new Array(vertexCount) };
+  const { nodesByEdge } = source;
+  for (let index = 0; index < vertexCount; index++) {
+    const nextX = xs[getNextIndex(ring, index)];
+    if (Math.max(xs[index], nextX) < west || Math.min(xs[index], nextX) > east)
+      nodesByEdge[index] = null;
   }
+  const vertices: SweepVertex[] = [];
+  for (let index = 0; index < vertexCount; index++) {
+    if (nodesByEdge[index] !== null || nodesByEdge[getPreviousIndex(ring, index)] !== null)
+      vertices.push({ x: xs[index], y: ys[index], index, source });
+  }
+  return vertices;
+}
 
+function sortVertices(parent: Ring, child: Ring): SweepVertex[] {
   let west = Infinity;
   let east = -Infinity;
   for (let index = 0; index < child.vertexCount; index++) {
     west = Math.min(west, child.xs[index]);
     east = Math.max(east, child.xs[index]);
-    addEdge(child, index, CHILD_RANK);
   }
   const parentRank = isCounterclockwise(parent) ? LOWER_BOUNDARY_RANK : UPPER_BOUNDARY_RANK;
-  for (let index = 0; index < parent.vertexCount; index++) {
-    const x1 = parent.xs[index];
-    const x2 = parent.xs[getNextIndex(parent, index)];
-    if ((x1 >= west || x2 >= west) && (x1 <= east || x2 <= east))
-      addEdge(parent, index, parentRank);
-  }
-  return events.sort(
-    (first, second) =>
-      first.x - second.x || first.y - second.y || Number(!first.start) - Number(!second.start),
-  );
+  // Ring order leaves monotone runs, which the sort only has to merge.
+  return listVertices(child, CHILD_RANK, west, east)
+    .concat(listVertices(parent, parentRank, west, east))
+    .sort((first, second) => first.x - second.x || first.y - second.y);
+}
+
+function getEdgeIndexes({ source, index }: SweepVertex): number[] {
+  return [getPreviousIndex(source.ring, index), index];
 }
 
 /** Of `node` and the node above it, the one whose child edge leaves the parent. */
@@ -127,41 +106,69 @@ function isPointCovered(head: SweepNode, x: number, y: number): boolean {
  * however many crossings there are.
  */
 export function findUncontainedVertices(parent: Ring, child: Ring): number[] {
-  const events = createEvents(parent, child);
+  const vertices = sortVertices(parent, child);
   const head = createSweepLine();
   const uncheckedNodes: SweepNode[] = [];
   const outsideIndexes: number[] = [];
-  const leavingEdgeIndexes: number[] = [];
+  const leavingEdgeIndexes = new Set<number>();
 
-  for (let order = 0; order < events.length;) {
-    const { x, y } = events[order];
-    let childIndex: number | undefined;
-    let isParentVertex = false;
-    do {
-      const event = events[order++];
-      if (event.edge.rank === CHILD_RANK) childIndex = event.vertexIndex;
-      else isParentVertex = true;
-      const endingNode = event.start?.node;
-      if (!endingNode) {
-        event.node = insertEdge(head, event.edge);
-        uncheckedNodes.push(event.node, event.node.below[0]);
-      } else if (!endingNode.isRemoved) {
-        uncheckedNodes.push(removeNode(endingNode));
-      }
-    } while (order < events.length && events[order].x === x && events[order].y === y);
+  function endEdges(vertex: SweepVertex): void {
+    const { nodesByEdge } = vertex.source;
+    for (const edgeIndex of getEdgeIndexes(vertex)) {
+      const node = nodesByEdge[edgeIndex];
+      if (!node) continue;
+      nodesByEdge[edgeIndex] = null;
+      if (!node.isRemoved) uncheckedNodes.push(removeNode(node));
+    }
+  }
 
+  function startEdges(vertex: SweepVertex): void {
+    const { ring, forwardRank, nodesByEdge } = vertex.source;
+    for (const edgeIndex of getEdgeIndexes(vertex)) {
+      if (nodesByEdge[edgeIndex] !== undefined) continue;
+      const rank = edgeIndex === vertex.index ? forwardRank : 0 - forwardRank;
+      const node = insertEdge(head, createSweepEdge(ring, edgeIndex, vertex.index, rank));
+      nodesByEdge[edgeIndex] = node;
+      uncheckedNodes.push(node, node.below[0]);
+    }
+  }
+
+  function dropLeavingEdges(): void {
     for (let node = uncheckedNodes.pop(); node; node = uncheckedNodes.pop()) {
       const leavingNode = node.isRemoved ? undefined : findLeavingNode(node);
       if (!leavingNode) continue;
-      leavingEdgeIndexes.push(leavingNode.edge!.index);
+      leavingEdgeIndexes.add(leavingNode.edge!.index);
       uncheckedNodes.push(removeNode(leavingNode));
     }
-    if (childIndex !== undefined && !isParentVertex && !isPointCovered(head, x, y))
-      outsideIndexes.push(childIndex);
+  }
+
+  /** A child vertex can be outside only if both of its edges have been dropped. */
+  function checkVertex(vertex: SweepVertex): void {
+    const isOutside =
+      vertex.source.ring === child &&
+      getEdgeIndexes(vertex).every((edgeIndex) => leavingEdgeIndexes.has(edgeIndex)) &&
+      !isPointCovered(head, vertex.x, vertex.y);
+    if (isOutside) outsideIndexes.push(vertex.index);
+  }
+
+  for (let order = 0; order < vertices.length; order++) {
+    const vertex = vertices[order];
+    const nextVertex: SweepVertex | undefined = vertices[order + 1];
+    // At a vertex of both rings, all edges end before any starts.
+    const isShared = nextVertex?.x === vertex.x && nextVertex.y === vertex.y;
+    endEdges(vertex);
+    if (isShared) {
+      endEdges(nextVertex);
+      startEdges(nextVertex);
+      order++;
+    }
+    startEdges(vertex);
+    dropLeavingEdges();
+    if (!isShared) checkVertex(vertex);
   }
 
   return getSourceIndexes(
     child,
-    outsideIndexes.length > 0 ? outsideIndexes : getEndpointIndexes(child, leavingEdgeIndexes),
+    outsideIndexes.length > 0 ? outsideIndexes : getEndpointIndexes(child, [...leavingEdgeIndexes]),
   );
 }
