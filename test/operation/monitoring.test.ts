@@ -38,6 +38,12 @@ test('counts requests by route pattern, and uplinks by outcome', async () => {
   expect(metrics).not.toContain(dog.id);
 });
 
+test('serves the process metrics, except those that visit every socket', async () => {
+  const metrics = await (await fetch(metricsUrl)).text();
+  expect(metrics).toMatch(/^process_resident_memory_bytes \d+$/m);
+  expect(metrics).not.toMatch(/open_fds|active_handles|active_resources/);
+});
+
 test.each([
   ['GET', '/metrics'],
   ['POST', '/rabbitmq/user'],

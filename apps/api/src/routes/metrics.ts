@@ -14,6 +14,15 @@ const INGEST_COUNTERS: [keyof IngestCounters, name: string, help: string][] = [
   ['rejectedMessageCount', 'rejected_messages', 'Uplinks whose transaction failed'],
 ];
 
+/** Collecting these visits every socket, which blocks the event loop for 90 ms at 10,000 collars. */
+const SOCKET_SCANNING_METRICS = [
+  'process_open_fds',
+  'nodejs_active_handles',
+  'nodejs_active_handles_total',
+  'nodejs_active_resources',
+  'nodejs_active_resources_total',
+];
+
 function registerSampledMetrics(
   registry: Registry,
   context: ServiceContext,
@@ -21,6 +30,7 @@ function registerSampledMetrics(
 ): void {
   const registers = [registry];
   collectDefaultMetrics({ register: registry });
+  for (const name of SOCKET_SCANNING_METRICS) registry.removeSingleMetric(name);
   for (const [key, name, help] of INGEST_COUNTERS) {
     new Counter({
       name: `roamwell_ingest_${name}_total`,
