@@ -1,8 +1,6 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('./createMetroConfig');
 
-const config = getDefaultConfig(__dirname);
-// The browser's QR decoder is a WebAssembly file that ships as an asset.
-config.resolver.assetExts.push('wasm');
+const config = createMetroConfig(__dirname);
 
 // The address is inlined into the bundle, and release builds refuse cleartext HTTP.
 const { getTransformOptions } = config.transformer;

@@ -1,7 +1,3 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('../../apps/mobile/createMetroConfig');
 
-const config = getDefaultConfig(__dirname);
-// The browser's QR decoder is a WebAssembly file that ships as an asset.
-config.resolver.assetExts.push('wasm');
-
-module.exports = config;
+module.exports = createMetroConfig(__dirname);

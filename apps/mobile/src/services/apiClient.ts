@@ -26,17 +26,16 @@ type RequestOptions = {
   isPublic?: boolean;
 };
 
-const httpClient = axios.create({ validateStatus: null });
-
+let baseURL: string | undefined;
 let requestCount = 0;
 let latestAnsweredRequestIndex = -1;
 
 export function setApiUrl(apiUrl: string): void {
-  httpClient.defaults.baseURL = apiUrl;
+  baseURL = apiUrl;
 }
 
 export function resolveApiUrl(path: string): string {
-  return httpClient.getUri({ url: path });
+  return axios.getUri({ baseURL, url: path });
 }
 
 function getToken(): string | undefined {
@@ -59,9 +58,11 @@ export async function sendRequest<Body>(
   const sessionSignal = getSessionSignal();
   const requestIndex = requestCount++;
   const sentAtMs = Date.now();
-  const response = await httpClient
+  const response = await axios
     .request<Body>({
       ...config,
+      baseURL,
+      validateStatus: null,
       headers: { ...config.headers, Authorization: token && `Bearer ${token}` },
       timeout: REQUEST_TIMEOUT_MS + Math.round(transferBytes / MIN_THROUGHPUT_BYTES_PER_MS),
     })

@@ -15,9 +15,10 @@ beforeEach(() => {
   jest.useFakeTimers();
   startSession({ token: 'first', userId: 'first' });
 });
-afterEach(() => {
+afterEach(async () => {
   endSession();
   jest.useRealTimers();
+  await AsyncStorage.clear();
 });
 
 describe.each(Object.entries({ offlinePersister, boundedPersister }))('%s', (_name, persister) => {

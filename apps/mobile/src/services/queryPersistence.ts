@@ -1,5 +1,5 @@
 import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
-import type { Query } from '@tanstack/react-query';
+import { hashKey, type Query, type QueryKey } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
 import { createBoundedStorage } from './boundedStorage';
@@ -49,6 +49,20 @@ export const offlinePersister: Persister['persisterFn'] = (queryFn, context, que
 export const boundedPersister: Persister['persisterFn'] = (queryFn, context, query) =>
   persisters.bounded.persisterFn(queryFn, context, query);
 
+/**
+ * Caches the stored data of an `offlinePersister` query before any component mounts it. The data
+ * counts as stale, so the first mount refetches it.
+ */
+export async function restoreQuery<Data>(queryKey: QueryKey): Promise<Data | undefined> {
+  const sessionSignal = getSessionSignal();
+  const data = await persisters.offline.retrieveQuery<Data>(hashKey(queryKey));
+  if (sessionSignal.aborted) return undefined;
+  return (
+    queryClient.getQueryData<Data>(queryKey) ??
+    queryClient.setQueryData<Data>(queryKey, data, { updatedAt: 0 })
+  );
+}
+
 // The persister stores fetch results only, so `setQueryData` patches are written from here.
 const patchedQueries = new Set<Query>();
 
@@ -71,5 +85,4 @@ AppState.addEventListener('change', writePatchedQueries);
 onSessionEnd(() => {
   persisters = createSessionPersisters();
   patchedQueries.clear();
-  void deviceStorage.removeAllItems();
 });

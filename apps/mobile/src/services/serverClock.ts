@@ -9,9 +9,10 @@ let offsetMs: number | undefined;
 /** Stands in for `offsetMs` after a start without a network. */
 let storedOffsetMs = 0;
 
-void deviceStorage.getItem(STORAGE_KEY).then((value) => {
-  if (value) storedOffsetMs = Number(value);
-});
+export async function restoreClockOffset(): Promise<void> {
+  storedOffsetMs = Number(await deviceStorage.getItem(STORAGE_KEY));
+}
+
 // Signing out empties the storage.
 onSessionEnd(() => {
   storedOffsetMs = 0;

@@ -34,7 +34,10 @@ export function expireSession(token: string): void {
   if (useSessionStore.getState().credentials?.token === token) endSession();
 }
 
-/** Calls `listener` when a user's session ends. Each store of user data resets itself here. */
+/**
+ * Calls `listener` when a user's session ends. A module resets its in-memory user data here; stored
+ * data belongs in `eraseUserData`.
+ */
 export function onSessionEnd(listener: () => void): void {
   useSessionStore.subscribe(({ credentials }, previous) => {
     if (previous.credentials && previous.credentials.userId !== credentials?.userId) listener();

@@ -14,6 +14,8 @@ import {
 import { callApi } from '@/src/services/apiClient';
 import { offlinePersister } from '@/src/services/queryPersistence';
 
+export const OPEN_INCIDENTS_KEY = ['incidents', 'open'];
+
 export function getIncidentKey(id: string): string[] {
   return ['incidents', 'detail', id];
 }
@@ -21,7 +23,7 @@ export function getIncidentKey(id: string): string[] {
 /** Incidents in Danger or whose dog is not back, newest first, in all of the user's households. */
 export function useOpenIncidents(): UseQueryResult<Incident[]> {
   return useQuery({
-    queryKey: ['incidents', 'open'],
+    queryKey: OPEN_INCIDENTS_KEY,
     queryFn: async () => (await callApi(incidentEndpoints.listOpenIncidents)).items,
     persister: offlinePersister,
     meta: { isPolled: true },

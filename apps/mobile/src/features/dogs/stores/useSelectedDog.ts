@@ -8,11 +8,12 @@ import { type DogRecord, useDogs } from '../hooks/useDogs';
 
 type DogSelection = { selectedDogId: string | null };
 
-const useSelectedDogStore = create<DogSelection>()(
+export const useSelectedDogStore = create<DogSelection>()(
   persist((): DogSelection => ({ selectedDogId: null }), {
     name: 'roamwell.selectedDog',
     version: 1,
     storage: createJSONStorage(() => deviceStorage),
+    skipHydration: true,
   }),
 );
 

@@ -3,8 +3,6 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
-import { onSessionEnd } from '@/src/services/session';
-
 import type { ReportExporter } from './reportExporter.types';
 
 /** iOS rejects with this code when the user closes the print dialog. */
@@ -16,11 +14,11 @@ function getOutputDirectory(): Directory {
   return new Directory(Paths.cache, 'reports');
 }
 
-// The receiving app can read a shared file after `shareAsync` resolves, so files stay until here.
-onSessionEnd(() => {
+/** The receiving app can read a shared file after `shareAsync` resolves, so files stay until here. */
+async function deleteReports(): Promise<void> {
   const outputDirectory = getOutputDirectory();
   if (outputDirectory.exists) outputDirectory.delete();
-});
+}
 
 function prepareOutputFile(fileName: string): File {
   getOutputDirectory().create({ idempotent: true });
@@ -49,4 +47,5 @@ export const reportExporter: ReportExporter = {
       if (error.code !== PRINT_CANCELLED_CODE) throw error;
     }),
   exportReport: (report) => (report.mimeType === 'text/html' ? sharePdf(report) : shareCsv(report)),
+  deleteReports,
 };

@@ -6,4 +6,6 @@ export type ReportExporter = {
   /** Opens the system's print dialog for an HTML report. Cancelling it is not an error. */
   printReport: (report: ReportFile) => Promise<void>;
   exportReport: (report: ReportFile) => Promise<void>;
+  /** Deletes the copies that printing and exporting leave in the app. */
+  deleteReports: () => Promise<void>;
 };

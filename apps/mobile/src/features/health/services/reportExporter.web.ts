@@ -1,7 +1,5 @@
 import type { ReportFile } from '@roamwell/contracts/healthRecords';
 
-import { onSessionEnd } from '@/src/services/session';
-
 import type { ReportExporter } from './reportExporter.types';
 
 /** Safari reads the URL only after the user has allowed the download. */
@@ -9,7 +7,6 @@ const OBJECT_URL_LIFETIME_MS = 60_000;
 
 /** `print()` returns early in mobile browsers, so the frame stays until the next report. */
 let printFrame: HTMLIFrameElement | undefined;
-onSessionEnd(() => printFrame?.remove());
 
 async function printReport({ content }: ReportFile): Promise<void> {
   printFrame?.remove();
@@ -38,4 +35,5 @@ export const reportExporter: ReportExporter = {
   exportMethod: 'download',
   printReport,
   exportReport: downloadReport,
+  deleteReports: async () => printFrame?.remove(),
 };

@@ -8,9 +8,11 @@ import { offlinePersister } from '@/src/services/queryPersistence';
 
 import { useHouseholdStore } from '../stores/useHouseholdStore';
 
+export const ACCOUNT_KEY = ['account'];
+
 export function useAccountQuery(): UseQueryResult<Account> {
   return useQuery({
-    queryKey: ['account'],
+    queryKey: ACCOUNT_KEY,
     queryFn: () => callApi(accountEndpoints.getAccount),
     persister: offlinePersister,
     meta: { isPolled: true },

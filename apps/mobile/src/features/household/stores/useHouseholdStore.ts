@@ -12,6 +12,7 @@ export const useHouseholdStore = create<HouseholdSelection>()(
     name: 'roamwell.household',
     version: 1,
     storage: createJSONStorage(() => deviceStorage),
+    skipHydration: true,
   }),
 );
 

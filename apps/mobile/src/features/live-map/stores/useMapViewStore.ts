@@ -23,8 +23,9 @@ export function selectLayer(layer: MapLayer): void {
   void deviceStorage.setItem(LAYER_STORAGE_KEY, layer);
 }
 
-void deviceStorage.getItem(LAYER_STORAGE_KEY).then((layer) => {
+export async function restoreLayer(): Promise<void> {
+  const layer = await deviceStorage.getItem(LAYER_STORAGE_KEY);
   if (layer === 'standard') useMapViewStore.setState({ layer });
-});
+}
 
 onSessionEnd(() => useMapViewStore.setState(useMapViewStore.getInitialState()));

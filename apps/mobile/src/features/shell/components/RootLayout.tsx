@@ -1,4 +1,4 @@
-import { useFonts } from 'expo-font';
+import { loadAsync } from 'expo-font';
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactElement, useEffect, useState } from 'react';
@@ -7,28 +7,32 @@ import { ConfirmDialog } from '@/src/components/feedback/ConfirmDialog';
 import { Toasts } from '@/src/components/feedback/Toasts';
 import { iconFontAssets } from '@/src/components/ui/Icon';
 import { useLinkCapture } from '@/src/features/auth/hooks/usePendingLink';
-import { useSessionStore } from '@/src/services/session';
+import { onSessionEnd, useSessionStore } from '@/src/services/session';
 import { fontAssets, useColors } from '@/src/theme';
 
+import { eraseUserData } from '../services/eraseUserData';
+import { restoreStoredState } from '../services/restoreStoredState';
 import { AppFrame } from './AppFrame';
+import { RequestGate } from './RequestGate';
 
 void SplashScreen.preventAutoHideAsync();
+onSessionEnd(eraseUserData);
+// The fonts load while the router initializes. After a failure, text uses the system's font.
+const fontLoading = loadAsync({ ...fontAssets, ...iconFontAssets }).catch(() => undefined);
 
-function useIsSessionRestored(): boolean {
-  const [isRestored, setIsRestored] = useState(false);
+function useIsReady(): boolean {
+  const [isReady, setIsReady] = useState(false);
   useEffect(() => {
-    void Promise.resolve(useSessionStore.persist.rehydrate()).then(() => setIsRestored(true));
+    void Promise.all([fontLoading, restoreStoredState()]).then(() => setIsReady(true));
   }, []);
-  return isRestored;
+  return isReady;
 }
 
 export function RootLayout(): ReactElement | null {
   const colors = useColors();
-  const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...iconFontAssets });
   const isSignedIn = useSessionStore(({ credentials }) => credentials !== null);
-  const isSessionRestored = useIsSessionRestored();
-  useLinkCapture(isSessionRestored);
-  const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
+  const isReady = useIsReady();
+  useLinkCapture(isReady);
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
@@ -46,14 +50,16 @@ export function RootLayout(): ReactElement | null {
   return (
     <AppFrame>
       <ThemeProvider value={{ ...DefaultTheme, colors: navigationColors }}>
-        <Stack screenOptions={{ headerShown: false }}>
-          <Stack.Protected guard={isSignedIn}>
-            <Stack.Screen name="(app)" />
-          </Stack.Protected>
-          <Stack.Protected guard={!isSignedIn}>
-            <Stack.Screen name="(auth)" />
-          </Stack.Protected>
-        </Stack>
+        <RequestGate>
+          <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Protected guard={isSignedIn}>
+              <Stack.Screen name="(app)" />
+            </Stack.Protected>
+            <Stack.Protected guard={!isSignedIn}>
+              <Stack.Screen name="(auth)" />
+            </Stack.Protected>
+          </Stack>
+        </RequestGate>
       </ThemeProvider>
       <ConfirmDialog />
       <Toasts />

@@ -1,3 +1,4 @@
+import { useIsRestoring } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 
@@ -18,7 +19,10 @@ const SCREEN_OPTIONS = { fullScreenGestureEnabled: false, headerShown: false };
 export function SignedInLayout(): ReactElement {
   const { credentials } = useSessionStore();
   const accountQuery = useAccountQuery();
-  useEffect(() => (credentials ? startLiveUpdates(credentials) : undefined), [credentials]);
+  const isFirstFrame = useIsRestoring();
+  useEffect(() => {
+    if (credentials && !isFirstFrame) return startLiveUpdates(credentials);
+  }, [credentials, isFirstFrame]);
   usePendingLink(accountQuery.data !== undefined);
 
   if (!accountQuery.data) {
@@ -31,7 +35,7 @@ export function SignedInLayout(): ReactElement {
   }
   return (
     <AccountContext value={accountQuery.data}>
-      <LiveUpdates />
+      {!isFirstFrame && <LiveUpdates />}
       <IncidentBannerLayout>
         <Stack screenOptions={SCREEN_OPTIONS} />
       </IncidentBannerLayout>
