@@ -19,7 +19,8 @@ import { DAY_MS } from '@roamwell/domain/time';
 import { createOwner } from '@roamwell/test/support/accounts';
 import { startTestDevStack } from '@roamwell/test/support/devStack';
 import { createDog } from '@roamwell/test/support/records';
-import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
+import { getMiddayTimeZone } from '@roamwell/test/support/testClock';
+import { afterAll, beforeAll, expect, it, onTestFinished, vi } from 'vitest';
 import { WebSocket } from 'ws';
 
 import { DEMO_MEMBER, DEMO_OWNER } from './seed/demoData';
@@ -29,6 +30,8 @@ let stack: Awaited<ReturnType<typeof startTestDevStack>>;
 let owner;
 
 beforeAll(async () => {
+  // The seed takes the machine's time zone. Neither midnight nor the 08:00 health push may occur.
+  vi.stubEnv('TZ', getMiddayTimeZone());
   stack = await startTestDevStack();
   owner = await stack.signIn(DEMO_OWNER);
 });
@@ -52,11 +55,14 @@ it('seeds a household whose dogs move inside synced fences', async () => {
   await expect.poll(listSyncStates).toEqual(['synced', 'synced']);
   const isMovingInside = ({ status }) =>
     status.zoneState === 'inside' && status.lastFix.speedMps > 0.2;
-  for (const index of [0, 1]) {
-    await expect
-      .poll(async () => isMovingInside((await listDogs())[index]), { timeout: 50_000 })
-      .toBe(true);
-  }
+  // A simulated dog rests for up to 45 s.
+  await Promise.all(
+    [0, 1].map((index) =>
+      expect
+        .poll(async () => isMovingInside((await listDogs())[index]), { timeout: 90_000 })
+        .toBe(true),
+    ),
+  );
   const firstFixes = (await listDogs()).map(({ status }) => status.lastFix);
   const hasMoved = ({ status }, index) => computeDistanceM(status.lastFix, firstFixes[index]) > 0;
   await expect.poll(async () => (await listDogs()).map(hasMoved)).toEqual([true, true]);
@@ -87,7 +93,7 @@ it('syncs the seeded beacon, and reports its battery level and feedback', async 
 
   await runAction(collarId, 'runToBeacon');
   await expect
-    .poll(listFeedback, { timeout: 30_000 })
+    .poll(listFeedback)
     .toContainEqual(expect.objectContaining({ source: 'beacon', kind: 'tone' }));
   await runAction(collarId, 'returnHome');
 });

@@ -14,7 +14,7 @@ import { incidentEndpoints } from '@roamwell/contracts/incidents';
 import { pauseEndpoints } from '@roamwell/contracts/pauses';
 import { getHouseholdTopic } from '@roamwell/contracts/topics';
 import { sql } from 'kysely';
-import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { afterEach, beforeEach, expect, test } from 'vitest';
 
 import { createInvite, createMember, createOwner, requestMagicToken } from './support/accounts';
 import { RAISED_REST_PLANS } from './support/activityPlans';
@@ -110,16 +110,13 @@ test('purges a long history after its dog, whose id cannot be reused meanwhile',
   await storeTrack(server, dog, '2026-06-01', samples);
   await storeTrack(server, otherDog, '2026-06-01', samples.slice(0, 1));
 
-  await owner.call(dogEndpoints.deleteDog, { params: dog });
   await db.transaction().execute(async (transaction) => {
-    // The sweep skips a locked purge.
-    await sql`SELECT FROM fix_purges FOR UPDATE`.execute(transaction);
+    // The purge cannot finish while the newest fix is locked.
+    await sql`SELECT FROM fixes ORDER BY ts DESC LIMIT 1 FOR UPDATE`.execute(transaction);
+    await owner.call(dogEndpoints.deleteDog, { params: dog });
     await expect(createDog(owner, { id: dog.id })).rejects.toThrow('404');
   });
-  await vi.waitFor(async () => expect(await findTablesContaining(server, [dog.id])).toEqual([]), {
-    timeout: 20_000,
-    interval: 250,
-  });
+  await expect.poll(() => findTablesContaining(server, [dog.id]), { interval: 250 }).toEqual([]);
   expect(await db.selectFrom('fixes').select('dogId').execute()).toEqual([{ dogId: otherDog.id }]);
 });
 
@@ -150,15 +147,9 @@ test("deleting an owner's account leaves no row, closes connections and frees th
   expect((await deleteAccount(owner)).status).toBe(204);
 
   await Promise.all(connections.map(({ closed }) => closed));
-  await vi.waitFor(
-    () =>
-      expect(collar.downlinkMessages.at(-1)).toMatchObject({
-        type: 'config',
-        fences: [],
-        beacons: [],
-      }),
-    10_000,
-  );
+  await expect
+    .poll(() => collar.downlinkMessages.at(-1))
+    .toMatchObject({ type: 'config', fences: [], beacons: [] });
   expect(
     await findTablesContaining(server, [
       owner.user.id,

@@ -31,7 +31,7 @@ it('serves from the bundle, and shuts down on a SIGTERM to npm start', async () 
   });
   let output = '';
   npm.stdout.on('data', (chunk) => (output += chunk));
-  await expect.poll(() => output, { timeout: 30_000 }).toContain('Server listening');
+  await expect.poll(() => output).toContain('Server listening');
   const healthUrl = `${/http:\/\/[\d.:]+/.exec(output)[0]}/healthz`;
   expect((await fetch(healthUrl)).status).toBe(200);
 

@@ -40,7 +40,7 @@ export function addAccountHandlers({ setHandler }: Router, tables: Tables): void
       id: randomUUID(),
       mutedAlertKinds: [],
       hasPassword: password !== null,
-      createdAt: new Date().toISOString(),
+      createdAt: tables.clock.getNow().toISOString(),
     };
     const row = { user, password, isEmailVerified: password === null };
     tables.users.push(row);

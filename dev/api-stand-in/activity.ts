@@ -28,10 +28,15 @@ import {
 import type { Router } from './router';
 import { requireRecord, type Tables } from './tables';
 
-type DogSamples = { samples: Tables['activitySamples']; timeZone: string; today: string };
+type DogSamples = {
+  samples: Tables['activitySamples'];
+  timeZone: string;
+  now: Date;
+  today: string;
+};
 
 export function summarizeDays(
-  { samples, timeZone }: DogSamples,
+  { samples, timeZone, now }: DogSamples,
   endDate: string,
   dayCount: number,
 ): { series: MinuteSeries; days: DaySummary[] } {
@@ -43,28 +48,29 @@ export function summarizeDays(
     series.states[index] = getStateCode(state);
     series.steps[index] = steps;
   }
-  return { series, days: localDays.map((day) => summarizeDay(series, day, Date.now())) };
+  return { series, days: localDays.map((day) => summarizeDay(series, day, now.getTime())) };
 }
 
 export function requireDogSamples(tables: Tables, userId: string, dogId: string): DogSamples {
   const { householdId } = requireRecord(tables, 'dogs', userId, dogId, 'member');
   const { timeZone } = tables.households.find(({ id }) => id === householdId)!;
   const samples = tables.activitySamples.filter((sample) => sample.dogId === dogId);
-  return { samples, timeZone, today: getLocalDate(new Date(), timeZone) };
+  const now = tables.clock.getNow();
+  return { samples, timeZone, now, today: getLocalDate(now, timeZone) };
 }
 
 /** There is no daily job here, so there are no reminders or markers. */
 export function addActivityHandlers({ setHandler }: Router, tables: Tables): void {
   setHandler(activityEndpoints.getActivity, ({ userId, params, query: { range, date } }) => {
     const dogSamples = requireDogSamples(tables, userId, params.id);
-    const { samples, timeZone, today } = dogSamples;
+    const { samples, timeZone, now, today } = dogSamples;
     const dayCount = RANGE_DAY_COUNTS[range];
     const endDay = getLocalDay(date ?? today, timeZone);
     const { series, days: previousDays } = summarizeDays(dogSamples, endDay.date, 2 * dayCount);
     const days = previousDays.splice(dayCount);
     const lastDate = addDays(today, -1);
     const history = { ...summarizeDays(dogSamples, lastDate, WINDOW_DAY_COUNT), reminders: [] };
-    const endMinute = Math.min(endDay.endMinute, getEpochMinute(Date.now()));
+    const endMinute = Math.min(endDay.endMinute, getEpochMinute(now.getTime()));
     const isDay = range === 'day';
     const status = computeBaseline(history.days, lastDate);
     return {
@@ -93,18 +99,18 @@ export function addActivityHandlers({ setHandler }: Router, tables: Tables): voi
 
   setHandler(activityEndpoints.getHealthOverview, ({ userId, params }) => {
     const dogSamples = requireDogSamples(tables, userId, params.id);
-    const { timeZone } = dogSamples;
+    const { timeZone, now } = dogSamples;
     const { series, days } = summarizeDays(dogSamples, dogSamples.today, WINDOW_DAY_COUNT + 1);
     const [{ date: lastDate }, today] = days.slice(-2);
     const baselineDays = selectBaselineDays(days, lastDate).map(({ date }) =>
       getLocalDay(date, timeZone),
     );
-    const usualSoFar = computeUsualSoFar(series, baselineDays, timeZone, Date.now());
+    const usualSoFar = computeUsualSoFar(series, baselineDays, timeZone, now.getTime());
     const status = computeBaseline(days, lastDate);
     return {
       ...status,
       usualDay: status.baseline,
-      asOf: new Date().toISOString(),
+      asOf: now.toISOString(),
       timeZone,
       today,
       usualSoFar,

@@ -29,7 +29,7 @@ export function addAdviceHandlers({ setHandler }: Router, tables: Tables): void 
       userId,
       role: 'user',
       text: question,
-      ts: new Date().toISOString(),
+      ts: tables.clock.getNow().toISOString(),
       planKind: null,
       source: null,
     };

@@ -14,7 +14,7 @@ import { requireRecord, type Tables } from './tables';
 export function addCommandHandlers({ setHandler }: Router, tables: Tables): void {
   setHandler(commandEndpoints.createCommand, ({ userId, body }) => {
     requireRecord(tables, 'dogs', userId, body.dogId, getRequiredRole(body.kind));
-    const nowMs = Date.now();
+    const nowMs = tables.clock.getNow().getTime();
     const { status, failureReason, revision } = createCommandProgress(nowMs);
     const command: Command = {
       ...body,

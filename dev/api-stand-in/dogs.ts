@@ -30,7 +30,7 @@ export function addDogHandlers({ setHandler }: Router, tables: Tables): void {
       fenceFeedback: DEFAULT_FENCE_FEEDBACK,
       dangerModeEnabled: true,
       vetPhone: null,
-      createdAt: new Date().toISOString(),
+      createdAt: tables.clock.getNow().toISOString(),
       status: buildDogStatus(createDogState()),
     };
     tables.dogs.push(dog);

@@ -11,6 +11,8 @@ import {
 } from '@roamwell/contracts/endpoint';
 import { SERVER_TIME_HEADER } from '@roamwell/contracts/service';
 
+import type { Tables } from './tables';
+
 type Handler<E extends Endpoint> = (
   request: EndpointRequest<E> & { userId: string; token: string },
 ) => EndpointResponse<E>;
@@ -28,7 +30,7 @@ function parseInput(schema: Endpoint['body'], input: unknown): unknown {
   throw new InvalidInputError(message, { field: path[0]?.toString() });
 }
 
-export function createRouter(userIdsByToken: Map<string, string>): Router {
+export function createRouter({ clock, userIdsByToken }: Tables): Router {
   const handlers = new Map<Endpoint, (request: never) => unknown>();
 
   async function dispatchRequest(
@@ -60,7 +62,7 @@ export function createRouter(userIdsByToken: Map<string, string>): Router {
       );
       response.writeHead(status, {
         'content-type': 'application/json',
-        [SERVER_TIME_HEADER]: Date.now(),
+        [SERVER_TIME_HEADER]: clock.getNow().getTime(),
       });
       response.end(JSON.stringify(body));
     },

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
+import { type Clock, systemClock } from '@roamwell/api/core/clock';
 import type { Collar } from '@roamwell/contracts/collars';
 import { formatSerial, SERIAL_SYMBOL_COUNT } from '@roamwell/contracts/collarSerials';
 
@@ -25,9 +26,9 @@ export type ApiStandIn = Pick<Router, 'setHandler'> & {
 };
 
 /** The HTTP API on in-memory tables, with no database, broker or timers, for the app's tests. */
-export async function startApiStandIn(): Promise<ApiStandIn> {
-  const tables = new Tables();
-  const router = createRouter(tables.userIdsByToken);
+export async function startApiStandIn(clock: Clock = systemClock): Promise<ApiStandIn> {
+  const tables = new Tables(clock);
+  const router = createRouter(tables);
   addAccountHandlers(router, tables);
   addDogHandlers(router, tables);
   addFenceHandlers(router, tables);

@@ -1,3 +1,4 @@
+import type { Clock } from '@roamwell/api/core/clock';
 import { ForbiddenError, NotFoundError } from '@roamwell/api/core/errors';
 import type { User } from '@roamwell/contracts/accounts';
 import type { AiMessage } from '@roamwell/contracts/advice';
@@ -27,6 +28,8 @@ export class Tables {
   alerts: Alert[] = [];
   aiMessages: AiMessage[] = [];
   activitySamples: (ActivitySample & { dogId: string })[] = [];
+
+  constructor(readonly clock: Clock) {}
 }
 
 export function listHouseholds({ households }: Tables, userId: string): HouseholdRecord[] {

@@ -202,7 +202,7 @@ test("keeps every household's countdown across restarts and offline, on a wrong 
   const otherOwner = await createOwner(server);
   const otherDog = await createFencedDog(server, otherOwner, 'Juniper');
   await insertMembership(server.context.db, otherOwner.householdId, owner.user.id);
-  await page.clock.install({ time: Date.now() + 180 * MINUTE_MS });
+  await page.clock.install({ time: server.clock.getNow().getTime() + 180 * MINUTE_MS });
   await openApp(page, owner, '/more');
   await collar.sendDanger();
   await expect(getBanner(page)).toContainText(/9:\d\d/);

@@ -11,7 +11,7 @@ import { connectApp } from '../support/mqttClients';
 import { createStarRing } from '../support/rings';
 import { startTestServer } from '../support/testServer';
 import { createTrackedDog } from '../support/trackedDog';
-import { ALERT_KINDS, POLL_OPTIONS, startFleet } from './support/fleet';
+import { ALERT_KINDS, startFleet } from './support/fleet';
 
 const REQUEST_POOL_SIZE = 10;
 
@@ -87,7 +87,7 @@ test('a long lock on one dog delays only that dog, even when its requests fill t
     );
     return rowCount;
   };
-  await expect.poll(countLockWaits, POLL_OPTIONS).toBe(REQUEST_POOL_SIZE);
+  await expect.poll(countLockWaits).toBe(REQUEST_POOL_SIZE);
 
   fleet.bufferAlertCauses();
   await fleet.waitForProgress();
@@ -118,12 +118,11 @@ test("a long lock on one dog blocks neither another dog's deadline nor a shutdow
 test('a flooding collar is throttled without loss while the others continue', async () => {
   const [floodingDog, fleet] = [await createTrackedDog(server), await startFleet(server)];
   const burstCount = BURST_BYTES / MAX_UPLINK_BYTES;
-  // At the refill rate, the excess takes longer than the test's timeout.
+  // The throttle refills by the server's clock.
+  onTestFinished(server.clock.stopTime());
   const fixes = buildFixes(burstCount + 32);
   const { acknowledgedFixes, finished } = startFlood(floodingDog, fixes);
-  await expect
-    .poll(() => acknowledgedFixes.length, POLL_OPTIONS)
-    .toBeGreaterThanOrEqual(burstCount);
+  await expect.poll(() => acknowledgedFixes.length).toBeGreaterThanOrEqual(burstCount);
 
   fleet.bufferAlertCauses();
   await fleet.verifyDelivery(() => server.sentMail);

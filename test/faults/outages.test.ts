@@ -8,7 +8,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { getPosition } from '../support/coordinates';
 import { startTestServer } from '../support/testServer';
 import { createTrackedDog } from '../support/trackedDog';
-import { ALERT_KINDS, POLL_OPTIONS, startFleet } from './support/fleet';
+import { ALERT_KINDS, startFleet } from './support/fleet';
 import { ALERT_COMMITTED, ALERT_WRITTEN, createProxiedDatabase } from './support/proxiedDatabase';
 import { startTcpProxy } from './support/tcpProxy';
 
@@ -90,11 +90,11 @@ test('an SMTP outage delays no push, and each e-mail is sent once afterwards', a
 
   fleet.bufferAlertCauses();
   await expect
-    .poll(() => listPushedKinds(server, fleet), POLL_OPTIONS)
+    .poll(() => listPushedKinds(server, fleet))
     .toEqual(fleet.dogs.map(() => ALERT_KINDS));
   server.clock.advanceTime(15_000);
   await expect
-    .poll(() => new Set(logWarning.mock.calls.map(([{ alertId }]) => alertId)).size, POLL_OPTIONS)
+    .poll(() => new Set(logWarning.mock.calls.map(([{ alertId }]) => alertId)).size)
     .toBe(fleet.dogs.length * ALERT_KINDS.length);
   expect(smtpSink.listMessages()).toEqual([]);
   smtpProxy.setMode('forwarding');

@@ -14,7 +14,7 @@ afterAll(async () => {
   await Promise.all([smtpSink.close(), database.close()]);
 });
 
-test('kill -9 between the commit of an alert and its PUBACK', { timeout: 120_000 }, async () => {
+test('kill -9 between the commit of an alert and its PUBACK', async () => {
   const fleet = await startFleet(server);
   // Withholding the reply to COMMIT keeps the server at that point until the signal arrives.
   const committed = database.setModeAfter(ALERT_COMMITTED, 'stalled');
@@ -29,7 +29,7 @@ test('kill -9 between the commit of an alert and its PUBACK', { timeout: 120_000
   await fleet.verifyDelivery(smtpSink.listMessages);
 });
 
-test('SIGTERM during the transaction of an alert exits with 0', { timeout: 120_000 }, async () => {
+test('SIGTERM during the transaction of an alert exits with 0', async () => {
   const fleet = await startFleet(server);
   const written = database.setModeAfter(ALERT_WRITTEN, 'forwarding');
   fleet.bufferAlertCauses();

@@ -11,7 +11,6 @@ const COLLAR_COUNT = 6;
 const SEND_INTERVAL_MS = 10;
 const RECONNECT_DELAY_MS = 100;
 export const ALERT_KINDS = ['danger', 'fenceExit', 'lowBattery'];
-export const POLL_OPTIONS = { timeout: 40_000 };
 
 /** Runs a collar as the protocol requires: it sends each message again until its PUBACK. */
 async function startCollar(server, signal) {
@@ -75,7 +74,7 @@ export async function startFleet(server) {
     const expectedCounts = dogs.map((dog) => dog.acknowledgedFixTimes.length + 5);
     const hasProgressed = () =>
       dogs.every((dog, index) => dog.acknowledgedFixTimes.length >= expectedCounts[index]);
-    await expect.poll(hasProgressed, POLL_OPTIONS).toBe(true);
+    await expect.poll(hasProgressed).toBe(true);
   }
 
   /** Ends every delay, backoff and lease, and returns the notifications that are left. */
@@ -100,7 +99,7 @@ export async function startFleet(server) {
       await waitForProgress();
       controller.abort();
       await Promise.all(dogs.map(({ stopped }) => stopped));
-      await expect.poll(expediteNotifications, { ...POLL_OPTIONS, interval: 200 }).toEqual([]);
+      await expect.poll(expediteNotifications, { interval: 200 }).toEqual([]);
       for (const { owner, acknowledgedFixTimes, listFixes, listAlertKinds } of dogs) {
         expect((await listFixes()).map(({ ts }) => ts)).toEqual(acknowledgedFixTimes);
         expect(await listAlertKinds()).toEqual(ALERT_KINDS);

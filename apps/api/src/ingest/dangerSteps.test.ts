@@ -138,7 +138,7 @@ describe('timers', () => {
     expect((await getStatus()).displayState).toBe('danger');
 
     await server.restart(() => server.clock.advanceTime(480_000));
-    await expect.poll(async () => (await getStatus()).danger, { timeout: 5000 }).toBeNull();
+    await expect.poll(async () => (await getStatus()).danger).toBeNull();
     expect((await listAlerts())[0].title).toBe('Still outside: Biscuit');
     await expect.poll(() => listQueuedPushes(owner)).toEqual([]);
     expect(listPushes(owner).map(({ kind }) => kind)).toEqual(['danger', 'danger', 'fenceExit']);
@@ -157,7 +157,7 @@ describe('timers', () => {
     await expect.poll(() => listPushes(member)).toHaveLength(1);
     await member.call(endpoint, { params: { id: getId(listPushes(member)[0]) } });
     server.clock.advanceTime(120_000);
-    await expect.poll(() => listQueuedPushes(owner), { timeout: 5000 }).toEqual([]);
+    await expect.poll(() => listQueuedPushes(owner)).toEqual([]);
     expect([listPushes(owner).length, listPushes(member).length]).toEqual([1, 1]);
   });
 });

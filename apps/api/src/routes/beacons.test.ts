@@ -8,9 +8,9 @@ import { createPairedDog, getDog } from '@roamwell/test/support/records';
 import { startTestServer } from '@roamwell/test/support/testServer';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 
-// A stopped clock, so that no config is resent during a test.
-const now = new Date();
-const server = await startTestServer({}, { clock: { getNow: () => now } });
+const server = await startTestServer();
+// No config is resent during a test.
+server.clock.stopTime();
 afterAll(() => server.close());
 
 let owner;

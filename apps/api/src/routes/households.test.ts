@@ -22,6 +22,7 @@ import { createTrackedDog, getTimestamp } from '@roamwell/test/support/trackedDo
 import { afterAll, expect, test, vi } from 'vitest';
 
 const server = await startTestServer();
+server.clock.stopTime();
 afterAll(() => server.close());
 
 const acceptInvite = (account, inviteCode) =>
@@ -115,7 +116,7 @@ test.each([
     const connection = await connectApp(server, member, topics);
     await collar.sendFix(getPosition(50, 50));
     await createAlert(server, dog, LOW_BATTERY);
-    await vi.waitFor(() => expect(connection.getMessages(pushTopic)).toHaveLength(1), 10_000);
+    await expect.poll(() => connection.getMessages(pushTopic)).toHaveLength(1);
     expect(connection.getMessages(getFixTopic(dog.collarId))).toHaveLength(1);
     const earlierMessages = topics.flatMap(connection.getMessages);
 
@@ -123,7 +124,7 @@ test.each([
     await collar.sendFix(getPosition(500, 50));
     server.clock.advanceTime(15_000);
 
-    await vi.waitFor(() => expect(listMail(owner)).toHaveLength(2), 10_000);
+    await expect.poll(() => listMail(owner)).toHaveLength(2);
     await connection.closed;
     expect(topics.flatMap(connection.getMessages)).toEqual(earlierMessages);
     expect(listMail(member)).toEqual([]);

@@ -17,6 +17,7 @@ import { startTestServer } from '@roamwell/test/support/testServer';
 import { afterAll, expect, test, vi } from 'vitest';
 
 const server = await startTestServer();
+server.clock.stopTime();
 const anonymous = createApiClient(server.baseUrl);
 afterAll(() => server.close());
 
@@ -71,14 +72,14 @@ test('replies alike for every address while SMTP is down, and sends once it is b
   const response = await requestLink(` ${user.email.toUpperCase()} `);
   expect(response).toEqual({ status: 202, body: undefined });
   expect(await requestLink('unknown@roamwell.test')).toEqual(response);
-  await vi.waitFor(() => expect(sendMail).toHaveBeenCalledTimes(2), 10_000);
+  await expect.poll(() => sendMail).toHaveBeenCalledTimes(2);
   sendMail.mockRestore();
 
-  const mail = await vi.waitUntil(() => {
-    server.clock.advanceTime(2000);
-    return server.sentMail.find(({ to }) => to === user.email);
-  }, 10_000);
-  expect((await redeemToken(/#token=(\S+)/.exec(mail.text)[1])).status).toBe(200);
+  // The shutdown waits until both retries are scheduled.
+  await server.restart(() => server.clock.advanceTime(10_000));
+  const findMail = () => server.sentMail.find(({ to }) => to === user.email);
+  await expect.poll(findMail).toBeDefined();
+  expect((await redeemToken(/#token=(\S+)/.exec(findMail().text)[1])).status).toBe(200);
 });
 
 test('sends one address at most 10 open links', async () => {

@@ -4,9 +4,10 @@ import { createMember, createOwner } from '@roamwell/test/support/accounts';
 import { createAlert, LOW_BATTERY } from '@roamwell/test/support/alerts';
 import { createDog } from '@roamwell/test/support/records';
 import { startTestServer } from '@roamwell/test/support/testServer';
-import { afterAll, expect, test, vi } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 
 const server = await startTestServer();
+server.clock.stopTime();
 afterAll(() => server.close());
 
 const muteAlerts = (account, mutedAlertKinds) =>
@@ -15,7 +16,7 @@ const muteAlerts = (account, mutedAlertKinds) =>
 /** Waits for an empty outbox, then counts what reached `account`. */
 async function countDeliveries({ user, call }) {
   const outbox = server.context.db.selectFrom('notifications').select('id');
-  await vi.waitFor(async () => expect(await outbox.execute()).toEqual([]), 10_000);
+  await expect.poll(() => outbox.execute()).toEqual([]);
   return {
     pushCount: server.sentPushes.filter(({ userId }) => userId === user.id).length,
     mailCount: server.sentMail.filter(({ to }) => to === user.email).length,

@@ -1,15 +1,10 @@
 import { placeEndpoints } from '@roamwell/contracts/places';
 import { createOwner } from '@roamwell/test/support/accounts';
 import { startTestServer } from '@roamwell/test/support/testServer';
-import { afterAll, beforeAll, expect, test } from 'vitest';
-
-import { loadGazetteer } from '../integrations/gazetteer/loadGazetteer';
-
-const LOAD_TIMEOUT_MS = 120_000;
+import { afterAll, expect, test } from 'vitest';
 
 const server = await startTestServer();
 const owner = await createOwner(server);
-beforeAll(() => loadGazetteer(), LOAD_TIMEOUT_MS);
 afterAll(() => server.close());
 
 async function searchPlaces(query, origin = {}) {

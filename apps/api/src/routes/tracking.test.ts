@@ -15,7 +15,7 @@ afterAll(() => server.close());
 /** Inserts fixes from the day before `date` to the day after it. */
 function insertFixSeries(dog, date, interval) {
   return sql`
-    INSERT INTO fixes SELECT ${dog.id}, ts, ${dog.collarId}, 44.5, -93.2, 5, 1
+    INSERT INTO fixes SELECT ${dog.id}, ts AT TIME ZONE 'UTC', ${dog.collarId}, 44.5, -93.2, 5, 1
     FROM generate_series(${date}::date - interval '15 h', ${date}::date + interval '39 h', ${interval}) AS ts
   `.execute(server.context.db);
 }

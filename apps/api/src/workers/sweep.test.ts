@@ -88,7 +88,9 @@ test('concurrent sweeps apply a deadline once', async () => {
   const { listAlertKinds } = await createInsideDog();
   server.clock.advanceTime(10 * MINUTE_MS);
   await Promise.all(Array.from({ length: 4 }, () => applyDogDeadlines(server.context, 0)));
-  expect(await listAlertKinds()).toEqual(['offline']);
+
+  // The server's own sweep may hold the dog's lock.
+  await expect.poll(listAlertKinds).toEqual(['offline']);
 });
 
 test('a fix leaves the indexed deadline unchanged, and the sweep moves it without an alert', async () => {

@@ -73,5 +73,6 @@ test('the cells of a track without gaps sum to its duration, at any extent', () 
       const totalMs = computeHeatCells(track).reduce((sum, cell) => sum + cell.durationMs, 0);
       expect(totalMs).toBe(track.at(-1).timeMs - track[0].timeMs);
     }),
+    { seed: 1 },
   );
 });

@@ -11,5 +11,6 @@ test('formats like toISOString, within a minute and across minutes', () => {
       for (const timeMs of offsetTenthsMs.map((offset) => startMs + offset / 10))
         expect(formatTimestamp(timeMs)).toBe(new Date(timeMs).toISOString());
     }),
+    { seed: 1 },
   );
 });

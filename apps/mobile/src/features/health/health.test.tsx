@@ -6,6 +6,7 @@ import {
   RAISED_REST_PLANS,
   repeatPlan,
 } from '@roamwell/test/support/activityPlans';
+import { createTestClock } from '@roamwell/test/support/testClock';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
@@ -21,8 +22,8 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 /** Biscuit has 14 days whose last two have 40% more rest, and Juniper has 6 days. */
 async function createScenario() {
-  const { api, owner, member, addDog } = await createHousehold();
-  const today = new Date().toISOString().slice(0, 10);
+  const { api, owner, member, addDog } = await createHousehold(createTestClock());
+  const today = api.tables.clock.getNow().toISOString().slice(0, 10);
   for (const [name, plans] of Object.entries({
     Biscuit: RAISED_REST_PLANS,
     Juniper: repeatPlan(6),

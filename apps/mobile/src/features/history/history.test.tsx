@@ -1,5 +1,6 @@
 import { placeEndpoints } from '@roamwell/contracts/places';
 import { getPosition } from '@roamwell/test/support/coordinates';
+import { createTestClock } from '@roamwell/test/support/testClock';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import GoogleMap, { MapMarker, Polygon, Polyline } from 'react-native-maps';
 
@@ -27,9 +28,9 @@ async function layOutMap(containerTestId) {
 }
 
 test("a member plays back yesterday's track, which breaks at a gap", async () => {
-  const { api, member, addDog } = await createHousehold();
+  const { api, member, addDog } = await createHousehold(createTestClock());
   const { id, collarId } = await addDog();
-  const startMs = new Date().setUTCHours(-12, 0, 0, 0);
+  const startMs = api.tables.clock.getNow().setUTCHours(-12, 0, 0, 0);
   for (const [timeS, eastM] of [
     [0, 0],
     [50, 20],
