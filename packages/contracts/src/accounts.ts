@@ -5,6 +5,7 @@ import {
   createBoundedArraySchema,
   createLineSchema,
   idSchema,
+  normalizeIdentifier,
   normalizeLine,
   timestampSchema,
 } from './common';
@@ -20,7 +21,7 @@ export type Units = z.infer<typeof unitsSchema>;
 
 export const emailSchema = z
   .string('Enter your e-mail address')
-  .overwrite(normalizeLine)
+  .overwrite(normalizeIdentifier)
   .toLowerCase()
   .min(1, 'Enter your e-mail address')
   .max(254, { error: 'That e-mail address is too long', abort: true })

@@ -3,10 +3,10 @@ import { z } from 'zod';
 import {
   createLineSchema,
   createListSchema,
+  createTextSchema,
   householdScopeSchema,
   idParamsSchema,
   idSchema,
-  normalizeText,
   pageQuerySchema,
   timestampSchema,
 } from './common';
@@ -21,14 +21,6 @@ export const planKindSchema = z.enum(
   'Choose training, nutrition or condition',
 );
 export type PlanKind = z.infer<typeof planKindSchema>;
-
-function createTextSchema(maxLength: number, requiredMessage: string): z.ZodString {
-  return z
-    .string(requiredMessage)
-    .overwrite(normalizeText)
-    .min(1, requiredMessage)
-    .max(maxLength, `Use ${maxLength} characters or fewer`);
-}
 
 export const questionSchema = createTextSchema(MAX_QUESTION_LENGTH, 'Type a question');
 

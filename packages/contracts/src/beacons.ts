@@ -7,6 +7,7 @@ import {
   householdScopeSchema,
   idParamsSchema,
   idSchema,
+  normalizeIdentifier,
 } from './common';
 import type { Endpoint } from './endpoint';
 
@@ -14,12 +15,12 @@ export const MIN_BEACON_RADIUS_M = 1;
 export const MAX_BEACON_RADIUS_M = 30;
 const RADIUS_MESSAGE = `Choose a radius from ${MIN_BEACON_RADIUS_M} to ${MAX_BEACON_RADIUS_M} m, in whole meters`;
 const MISSING_SERIAL_MESSAGE = 'Enter the serial number printed on the beacon';
-/** Whitespace, dashes, invisible paste artifacts, and other punctuation that groups digits. */
-const SERIAL_SEPARATORS = /[\s\u00AD\u200B-\u2015\u2212_.:-]/g;
+/** Whitespace, joiners, dashes, and other punctuation that groups digits. */
+const SERIAL_SEPARATORS = /[\s\u200C-\u2015\u2212_.:-]/g;
 
 export const beaconSerialSchema = z
   .string(MISSING_SERIAL_MESSAGE)
-  .overwrite((text) => text.normalize('NFKC').replace(SERIAL_SEPARATORS, '').toUpperCase())
+  .overwrite((text) => normalizeIdentifier(text).replace(SERIAL_SEPARATORS, '').toUpperCase())
   .min(1, MISSING_SERIAL_MESSAGE)
   .regex(/^[0-9A-Z]{4,32}$/, 'A beacon serial number has 4 to 32 letters and digits');
 

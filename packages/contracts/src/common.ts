@@ -52,22 +52,42 @@ export function createBoundedArraySchema<Item extends z.ZodType>(
   ) as z.ZodType<z.output<Item>[], z.input<Item>[]>;
 }
 
-/** NUL and unpaired surrogates, which PostgreSQL cannot store, and invisible paste artifacts. */
-const UNSTORABLE_CHARACTERS = /[\0\u200B\uFEFF\uD800-\uDFFF]/gu;
+/** Unpaired surrogates, and control characters other than whitespace. PostgreSQL cannot store NUL. */
+const UNPRINTABLE_PATTERN = /[\0-\x08\x0E-\x1F\x7F-\x9F\uD800-\uDFFF]/gu;
+/** Contact apps and web pages add these to copied text. Joiners stay, since emoji need them. */
+const INVISIBLE_PATTERN = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
 
 export function normalizeText(text: string): string {
-  return text.replace(UNSTORABLE_CHARACTERS, '').replace(/\r\n?/g, '\n').normalize().trim();
+  return text
+    .replace(UNPRINTABLE_PATTERN, '')
+    .replace(INVISIBLE_PATTERN, '')
+    .replace(/\r\n?/g, '\n')
+    .normalize()
+    .trim();
 }
 
 export function normalizeLine(text: string): string {
   return normalizeText(text).replace(/\s+/g, ' ');
 }
 
-/** One line of typed text. It is required when `requiredMessage` is given. */
-export function createLineSchema(maxLength: number, requiredMessage?: string): z.ZodString {
-  const lineSchema = z
+/** For an address or a serial number, where a full-width character stands for the ASCII one. */
+export function normalizeIdentifier(text: string): string {
+  return normalizeLine(text.normalize('NFKC'));
+}
+
+/** Typed text. It is required when `requiredMessage` is given. */
+export function createTextSchema(
+  maxLength: number,
+  requiredMessage?: string,
+  normalizeValue = normalizeText,
+): z.ZodString {
+  const textSchema = z
     .string(requiredMessage)
-    .overwrite(normalizeLine)
+    .overwrite(normalizeValue)
     .max(maxLength, `Use ${maxLength} characters or fewer`);
-  return requiredMessage ? lineSchema.min(1, requiredMessage) : lineSchema;
+  return requiredMessage ? textSchema.min(1, requiredMessage) : textSchema;
+}
+
+export function createLineSchema(maxLength: number, requiredMessage?: string): z.ZodString {
+  return createTextSchema(maxLength, requiredMessage, normalizeLine);
 }

@@ -2,10 +2,10 @@ import { z } from 'zod';
 
 import {
   createListSchema,
+  createTextSchema,
   dateSchema,
   idParamsSchema,
   idSchema,
-  normalizeText,
   timestampSchema,
 } from './common';
 import { dogProfileSchema } from './dogs';
@@ -15,11 +15,7 @@ const MAX_NOTE_LENGTH = 2000;
 
 export const noteContentSchema = z.object({
   date: dateSchema,
-  text: z
-    .string('Write a note')
-    .overwrite(normalizeText)
-    .min(1, 'Write a note')
-    .max(MAX_NOTE_LENGTH, `Use ${MAX_NOTE_LENGTH} characters or fewer`),
+  text: createTextSchema(MAX_NOTE_LENGTH, 'Write a note'),
 });
 export type NoteContent = z.infer<typeof noteContentSchema>;
 

@@ -4,9 +4,9 @@ import { commandSchema } from './commands';
 import {
   createBoundedArraySchema,
   createListSchema,
+  createTextSchema,
   idParamsSchema,
   idSchema,
-  normalizeText,
   timestampSchema,
 } from './common';
 import { dogSchema } from './dogs';
@@ -149,10 +149,7 @@ export type IncidentCluster = z.infer<typeof incidentClusterSchema>;
 export const incidentReviewSchema = z
   .object({
     cause: incidentCauseSchema.nullable(),
-    note: z
-      .string()
-      .overwrite(normalizeText)
-      .max(MAX_INCIDENT_NOTE_LENGTH, `Use ${MAX_INCIDENT_NOTE_LENGTH} characters or fewer`),
+    note: createTextSchema(MAX_INCIDENT_NOTE_LENGTH),
     injurySigns: createBoundedArraySchema(injurySignSchema).overwrite((signs) => [
       ...new Set(signs),
     ]),

@@ -1,18 +1,15 @@
 import { z } from 'zod';
 
-import { normalizeLine } from './common';
+import { normalizeIdentifier } from './common';
 
 const MAX_PHONE_LENGTH = 40;
 /** From a short code up to the 15 digits of E.164 behind an international prefix. */
 const DIAL_STRING_PATTERN = /^\+?\d{3,18}(,\d{1,6})?$/;
 const EXTENSION_PATTERN = /[\s,;]*(?:ext(?:ension)?\.?|x|#|,|;)\s*(\d+)$/i;
 const SEPARATOR_PATTERN = /[\s()./\u2010-\u2015\u2212-]/g;
-/** Contact apps wrap a copied number in bidirectional formatting characters. */
-const BIDI_CONTROL_PATTERN = /[\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
 
 function normalizePhoneNumber(text: string): string {
-  const line = normalizeLine(text.normalize('NFKC').replace(BIDI_CONTROL_PATTERN, ''));
-  return line.replace(/^(?:tel|phone)[.:\s]+/i, '');
+  return normalizeIdentifier(text).replace(/^(?:tel|phone)[.:\s]+/i, '');
 }
 
 function buildDialString(phoneNumber: string): string {

@@ -1,6 +1,11 @@
 import type { ErrorBody } from '@roamwell/contracts/common';
 import { DATABASE_UNAVAILABLE_CODE } from '@roamwell/contracts/service';
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type {
+  FastifyError,
+  FastifyReply,
+  FastifyRequest,
+  FastifySchemaValidationError,
+} from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
@@ -23,13 +28,24 @@ function formatByteCount(byteCount: number): string {
   return kilobyteCount < 1024 ? `${kilobyteCount} KB` : `${kilobyteCount / 1024} MB`;
 }
 
+function convertValidationError(
+  { message, instancePath, params }: FastifySchemaValidationError,
+  { body }: FastifyRequest,
+): InvalidInputError {
+  const path = instancePath.split('/').slice(1);
+  const value = path.reduce((parent, key) => Object(parent)[key], body);
+  // The schema's own message names a range, which "12.5" appears to be within.
+  const isNumberAsText = params.expected === 'number' && typeof value === 'string';
+  return new InvalidInputError(
+    isNumberAsText ? `Send ${path.join('.')} as a number, not as text` : String(message),
+    { field: path[0] || undefined },
+  );
+}
+
 function convertError(error: FastifyError, request: FastifyRequest): RequestError {
   if (error instanceof RequestError) return error;
   if (hasZodFastifySchemaValidationErrors(error)) {
-    const [{ message, instancePath }] = error.validation;
-    return new InvalidInputError(String(message), {
-      field: instancePath.split('/')[1] || undefined,
-    });
+    return convertValidationError(error.validation[0], request);
   }
   const { statusCode = 500 } = error;
   if (statusCode === 413) {

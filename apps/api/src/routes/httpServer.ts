@@ -47,6 +47,12 @@ export async function createHttpServer(context: ServiceContext): Promise<Fastify
     if (!Number(headers['content-length']) && !headers['transfer-encoding'])
       delete headers['content-type'];
   });
+  // An empty query parameter counts as omitted. Coercion would read `lat=` as 0.
+  app.addHook<{ Querystring: Record<string, unknown> }>('preValidation', async ({ query }) => {
+    for (const name in query) {
+      if (query[name] === '') delete query[name];
+    }
+  });
 
   await app.register(helmet, {
     crossOriginResourcePolicy: { policy: 'cross-origin' },

@@ -62,6 +62,10 @@ test.each([
   expect((await searchPlaces('springfield', origin))[0].region).toBe(expectedRegion);
 });
 
+test('reads an empty lat and lng as no position', async () => {
+  expect(await searchPlaces('san', { lat: '', lng: '' })).toEqual(await searchPlaces('san'));
+});
+
 test('returns eight distinct places for one letter', async () => {
   const places = await searchPlaces('s');
   expect(new Set(places.map((place) => JSON.stringify(place))).size).toBe(8);
