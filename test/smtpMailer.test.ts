@@ -4,7 +4,7 @@ import { type AddressInfo, createServer } from 'node:net';
 import { systemClock } from '@roamwell/api/core/clock';
 import { createSmtpMailer } from '@roamwell/api/integrations/mailer';
 import { startSmtpSink } from '@roamwell/dev/stand-ins/smtpSink';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { createOwner } from './support/accounts';
 import { createAlert } from './support/alerts';
@@ -27,6 +27,25 @@ test("delivers an alert over SMTP, with the dog's name as text", async () => {
   await expect
     .poll(smtpSink.listMessages)
     .toMatchObject([{ to: owner.user.email, subject, text: expect.stringContaining(subject) }]);
+});
+
+test('repeats an e-mail whose send was not recorded under the same Message-ID', async () => {
+  const smtpSink = await startSmtpSink(systemClock);
+  onTestFinished(smtpSink.close);
+  const mailer = createSmtpMailer(smtpSink.url, MAIL_FROM);
+  const sendMail = vi.fn(mailer.sendMail).mockImplementationOnce(async (message) => {
+    await mailer.sendMail(message);
+    throw new Error('Connection closed before the reply to DATA');
+  });
+  const server = await startTestServer({}, { mailer: { sendMail } });
+  onTestFinished(server.close);
+  const owner = await createOwner(server);
+
+  const { id } = await createAlert(server, await createDog(owner));
+  server.clock.advanceTime(15_000);
+
+  const messageId = `<${id}.${owner.user.id}@127.0.0.1>`;
+  await expect.poll(smtpSink.listMessages).toMatchObject([{ messageId }, { messageId }]);
 });
 
 test('rejects a send that the SMTP server refuses', async () => {

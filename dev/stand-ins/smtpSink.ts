@@ -2,13 +2,14 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 
 import type { Clock } from '@roamwell/api/core/clock';
+import type { MailMessage } from '@roamwell/api/integrations/mailer';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
 const MAX_MESSAGE_COUNT = 50;
 const CLOSE_TIMEOUT_MS = 100;
 
-export type CapturedMail = { ts: string; to: string; subject: string; text: string };
+export type CapturedMail = MailMessage & { ts: string };
 
 export type SmtpSink = {
   url: string;
@@ -25,9 +26,9 @@ export async function startSmtpSink(clock: Clock): Promise<SmtpSink> {
     disableReverseLookup: true,
     closeTimeout: CLOSE_TIMEOUT_MS,
     onData(stream, { envelope }, callback) {
-      simpleParser(stream).then(({ subject = '', text = '' }) => {
+      simpleParser(stream).then(({ subject = '', text = '', messageId }) => {
         const to = envelope.rcptTo.map(({ address }) => address).join(', ');
-        const message = { ts: clock.getNow().toISOString(), to, subject, text };
+        const message = { ts: clock.getNow().toISOString(), to, subject, text, messageId };
         messages = [message, ...messages].slice(0, MAX_MESSAGE_COUNT);
         callback();
       }, callback);

@@ -6,7 +6,7 @@ import { formatLocalTime } from './alertKinds';
 /** The message has a link and no position, since e-mail is stored and forwarded outside our control. */
 export function buildAlertMail(
   alert: Alert,
-  { email, timeZone }: { email: string; timeZone: string },
+  { userId, email, timeZone }: { userId: string; email: string; timeZone: string },
   publicUrl: string,
   now: Date,
 ): MailMessage {
@@ -23,5 +23,11 @@ export function buildAlertMail(
       ? 'We sent this e-mail because you asked for a test alert in Settings.'
       : "We sent this e-mail because you hadn't opened this alert in the app.",
   ];
-  return { to: email, subject: alert.title, text: paragraphs.join('\n\n') };
+  return {
+    to: email,
+    subject: alert.title,
+    text: paragraphs.join('\n\n'),
+    // Equal on every attempt, so that a mail system can drop a send that a crash repeated.
+    messageId: `<${alert.id}.${userId}@${new URL(publicUrl).hostname}>`,
+  };
 }

@@ -67,6 +67,7 @@ test('e-mails a link after 15 s, only to the user whose devices did not confirm'
   expect(sendMail).toHaveBeenCalledWith({
     to: member.user.email,
     subject: 'Biscuit left Yard',
+    messageId: expect.stringContaining(member.user.id),
     text: [
       'Biscuit left Yard. Seen past the fence at 3:42 PM.',
       'Time: 3:42 PM',

@@ -91,7 +91,7 @@ beforeEach(() => {
   AppState.currentState = 'active';
 });
 
-test('announces Danger once, notifies on its own channel, and shows the repeat', async () => {
+test('announces Danger once, notifies on its own channel, and shows the repeat once', async () => {
   const { api, owner, dog, alert, createFixMessage } = await createScenario();
   renderApp(api, owner, '/more');
   await screen.findByLabelText('Possible danger: Biscuit. Open the incident');
@@ -102,7 +102,10 @@ test('announces Danger once, notifies on its own channel, and shows the repeat',
   expect(Haptics.notificationAsync).toHaveBeenCalledTimes(1);
   expect(screen.queryByText(alert.title)).toBeNull();
 
-  await publishMessage(getPushTopic(owner.user.id), { ...alert, isRepeat: true });
+  const repeatedAlert: Alert = { ...alert, isRepeat: true };
+  // A crash of the server can deliver each push twice.
+  for (const push of [repeatedAlert, repeatedAlert, alert])
+    await publishMessage(getPushTopic(owner.user.id), push);
   await screen.findByText(alert.title);
   expect(Haptics.notificationAsync).toHaveBeenCalledTimes(2);
   const request = {

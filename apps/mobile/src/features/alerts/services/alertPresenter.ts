@@ -12,25 +12,26 @@ import { localNotifications } from './localNotifications';
 import type { AlertHandler } from './localNotifications.types';
 
 const TOAST_DURATION_MS = 10_000;
-/** Covers a redelivery after an expired lease. A later push is a deliberate repeat. */
-const DUPLICATE_WINDOW_MS = 60_000;
 
-const presentationTimesMs = new Map<string, number>();
+const presentedAlertIds = new Set<string>();
+/** The alerts whose push with `isRepeat` was presented. */
+const repeatedAlertIds = new Set<string>();
 const toastSuppressors = new Set<(alert: Alert) => boolean>();
 let lastToast: { alert: Alert; priority: number; endMs: number } | undefined;
 
 onSessionEnd(() => {
-  presentationTimesMs.clear();
+  presentedAlertIds.clear();
+  repeatedAlertIds.clear();
   lastToast = undefined;
   void localNotifications.dismissAllAlerts();
 });
 
 export function recordPresentation(alertId: string): void {
-  presentationTimesMs.set(alertId, Date.now());
+  presentedAlertIds.add(alertId);
 }
 
 export function wasAlertPresented(alertId: string): boolean {
-  return presentationTimesMs.has(alertId);
+  return presentedAlertIds.has(alertId);
 }
 
 /** For a view that shows the alerts matching `isDisplayed` itself. Returns a function that undoes it. */
@@ -78,8 +79,8 @@ async function showNotification(alert: Alert): Promise<boolean> {
 
 /** Shows `alert`, and confirms its delivery only if the user can see it, since that delays the e-mail. */
 export async function presentAlert(alert: Alert, openAlert: AlertHandler): Promise<void> {
-  const elapsedMs = Date.now() - (presentationTimesMs.get(alert.id) ?? -Infinity);
-  if (elapsedMs < DUPLICATE_WINDOW_MS && !alert.isRepeat) return;
+  if ((alert.isRepeat ? repeatedAlertIds : presentedAlertIds).has(alert.id)) return;
+  if (alert.isRepeat) repeatedAlertIds.add(alert.id);
   recordPresentation(alert.id);
 
   const displayedAlert = { ...alert, message: formatMessage(alert) };
