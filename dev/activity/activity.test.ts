@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 import { listLocalDays } from '@roamwell/api/core/localDays';
-import { uplinkMessageSchema } from '@roamwell/contracts/collarMessages';
 import {
   addDays,
   createSeries,
@@ -10,12 +9,9 @@ import {
   getStateCode,
   summarizeDay,
 } from '@roamwell/domain/health';
-import { getPosition } from '@roamwell/test/support/coordinates';
-import { createConfigMessage } from '@roamwell/test/support/firmwareHarness';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import { createCollarDevice, STEP_DURATION_MS } from '../collar/device';
 import { generateDaySamples } from './dailyRhythm';
 import { getSeedRhythm } from './demoRhythms';
 
@@ -46,23 +42,4 @@ it('gives the steady dog no reminder and the injured dog a warning, on any date'
     expect(evaluateSeed('Scout', today, seed).metrics).toContain('activity');
   });
   fc.assert(property, { seed: 45, numRuns: 20 });
-});
-
-it('buffers one sample per worn minute and sends a backlog as one message', () => {
-  let nowMs = Date.parse('2027-01-07T10:00:00Z');
-  const clock = { getNow: () => new Date(nowMs) };
-  const device = createCollarDevice({ clock, seed: 1, home: getPosition(40, 40) });
-  device.handleDownlink(createConfigMessage({ configVersion: 1 }));
-  for (const isCharging of [false, false, true, false, false]) {
-    device.updateHardware({ isCharging });
-    for (let index = 0; index < 60; index++, nowMs += STEP_DURATION_MS) device.advanceStep();
-  }
-
-  const messages = [];
-  for (let uplink; (uplink = device.firmware.getNextUplink()); uplink.confirmDelivery()) {
-    messages.push(uplinkMessageSchema.parse(uplink.message));
-  }
-  expect(messages.filter(({ type }) => type === 'activitySamples')).toMatchObject([
-    { samples: [0, 1, 3].map((minute) => ({ minuteTs: `2027-01-07T10:0${minute}:00.000Z` })) },
-  ]);
 });

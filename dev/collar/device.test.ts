@@ -1,3 +1,4 @@
+import { uplinkMessageSchema } from '@roamwell/contracts/collarMessages';
 import { computeDistanceM } from '@roamwell/domain/geometry';
 import { getPosition } from '@roamwell/test/support/coordinates';
 import {
@@ -157,6 +158,25 @@ it('reports only unusable fixes with weak GPS', () => {
   const device = createDevice(1);
   device.updateHardware({ hasWeakGps: true });
   expect(Math.min(...device.runSteps(600).map(({ accuracyM }) => accuracyM))).toBeGreaterThan(25);
+});
+
+it('buffers one sample per worn minute and sends a backlog as one message', () => {
+  let nowMs = Date.parse('2027-01-07T10:00:00Z');
+  const clock = { getNow: () => new Date(nowMs) };
+  const device = createCollarDevice({ clock, seed: 1, home: getPosition(40, 40) });
+  device.handleDownlink(createConfigMessage({ configVersion: 1 }));
+  for (const isCharging of [false, false, true, false, false]) {
+    device.updateHardware({ isCharging });
+    for (let index = 0; index < 60; index++, nowMs += STEP_DURATION_MS) device.advanceStep();
+  }
+
+  const messages = [];
+  for (let uplink; (uplink = device.firmware.getNextUplink()); uplink.confirmDelivery()) {
+    messages.push(uplinkMessageSchema.parse(uplink.message));
+  }
+  expect(messages.filter(({ type }) => type === 'activitySamples')).toMatchObject([
+    { samples: [0, 1, 3].map((minute) => ({ minuteTs: `2027-01-07T10:0${minute}:00.000Z` })) },
+  ]);
 });
 
 const countDangerEvents = (device) =>

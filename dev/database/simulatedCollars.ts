@@ -1,7 +1,7 @@
 import type { Database } from '@roamwell/api/db/database';
+import type { ProvisionedCollar } from '@roamwell/api/services/devices/collars';
 import { sql } from 'kysely';
 
-export type ProvisionedCollar = { id: string; serial: string; secret: string; qrPayload: string };
 export type SimulatedCollarRow = ProvisionedCollar & {
   dogId: string | null;
   dogName: string | null;

@@ -4,6 +4,7 @@ import { createDog } from '../support/records';
 import { startTestServer } from '../support/testServer';
 import { getButton } from './support/buttons';
 import { expect, expectAccessibleScreen, test } from './support/fixtures';
+import { blockApiRequests } from './support/network';
 import { openApp } from './support/openApp';
 import { WEB_ROOT } from './support/webBuild';
 
@@ -99,9 +100,7 @@ test('an opened article is readable after an offline restart', async ({ page, ow
   await expect(heading).toBeVisible();
   await expectAccessibleScreen(page);
 
-  await page.route('**/*', (route) =>
-    route.request().resourceType() === 'xhr' ? route.abort() : route.continue(),
-  );
+  await blockApiRequests(page);
   await page.reload();
   await expect(heading).toBeVisible();
   await page.getByRole('link', { name: 'the warning tone' }).click();

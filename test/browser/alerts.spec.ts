@@ -7,6 +7,7 @@ import { connectCollar } from '../support/mqttClients';
 import { createDog, createFence, createPairedDog } from '../support/records';
 import { expect, expectAccessibleScreen, test } from './support/fixtures';
 import { getDogRow } from './support/liveMap';
+import { blockApiRequests } from './support/network';
 import { openApp } from './support/openApp';
 
 function getBell(page: Page) {
@@ -87,15 +88,13 @@ test('the list pages, marks all read, opens offline, and catches up by polling',
   await page.getByRole('button', { name: 'Mark all read' }).click();
   await expect(page.getByText('Unread')).toHaveCount(0);
 
-  await page.route('**/*', (route) =>
-    route.request().resourceType() === 'xhr' ? route.abort() : route.fallback(),
-  );
+  const unblockRequests = await blockApiRequests(page);
   await page.reload();
   await expect(page.getByText("New alerts can't reach this phone")).toBeVisible();
   await expect(rows.first()).toContainText('Biscuit left Yard');
 
   await createAlert(server, dog, LOW_BATTERY);
-  await page.unroute('**/*');
+  await unblockRequests();
   await expect(page.getByRole('alert').filter({ hasText: 'battery is low' })).toBeVisible();
   await expect(rows.first()).toContainText('Unread');
 });

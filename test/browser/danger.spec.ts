@@ -7,6 +7,7 @@ import { getButton } from './support/buttons';
 import { advanceClocks, createFencedDog, getBanner, sendFeedbackMode } from './support/danger';
 import { expect, expectAccessibleScreen, test } from './support/fixtures';
 import { createLocatedDog, getDogPin, getDogRow } from './support/liveMap';
+import { blockApiRequests } from './support/network';
 import { openApp } from './support/openApp';
 import { insertMembership } from '@roamwell/api/repositories/households';
 import { MINUTE_MS } from '@roamwell/domain/time';
@@ -219,9 +220,7 @@ test("keeps every household's countdown across restarts and offline, on a wrong 
   await expectCountdowns();
 
   await page.routeWebSocket(/\/mqtt$/, (socket) => socket.close());
-  await page.route('**/*', (route) =>
-    route.request().resourceType() === 'xhr' ? route.abort() : route.fallback(),
-  );
+  await blockApiRequests(page);
   await page.reload();
   await expectCountdowns();
   await getBanner(page).click();

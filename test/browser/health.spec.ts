@@ -14,6 +14,7 @@ import { getPosition } from '../support/coordinates';
 import { createMonitoredDog } from '../support/health';
 import { createPairedDog } from '../support/records';
 import { expect, expectAccessibleScreen, test } from './support/fixtures';
+import { blockApiRequests } from './support/network';
 import { openApp } from './support/openApp';
 import { createPointer, getCenter } from './support/pointer';
 
@@ -135,9 +136,7 @@ test('reads the charts by touch, keyboard and table, also offline', async ({ pag
     await page.getByRole('radio', { name: 'Juniper' }).click();
     await expect(page.getByText('Collecting baseline')).toBeVisible();
 
-    await page.route('**/*', (route) =>
-      route.request().resourceType() === 'xhr' ? route.abort() : route.continue(),
-    );
+    await blockApiRequests(page);
     await page.goto(`/health?dogId=${dog.id}`);
     await expect(page.getByRole('alert').getByText('Offline', { exact: true })).toBeVisible();
     await expect(chart).toHaveAttribute('aria-valuetext', weekSummary);

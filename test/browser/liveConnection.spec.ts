@@ -4,6 +4,7 @@ import { getPosition } from '../support/coordinates';
 import { createFence } from '../support/records';
 import { expect, expectAccessibleScreen, test } from './support/fixtures';
 import { createLocatedDog, getDogPin, getDogRow, getPinPoint } from './support/liveMap';
+import { blockApiRequests } from './support/network';
 import { openApp } from './support/openApp';
 
 const CONNACK_SERVER_UNAVAILABLE = Buffer.from([0x20, 0x02, 0x00, 0x03]);
@@ -119,9 +120,7 @@ test('starts offline with the cached pin, and does not claim that the dog is ins
   await expect(page.getByTestId('dog-state')).toHaveText('Inside');
 
   relay.isRefusing = true;
-  await page.route('**/*', (route) =>
-    route.request().resourceType() === 'xhr' ? route.abort() : route.continue(),
-  );
+  const unblockRequests = await blockApiRequests(page);
   await page.reload();
 
   await expect(page.getByRole('alert').getByText('Offline', { exact: true })).toBeVisible();
@@ -131,7 +130,7 @@ test('starts offline with the cached pin, and does not claim that the dog is ins
   await expectAccessibleScreen(page);
 
   relay.isRefusing = false;
-  await page.unroute('**/*');
+  await unblockRequests();
   await expect(page.getByTestId('dog-state')).toHaveText('Inside');
   await expect(page.getByText('Offline', { exact: true })).toHaveCount(0);
 });

@@ -47,7 +47,7 @@ it('gives no more than a tone from a beacon during Danger', () => {
 it('restores beacon pulses after Danger once the dog is on the permitted side, with no fence', () => {
   const collar = createFirmwareHarness();
   const beacons = [{ serial: 'BINS', version: 1, mode: 'keepAway', radiusM: 5 }];
-  const walkThrough = (...positionsM) => {
+  const walkPath = (...positionsM) => {
     collar.events.length = 0;
     for (const eastM of positionsM) collar.takeFix(eastM, 0);
     return collar.events.map(({ kind }) => kind);
@@ -56,10 +56,10 @@ it('restores beacon pulses after Danger once the dog is on the permitted side, w
   for (const eastM of [99, 90])
     collar.takeFix(eastM, 0, { speedMps: 9 }, { heartRateBpm: 220, motionStress: true });
 
-  expect(walkThrough(88, 87)).toEqual(['tone']);
-  expect(walkThrough(...Array(600).fill(87))).toEqual([]);
-  expect(walkThrough(86, 85)).toEqual(['tone']);
-  expect(walkThrough(90, 88, 87)).toEqual(['tone', 'vibrate']);
+  expect(walkPath(88, 87)).toEqual(['tone']);
+  expect(walkPath(...Array(600).fill(87))).toEqual([]);
+  expect(walkPath(86, 85)).toEqual(['tone']);
+  expect(walkPath(90, 88, 87)).toEqual(['tone', 'vibrate']);
 });
 
 it('leaves the server and the collar in agreement, with one alert per event', () => {

@@ -5,8 +5,7 @@ import type { TestAccount } from '../../support/accounts';
 import { connectCollar } from '../../support/mqttClients';
 import { createPairedDog } from '../../support/records';
 import type { TestServer } from '../../support/testServer';
-
-type Point = { x: number; y: number };
+import type { Point } from './pointer';
 
 /** A paired dog whose collar has acknowledged its config and sent one fix. */
 export async function createLocatedDog(

@@ -22,7 +22,7 @@ const readByColumn = sql<string[]>`
   ARRAY(SELECT user_id::text FROM alert_reads WHERE alert_id = alerts.id ORDER BY user_id)
 `.as('readBy');
 
-function toAlert({ sequenceNumber, recipientId, ts, ...columns }: AlertRow): Alert {
+function buildAlert({ sequenceNumber, recipientId, ts, ...columns }: AlertRow): Alert {
   return { ...columns, ts: ts.toISOString() } as Alert;
 }
 
@@ -112,12 +112,12 @@ export async function updateReturnTimes(db: Database, returns: DogReturn[]): Pro
     WHERE alerts.id = matches.id
     RETURNING alerts.*, ${readByColumn}
   `.execute(db);
-  return rows.map(toAlert);
+  return rows.map(buildAlert);
 }
 
 export async function findAlert(db: Database, filter: AlertFilter): Promise<Alert | undefined> {
   const row = await selectAlerts(db, filter).selectAll().select(readByColumn).executeTakeFirst();
-  return row && toAlert(row);
+  return row && buildAlert(row);
 }
 
 export async function findAlertsById(db: Database, ids: string[]): Promise<Map<string, Alert>> {
@@ -127,7 +127,7 @@ export async function findAlertsById(db: Database, ids: string[]): Promise<Map<s
     .select(readByColumn)
     .where('id', '=', sql<string>`ANY(${ids})`)
     .execute();
-  return new Map(rows.map((row) => [row.id, toAlert(row)]));
+  return new Map(rows.map((row) => [row.id, buildAlert(row)]));
 }
 
 /** Lists up to `limit` alerts that sort before `before`, newest first. */
@@ -151,7 +151,7 @@ export async function listAlertPage(
     .limit(limit)
     .execute();
   return rows.map((row) => ({
-    alert: toAlert(row),
+    alert: buildAlert(row),
     sortKey: { tsMs: row.ts.getTime(), sequenceNumber: row.sequenceNumber },
   }));
 }

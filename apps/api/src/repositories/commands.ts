@@ -25,7 +25,7 @@ export type CommandTarget = {
 type CommandRow = Selectable<Tables['commands']>;
 type ProgressColumns = Omit<CommandRow, keyof StoredCommand>;
 
-function toProgressColumns({
+function buildProgressColumns({
   timeoutAtMs,
   acknowledgedAtMs,
   ...columns
@@ -83,7 +83,7 @@ export async function insertCommand(
 ): Promise<boolean> {
   const { numInsertedOrUpdatedRows } = await db
     .insertInto('commands')
-    .values({ ...columns, ...toProgressColumns(progress) })
+    .values({ ...columns, ...buildProgressColumns(progress) })
     .onConflict((conflict) => conflict.column('id').doNothing())
     .executeTakeFirstOrThrow();
   return numInsertedOrUpdatedRows === 1n;
@@ -93,7 +93,7 @@ export async function updateCommandProgress(
   db: Database,
   commands: StoredCommand[],
 ): Promise<void> {
-  const rows = commands.map(({ id, progress }) => ({ id, ...toProgressColumns(progress) }));
+  const rows = commands.map(({ id, progress }) => ({ id, ...buildProgressColumns(progress) }));
   await sql`
     UPDATE commands SET
       status = input.status, failure_reason = input."failureReason", revision = input.revision,

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { activityEndpoints } from '@roamwell/contracts/healthActivity';
 import { getHouseholdTopic } from '@roamwell/contracts/topics';
 import { DAY_MS, MINUTE_MS } from '@roamwell/domain/time';
@@ -270,8 +268,7 @@ it('leaves incomplete days out of the means of both periods', async () => {
 
 it('marks a danger incident on its local day', async () => {
   const { collar, getActivity } = await createMonitoredDog(server, 'Asia/Tokyo');
-  const report = { eventId: randomUUID(), speedMps: 9, heartRateBpm: 200, feedbackLowered: true };
-  await collar.sendMessage({ type: 'danger', ts: '2027-02-10T17:59:00Z', ...report });
+  await collar.sendDanger({ ts: '2027-02-10T17:59:00Z' });
   expect((await getActivity('week')).markers).toMatchObject([
     { kind: 'danger', date: '2027-02-11' },
   ]);
@@ -301,7 +298,7 @@ it('compares today with the usual day up to the same time', async () => {
 
 it('lets only the owner set a valid goal, and hides the dog from other households', async () => {
   const { owner, params, getActivity } = await createMonitoredDog(server);
-  const [member, stranger] = [await createMember(server, owner), await createOwner(server)];
+  const [member, otherOwner] = [await createMember(server, owner), await createOwner(server)];
   const setGoal = async (account, goalMinutes) =>
     (await account.send(activityEndpoints.setActivityGoal, { params, body: { goalMinutes } }))
       .status;
@@ -313,6 +310,6 @@ it('lets only the owner set a valid goal, and hides the dog from other household
   expect((await getActivity('day')).goalMinutes).toBe(90);
   for (const endpoint of [activityEndpoints.getActivity, activityEndpoints.getHealthOverview]) {
     expect((await member.send(endpoint, { params })).status).toBe(200);
-    expect((await stranger.send(endpoint, { params })).status).toBe(404);
+    expect((await otherOwner.send(endpoint, { params })).status).toBe(404);
   }
 });

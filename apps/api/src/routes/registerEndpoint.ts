@@ -1,6 +1,3 @@
-import { promisify } from 'node:util';
-import { constants, gzip } from 'node:zlib';
-
 import {
   type Endpoint,
   type EndpointRequest,
@@ -8,7 +5,7 @@ import {
   getSuccessStatus,
 } from '@roamwell/contracts/endpoint';
 import { errorSchema } from '@roamwell/contracts/common';
-import type { FastifyInstance, FastifyReply } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
 import type { Actor } from '../core/context';
@@ -23,22 +20,6 @@ type EndpointOptions = {
   /** Applies the per-address rate limit, for calls that could be used to guess a secret. */
   hasAddressRateLimit?: boolean;
 };
-
-const MIN_COMPRESSED_LENGTH = 4096;
-const GZIP_ACCEPTED_PATTERN = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
-const compressText = promisify(gzip);
-
-/** A day of fixes shrinks to an eighth. zlib runs on the thread pool. */
-async function sendSerializedJson(
-  reply: FastifyReply,
-  { text }: SerializedJson,
-): Promise<FastifyReply> {
-  void reply.type('application/json; charset=utf-8').header('vary', 'accept-encoding');
-  const acceptsGzip = GZIP_ACCEPTED_PATTERN.test(reply.request.headers['accept-encoding'] ?? '');
-  if (!acceptsGzip || text.length < MIN_COMPRESSED_LENGTH) return reply.send(text);
-  const body = await compressText(text, { level: constants.Z_BEST_SPEED });
-  return reply.header('content-encoding', 'gzip').send(body);
-}
 
 export function registerEndpoint<E extends Endpoint>(
   app: FastifyInstance,
@@ -65,7 +46,7 @@ export function registerEndpoint<E extends Endpoint>(
       const result = await handler(request as Parameters<Handler<E>>[0]);
       void reply.status(status);
       return result instanceof SerializedJson
-        ? sendSerializedJson(reply, result)
+        ? reply.type('application/json').send(result.text)
         : reply.send(result);
     },
   });

@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import { feedbackEndpoints } from '@roamwell/contracts/feedback';
 import { trackingEndpoints } from '@roamwell/contracts/tracking';
 import type { FastifyInstance } from 'fastify';
@@ -8,9 +9,13 @@ import { listFixes } from '../services/tracking/fixes';
 import { registerEndpoint } from './registerEndpoint';
 
 export function registerTrackingRoutes(app: FastifyInstance, context: ServiceContext): void {
-  registerEndpoint(app, trackingEndpoints.listFixes, ({ actor, params, query }) =>
-    listFixes(context, actor, params.id, query),
-  );
+  // The fastest level of gzip shrinks a day of fixes to an eighth.
+  void app.register(async (scope) => {
+    await scope.register(compress, { encodings: ['gzip'], zlibOptions: { level: 1 } });
+    registerEndpoint(scope, trackingEndpoints.listFixes, ({ actor, params, query }) =>
+      listFixes(context, actor, params.id, query),
+    );
+  });
   registerEndpoint(app, feedbackEndpoints.listFeedback, ({ actor, params, query }) =>
     listFeedback(context, actor, params.id, query),
   );

@@ -1,11 +1,9 @@
+import { EXCLUDED_DAY_COUNT } from '../health/baseline';
 import { computeMeans } from '../health/means';
 import { formatMinutes } from '../health/reminderText';
 import { MIN_WEAR_FRACTION } from '../health/rules';
 import type { DogData } from './dogData';
 import { escapeMarkdown, formatList, joinBlocks } from './formatting';
-
-/** The days that the baseline leaves out. */
-const RECENT_DAY_COUNT = 2;
 
 type Summary = DogData['summary'];
 
@@ -22,7 +20,7 @@ function describeRecentDays(summary: Summary): string {
   if (!baseline) {
     return `**Collecting baseline:** ${validDayCount} of ${requiredDayCount} days. There isn't enough to compare yet. A day counts once the collar has been worn for ten hours.`;
   }
-  const recentDays = summary.days.slice(-RECENT_DAY_COUNT).filter(({ isValid }) => isValid);
+  const recentDays = summary.days.slice(-EXCLUDED_DAY_COUNT).filter(({ isValid }) => isValid);
   if (recentDays.length === 0) {
     return '**Not enough recent data.** The collar recorded too little in the last two days to compare. Check that it is charged and worn.';
   }
@@ -34,7 +32,7 @@ function describeRecentDays(summary: Summary): string {
       ? '**Something has changed.**'
       : !isWearLow && '**No change is large enough for a health reminder.**',
     isWearLow && '**The collar was worn less than usual,** so these figures may be too low.',
-    recentDays.length === RECENT_DAY_COUNT
+    recentDays.length === EXCLUDED_DAY_COUNT
       ? 'Over the last two days:'
       : 'Only one of the last two days has enough data:',
     formatList(

@@ -1,5 +1,5 @@
 import type { DogData } from './dogData';
-import { getActivityLevel, getLifeStage } from './traits';
+import { getActivityLevel, getLifeStage, isPuppyStage } from './traits';
 
 /** Resting energy requirement: RER = 70 × kg^0.75 kcal a day. */
 const RER_COEFFICIENT = 70;
@@ -30,7 +30,7 @@ type EnergyNeed = {
 /** An unknown `neutered` counts as true, which gives the lower amount. */
 function getEnergyCategory({ profile, summary }: DogData): EnergyCategory {
   const lifeStage = getLifeStage(profile);
-  if (lifeStage === 'youngPuppy' || lifeStage === 'puppy') return lifeStage;
+  if (isPuppyStage(lifeStage)) return lifeStage;
   const activityLevel = getActivityLevel(summary);
   if (activityLevel === 'sedentary' || activityLevel === 'inactive') return activityLevel;
   return profile.neutered === false ? 'intact' : 'neutered';

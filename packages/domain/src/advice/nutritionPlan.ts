@@ -10,6 +10,7 @@ import {
   formatList,
   joinBlocks,
 } from './formatting';
+import { getLifeStage, isPuppyStage } from './traits';
 
 const EXAMPLE_FOOD_KCAL_PER_100_G = 360;
 
@@ -32,7 +33,7 @@ export function buildNutritionPlan(dog: DogData, units: Units): string {
   const { profile, summary } = dog;
   const name = escapeMarkdown(profile.name);
   const need = computeEnergyNeed(dog);
-  const isPuppy = need.category === 'youngPuppy' || need.category === 'puppy';
+  const isPuppy = isPuppyStage(getLifeStage(profile));
   const exampleMealGrams = Math.round((100 * need.mealKcal) / EXAMPLE_FOOD_KCAL_PER_100_G);
   return joinBlocks(
     `## Nutrition plan for ${name}`,

@@ -8,7 +8,13 @@ import {
   formatList,
   joinBlocks,
 } from './formatting';
-import { type ActivityLevel, getActivityLevel, getLifeStage, type LifeStage } from './traits';
+import {
+  type ActivityLevel,
+  getActivityLevel,
+  getLifeStage,
+  isPuppyStage,
+  type LifeStage,
+} from './traits';
 
 type Schedule = {
   weeksPerPhase: number;
@@ -106,7 +112,7 @@ export function buildTrainingPlan(dog: DogData): string {
   const sessionMinutes = Math.ceil(schedule.sessionMinutes * loadFactor);
   const phases = listPhases(
     Math.round(schedule.recallDistanceSteps * loadFactor),
-    lifeStage === 'youngPuppy' || lifeStage === 'puppy',
+    isPuppyStage(lifeStage),
   );
   return joinBlocks(
     `## Training plan for ${escapeMarkdown(profile.name)}`,

@@ -20,6 +20,10 @@ export function getLifeStage({ ageMonths, weightKg }: DogData['profile']): LifeS
   return ageMonths < seniorStartMonths ? 'adult' : 'senior';
 }
 
+export function isPuppyStage(lifeStage: LifeStage): lifeStage is 'youngPuppy' | 'puppy' {
+  return lifeStage === 'youngPuppy' || lifeStage === 'puppy';
+}
+
 /** Uses the baseline, so that two days of illness change no plan. Moderate while collecting. */
 export function getActivityLevel({ baseline }: DogData['summary']): ActivityLevel {
   if (!baseline) return 'moderate';

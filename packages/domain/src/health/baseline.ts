@@ -8,7 +8,7 @@ import { getMetricValue } from './rules';
 
 const BASELINE_DAY_COUNT = 14;
 /** The last finished days are left out, so that a change cannot dilute its own reference. */
-const EXCLUDED_DAY_COUNT = 2;
+export const EXCLUDED_DAY_COUNT = 2;
 export const WINDOW_DAY_COUNT = BASELINE_DAY_COUNT + EXCLUDED_DAY_COUNT;
 const REQUIRED_VALID_DAY_COUNT = 7;
 /** Half the width of the usual range. About seven in eight normally distributed days are inside. */

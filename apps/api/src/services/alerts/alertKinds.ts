@@ -22,7 +22,7 @@ type AlertKindDefinition<Kind extends DogAlertKind> = {
 
 const TONE_ONLY_NOTICE = 'Fences stay tone-only until your dog is back inside.';
 
-function toPastText({ title, message }: AlertText): AlertText {
+function buildPastText({ title, message }: AlertText): AlertText {
   return {
     title: `${title} earlier`,
     message: `${message} The collar could only report it later.`,
@@ -53,7 +53,7 @@ const ALERT_KINDS: { [Kind in DogAlertKind]: AlertKindDefinition<Kind> } = {
         title: `${dogName} left ${fenceName}`,
         message: `Seen past the fence at ${formatTime(ts)}.`,
       };
-      return payload.isPast ? toPastText(text) : text;
+      return payload.isPast ? buildPastText(text) : text;
     },
   },
   restrictedEntry: {
@@ -79,14 +79,14 @@ const ALERT_KINDS: { [Kind in DogAlertKind]: AlertKindDefinition<Kind> } = {
         title: `${dogName} entered ${fenceName}`,
         message: `Seen in this restricted zone at ${formatTime(ts)}.`,
       };
-      return payload.isPast ? toPastText(text) : text;
+      return payload.isPast ? buildPastText(text) : text;
     },
   },
   danger: {
     isUrgent: true,
     buildText: ({ ts, payload }, { dogName, formatTime }) =>
       payload.isPast
-        ? toPastText({
+        ? buildPastText({
             title: `Possible danger: ${dogName} bolted`,
             message: `A sudden sprint with signs of stress at ${formatTime(ts)}.`,
           })

@@ -158,9 +158,9 @@ it('lets only the owner accept a new normal, which moves the baseline', async ()
     await createEvaluatedDog(RAISED_REST_PLANS);
   const [reminder] = await listReminders();
   const input = { params: { id: reminder.id } };
-  const [member, stranger] = [await createMember(server, owner), await createOwner(server)];
-  expect((await stranger.send(reminderEndpoints.getReminder, input)).status).toBe(404);
-  expect((await stranger.send(reminderEndpoints.acceptNewNormal, input)).status).toBe(404);
+  const [member, otherOwner] = [await createMember(server, owner), await createOwner(server)];
+  expect((await otherOwner.send(reminderEndpoints.getReminder, input)).status).toBe(404);
+  expect((await otherOwner.send(reminderEndpoints.acceptNewNormal, input)).status).toBe(404);
   expect((await member.send(reminderEndpoints.acceptNewNormal, input)).status).toBe(403);
   expect(await member.call(reminderEndpoints.getReminder, input)).toEqual(reminder);
 
