@@ -57,11 +57,11 @@ export const uplinkMessageSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('danger'),
     eventId: idSchema,
-    ts: timestampSchema,
-    speedMps: z.number().min(0),
     /** False when Danger mode was off on the collar. */
     feedbackLowered: z.boolean(),
-    // An invalid optional reading becomes null, since dropping the message would lose the alert.
+    // An invalid reading becomes null, since dropping the message would lose the alert.
+    ts: timestampSchema.nullable().catch(null).optional(),
+    speedMps: z.number().min(0).nullable().catch(null).optional(),
     heartRateBpm: z.number().min(0).nullable().catch(null).optional(),
     motionStress: z.boolean().nullable().catch(null).optional(),
     lat: latitudeSchema.nullable().catch(null).optional(),

@@ -47,7 +47,7 @@ export type IncidentEndReason = z.infer<typeof endReasonSchema>;
 const dangerEventSchema = z.object({
   eventId: idSchema,
   ts: timestampSchema,
-  speedMps: z.number(),
+  speedMps: z.number().nullable(),
   heartRateBpm: z.number().nullable(),
   /** True when the motion sensor showed stress, with or without a high heart rate. */
   motionStress: z.boolean(),
@@ -60,7 +60,8 @@ const incidentSummarySchema = z.object({
   durationS: z.number(),
   /** Along the track. Null without a usable fix. */
   distanceM: z.number().nullable(),
-  topSpeedMps: z.number(),
+  /** Null when neither an event nor a usable fix has a speed. */
+  topSpeedMps: z.number().nullable(),
   /** Null during Danger. Fixes after the end can still change it to `backInside`. */
   outcome: z.enum(['backInside', 'stillOutside', 'unknown']).nullable(),
   /** When false, `backInside` means that the dog was never seen Outside or Restricted. */

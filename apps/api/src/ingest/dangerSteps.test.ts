@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { alertEndpoints } from '@roamwell/contracts/alerts';
+import { collarEndpoints } from '@roamwell/contracts/collars';
 import { commandEndpoints } from '@roamwell/contracts/commands';
 import { dogEndpoints } from '@roamwell/contracts/dogs';
 import { incidentEndpoints } from '@roamwell/contracts/incidents';
@@ -10,7 +11,7 @@ import { connectCollar } from '@roamwell/test/support/mqttClients';
 import { getDog } from '@roamwell/test/support/records';
 import { startTestServer, type TestServer } from '@roamwell/test/support/testServer';
 import { createTrackedDog, getTimestamp } from '@roamwell/test/support/trackedDog';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 
 import { commitUplinks } from './steps';
 
@@ -78,28 +79,59 @@ describe('danger uplink', () => {
     expect([await listAlerts(), await listIncidents(owner, dog)]).toEqual([[], []]);
   });
 
-  it('words an event that arrives after its 10 min as past', async () => {
+  it.each([601, 31 * 86_400])('words an event that arrives after %i s as past', async (ageS) => {
     const { collar, getStatus, listAlerts } = await createTrackedDog(server);
-    await collar.sendDanger({ ts: getTimestamp(server, -601) });
+    await collar.sendDanger({ ts: getTimestamp(server, -ageS) });
     expect((await getStatus()).danger).toBeNull();
     expect(await listAlerts()).toMatchObject([
       { title: 'Possible danger: Biscuit bolted earlier' },
     ]);
   });
 
-  it("times an event from the future by the server's clock", async () => {
-    const { collar, getStatus } = await createTrackedDog(server);
-    await collar.sendDanger({ ts: getTimestamp(server, 86_400) });
-    expect((await getStatus()).danger.endsAt <= getTimestamp(server, 600)).toBe(true);
+  it.each([
+    '2099-01-01T00:00:00Z',
+    '1970-01-01T00:00:42Z',
+    '2007-04-26T12:00:00Z',
+    '',
+    null,
+    undefined,
+  ])('times an event with ts %j by its arrival, and alerts once', async (ts) => {
+    const { owner, dog, collar, getStatus, listAlerts } = await createTrackedDog(server);
+    onTestFinished(server.clock.stopTime());
+    const endsAt = getTimestamp(server, 600);
+    const event = await collar.sendDanger({ ts, ...getPosition(50, 50) });
+    server.clock.advanceTime(5000);
+    await collar.sendDanger(event);
+
+    expect((await getStatus()).danger).toMatchObject({ endsAt });
+    expect(await listAlerts()).toMatchObject([{ title: 'Possible danger: Biscuit bolted' }]);
+    expect(await listIncidents(owner, dog)).toMatchObject([{ position: null }]);
   });
 
-  it('alerts for an event whose optional readings are invalid', async () => {
-    const { owner, dog, collar, listAlertKinds } = await createTrackedDog(server);
-    await collar.sendDanger({ heartRateBpm: -1, lat: 91, lng: 181 });
+  it("discards a used collar's event from before its claim, but not one with an unset clock", async () => {
+    const { owner, dog, collar, credentials, listAlertKinds } = await createTrackedDog(server);
+    await owner.call(dogEndpoints.releaseCollar, { params: dog });
+    await owner.call(collarEndpoints.claimCollar, {
+      body: { dogId: dog.id, serial: credentials.serial },
+    });
+
+    await collar.sendDanger({ ts: getTimestamp(server, -90 * 86_400) });
+    expect(await listAlertKinds()).toEqual([]);
+    await collar.sendDanger({ ts: '1970-01-01T00:00:42Z' });
     expect(await listAlertKinds()).toEqual(['danger']);
-    const [{ events }] = await listIncidents(owner, dog);
-    expect(events).toMatchObject([{ heartRateBpm: null, position: null }]);
   });
+
+  it.each([-1, 'NaN', null, undefined])(
+    'alerts for an event with readings of %j',
+    async (value) => {
+      const { owner, dog, collar, listAlertKinds } = await createTrackedDog(server);
+      await collar.sendDanger({ speedMps: value, heartRateBpm: value, lat: 91, lng: 181 });
+      expect(await listAlertKinds()).toEqual(['danger']);
+      expect(await listIncidents(owner, dog)).toMatchObject([
+        { topSpeedMps: null, events: [{ speedMps: null, heartRateBpm: null, position: null }] },
+      ]);
+    },
+  );
 
   it('runs no more statements for a fix during an incident than before it', async () => {
     const { credentials, collar } = await createTrackedDog(server);

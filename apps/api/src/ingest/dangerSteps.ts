@@ -1,19 +1,20 @@
 import { isDangerActive } from '@roamwell/domain/danger';
-import { buildDogStatus, clampFutureTimestamp } from '@roamwell/domain/tracking';
+import { buildDogStatus, resolveDangerTime } from '@roamwell/domain/tracking';
 
 import { cancelQueuedStatic } from '../services/commands/commandDelivery';
 import { reduceDangerReports } from '../services/danger/dangerReports';
 import { type Batch, selectUplinks } from './batch';
-import { filterRecords } from './telemetrySteps';
+import { isOwnedRecord } from './telemetrySteps';
 
 export async function ingestDangerReports(batch: Batch): Promise<void> {
   const nowMs = batch.transaction.now.getTime();
-  // Other records from the future are discarded, but a wrong clock must not lose an emergency.
-  const uplinks = selectUplinks(batch, 'danger').map(({ dog, message }) => ({
-    dog,
-    message: { ...message, ts: clampFutureTimestamp(message.ts, nowMs) },
-  }));
-  const reports = filterRecords(batch, uplinks);
+  const uplinks = selectUplinks(batch, 'danger');
+  // Unlike other records, an event is never too old: it then alerts as past.
+  const reports = uplinks.flatMap(({ dog, message }) => {
+    const report = resolveDangerTime(message, nowMs);
+    return isOwnedRecord(dog, Date.parse(report.ts)) ? { dog, report } : [];
+  });
+  batch.discardedRecordCount += uplinks.length - reports.length;
   if (reports.length > 0) await reduceDangerReports(batch.transaction, reports);
 }
 

@@ -25,12 +25,12 @@ function hasLargeFences({ fences }: LockedDog): boolean {
 }
 
 /** Tells whether a record made at `tsMs` belongs to the collar's current dog. */
-function isOwnedRecord(dog: LockedDog | undefined, tsMs: number): dog is LockedDog {
+export function isOwnedRecord(dog: LockedDog | undefined, tsMs: number): dog is LockedDog {
   return dog !== undefined && tsMs >= dog.dataValidFromMs;
 }
 
 /** Keeps the timestamped records that can be stored, and counts the others. */
-export function filterRecords<Message extends { ts: string }>(
+function filterRecords<Message extends { ts: string }>(
   batch: Batch,
   uplinks: { dog: LockedDog | undefined; message: Message }[],
 ): { dog: LockedDog; message: Message }[] {

@@ -82,10 +82,12 @@ export function summarizeIncident(
   const zonedFixes = fixes.filter(({ zoneState }) => zoneState);
   const lastAwayIndex = zonedFixes.map(({ zoneState }) => zoneState !== 'inside').lastIndexOf(true);
   const hasLeftSafeArea = lastAwayIndex >= 0;
+  const speedsMps = [...events, ...fixes].flatMap(({ speedMps }) => speedMps ?? []);
   return {
     durationS: Math.max(0, Math.round((endMs - startMs) / 1000)),
     distanceM: computeTrackDistanceM(fixes),
-    topSpeedMps: [...events, ...fixes].reduce((max, { speedMps }) => Math.max(max, speedMps), 0),
+    topSpeedMps:
+      speedsMps.length > 0 ? speedsMps.reduce((max, speed) => Math.max(max, speed)) : null,
     outcome: endedAt ? getOutcome(listOutcomeFixes(fixes, startMs, endMs)) : null,
     hasLeftSafeArea,
     returnedAt: hasLeftSafeArea ? (zonedFixes.at(lastAwayIndex + 1)?.ts ?? null) : null,

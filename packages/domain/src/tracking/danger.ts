@@ -1,13 +1,29 @@
+import type { UplinkOf } from '@roamwell/contracts/collarMessages';
 import type { IncidentEndReason } from '@roamwell/contracts/incidents';
 
 import { DANGER_DURATION_MS, DANGER_SILENCE_TIMEOUT_MS, FOLLOW_UP_DURATION_MS } from '../danger';
 import { clampValue } from '../math';
+import { DAY_MS } from '../time';
 import type { DangerReport, DogState, IncidentState, Reduction } from './dogState';
-import { formatTimestamp, isDue } from './timestamps';
+import { formatTimestamp, isDue, MAX_CLOCK_LEAD_MS } from './timestamps';
 import { raiseZoneAlert } from './zoneAlerts';
 
 /** Bounds the state. The stored events catch the redelivery of any other. */
 const MAX_RECENT_EVENT_COUNT = 4;
+/** No backlog is this old. A clock that was reset, or missed a GPS week rollover, is older. */
+const UNSET_CLOCK_AGE_MS = 5 * 365 * DAY_MS;
+
+/**
+ * Dates an event with an unusable `ts` by its arrival, since a wrong clock must not lose an
+ * emergency. Its position is dropped, because it could be from the collar's previous owner.
+ */
+export function resolveDangerTime(message: UplinkOf<'danger'>, nowMs: number): DangerReport {
+  const { ts } = message;
+  const ageMs = nowMs - Date.parse(ts ?? '');
+  return ts && ageMs >= -MAX_CLOCK_LEAD_MS && ageMs < UNSET_CLOCK_AGE_MS
+    ? { ...message, ts }
+    : { ...message, ts: formatTimestamp(nowMs), lat: null, lng: null };
+}
 
 export function getActiveIncident({ incident }: DogState): IncidentState | undefined {
   return incident?.end ? undefined : incident;

@@ -86,7 +86,7 @@ export type DogState = {
 
 export type TrackedFix = PositionFix & Pick<ReportedFix, 'activityState'>;
 export type CollarStatusReport = Omit<UplinkOf<'collarStatus'>, 'type'>;
-export type DangerReport = Omit<UplinkOf<'danger'>, 'type'>;
+export type DangerReport = Omit<UplinkOf<'danger'>, 'type'> & { ts: string };
 
 export type DogEvent =
   /** Any uplink message. `fix`, `collarStatus` and `danger` imply it. */

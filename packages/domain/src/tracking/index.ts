@@ -1,7 +1,13 @@
 export { CRITICAL_BATTERY_PCT, LOW_BATTERY_PCT } from './battery';
-export { hasIncidentProgress } from './danger';
-export { createDogState, type DogEffect, type DogEvent, type DogState } from './dogState';
+export { hasIncidentProgress, resolveDangerTime } from './danger';
+export {
+  createDogState,
+  type DangerReport,
+  type DogEffect,
+  type DogEvent,
+  type DogState,
+} from './dogState';
 export { getFixZone, isStorableFix } from './fixes';
 export { getNextDeadlineMs, reduceDogState } from './reducer';
 export { buildDogStatus, getDisplayState, getSignalProblem } from './status';
-export { clampFutureTimestamp, formatTimestamp, isPlausibleTimestamp } from './timestamps';
+export { formatTimestamp, isPlausibleTimestamp } from './timestamps';

@@ -9,6 +9,7 @@ import { accessMigration } from './0008-access';
 import { beaconsMigration } from './0009-beacons';
 import { adviceMigration } from './0010-advice';
 import { versionsMigration } from './0011-versions';
+import { dangerSpeedMigration } from './0012-dangerSpeed';
 
 /** Applied in name order. A released migration never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -23,4 +24,5 @@ export const migrationScripts: Record<string, string> = {
   '0009-beacons': beaconsMigration,
   '0010-advice': adviceMigration,
   '0011-versions': versionsMigration,
+  '0012-dangerSpeed': dangerSpeedMigration,
 };

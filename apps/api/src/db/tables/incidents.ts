@@ -21,7 +21,7 @@ export type IncidentTables = {
     eventId: string;
     incidentId: string | null;
     ts: Date;
-    speedMps: number;
+    speedMps: number | null;
     heartRateBpm: number | null;
     motionStress: boolean;
     position: Position | null;

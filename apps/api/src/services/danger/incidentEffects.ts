@@ -34,14 +34,14 @@ export function saveDangerEvents(
   effects: EffectOf<'dangerEvent'>[],
 ): Promise<void> {
   const rows = effects.map(({ dogId, incidentId, report }) => {
-    const { eventId, ts, speedMps, lat, lng } = report;
+    const { eventId, ts, lat, lng } = report;
     const position = typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : null;
     return {
       dogId,
       eventId,
       incidentId,
       ts: new Date(ts),
-      speedMps,
+      speedMps: report.speedMps ?? null,
       // A sensor with no skin contact reads 0.
       heartRateBpm: report.heartRateBpm || null,
       motionStress: report.motionStress ?? false,

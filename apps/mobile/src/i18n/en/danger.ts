@@ -109,6 +109,7 @@ export const danger = {
   },
   trigger: {
     sprint: 'Sudden sprint at {{speed}}',
+    sprintWithoutSpeed: 'Sudden sprint',
     heartRate: 'Heart rate {{heartRateBpm}} bpm',
     motionStress: 'Frantic movement',
     withCaveat: '{{summary}}. A chase can look the same.',

@@ -52,7 +52,10 @@ export function describeEvent(
   return {
     icon: 'flash-outline',
     tone: 'error',
-    title: i18n.t('danger:trigger.sprint', { speed: formatSpeed(speedMps, units) }),
+    title:
+      speedMps === null
+        ? i18n.t('danger:trigger.sprintWithoutSpeed')
+        : i18n.t('danger:trigger.sprint', { speed: formatSpeed(speedMps, units) }),
     subtitle: readings.filter(Boolean).join(' · '),
   };
 }

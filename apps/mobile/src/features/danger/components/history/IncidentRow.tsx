@@ -14,7 +14,7 @@ export function IncidentRow({ incident }: { incident: Incident }): ReactElement 
   const { t } = useTranslation('danger');
   const { units } = useAccount().user;
   const { timeZone } = useHousehold(incident.householdId);
-  const { cause, distanceM } = incident;
+  const { cause, distanceM, topSpeedMps } = incident;
   const { icon, tone, title } = incident.endedAt
     ? describeOutcome(incident, timeZone)
     : ({ icon: 'warning', tone: 'danger', title: t('headlines.danger') } as const);
@@ -23,7 +23,7 @@ export function IncidentRow({ incident }: { incident: Incident }): ReactElement 
     [
       formatDuration(incident.durationS * 1000),
       distanceM !== null && formatDistance(distanceM, units),
-      t('history.topSpeed', { speed: formatSpeed(incident.topSpeedMps, units) }),
+      topSpeedMps !== null && t('history.topSpeed', { speed: formatSpeed(topSpeedMps, units) }),
     ],
   ];
   return (

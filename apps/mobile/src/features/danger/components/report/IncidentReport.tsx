@@ -138,7 +138,10 @@ export function IncidentReport({ dog, incident }: IncidentProps): ReactElement {
             label: t('facts.distance'),
             value: distanceM === null ? null : formatDistance(distanceM, units),
           },
-          { label: t('facts.topSpeed'), value: formatSpeed(incident.topSpeedMps, units) },
+          {
+            label: t('facts.topSpeed'),
+            value: incident.topSpeedMps === null ? null : formatSpeed(incident.topSpeedMps, units),
+          },
         ]}
       />
       <RoutePreview incident={incident} />
