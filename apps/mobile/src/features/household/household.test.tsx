@@ -5,6 +5,7 @@ import { accountEndpoints } from '@roamwell/contracts/accounts';
 import { householdEndpoints } from '@roamwell/contracts/households';
 import { inviteEndpoints } from '@roamwell/contracts/invites';
 import { getHouseholdTopic } from '@roamwell/contracts/topics';
+import { HOUR_MS } from '@roamwell/domain/time';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
@@ -90,7 +91,7 @@ test('joins from an invite link, and clears the household from the phone on remo
   expect(screen.queryByText(/Biscuit/)).toBeNull();
 });
 
-test('does not present a muted alert that it finds in the list', async () => {
+test('does not present a muted alert or a held reminder that it finds in the list', async () => {
   const { api, owner, householdId, addDog } = await createHousehold();
   const dog = await addDog();
   renderApp(api, owner, '/settings');
@@ -113,10 +114,17 @@ test('does not present a muted alert that it finds in the list', async () => {
     readBy: [],
   });
   const mutedAlert = buildAlert('lowBattery', { batteryPct: 20, thresholdPct: 20 });
-  api.tables.alerts.push(mutedAlert, buildAlert('offline', { cause: 'noContact', since: ts }));
+  const heldAlert = buildAlert('health', {
+    notifyAt: new Date(Date.now() + HOUR_MS).toISOString(),
+  });
+  api.tables.alerts.push(
+    mutedAlert,
+    heldAlert,
+    buildAlert('offline', { cause: 'noContact', since: ts }),
+  );
   await publishMessage(getHouseholdTopic(householdId), { type: 'alert', alert: mutedAlert });
   await screen.findByText('Title of offline');
-  expect(wasAlertPresented(mutedAlert.id)).toBe(false);
+  expect([mutedAlert.id, heldAlert.id].filter(wasAlertPresented)).toEqual([]);
 });
 
 test('finds a time zone by city, opens the credits and the password form, and deletes the account', async () => {

@@ -39,9 +39,11 @@ function useMissedAlerts(openAlert: AlertHandler): void {
     if (!alerts || !previousAlerts) return;
     const previousIds = new Set(previousAlerts.map(({ id }) => id));
     const missedAlerts = omitSupersededAlerts(alerts).filter(
-      ({ id, kind, readBy, ts }) =>
+      ({ id, kind, payload, readBy, ts }) =>
         // Presenting a test alert from the list would hide that its push failed.
         kind !== 'test' &&
+        // A reminder is listed just after midnight, and its push is held until the morning.
+        !(kind === 'health' && Date.parse(payload.notifyAt) > getServerNowMs()) &&
         !mutedAlertKinds.includes(kind) &&
         getServerNowMs() - Date.parse(ts) < MAX_MISSED_ALERT_AGE_MS &&
         !previousIds.has(id) &&
