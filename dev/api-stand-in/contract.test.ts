@@ -156,6 +156,9 @@ describe.each([
     await createFence(owner, { ...child, polygon: createRectangle(10, 10, 90, 90) });
     expect((await member.send(fenceEndpoints.deleteFence, { params })).status).toBe(403);
     expect(await listFences(member)).toHaveLength(2);
+    expect(
+      await member.call(fenceEndpoints.listFences, { query: { ids: fence.id } }),
+    ).toMatchObject({ items: [{ id: fence.id }] });
     await owner.call(fenceEndpoints.deleteFence, { params });
     expect(await listFences(member)).toEqual([]);
   });

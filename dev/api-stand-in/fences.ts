@@ -33,7 +33,9 @@ export function addFenceHandlers({ setHandler }: Router, tables: Tables): void {
   }
 
   setHandler(fenceEndpoints.listFences, ({ userId, query }) => ({
-    items: listFences(requireHouseholdId(tables, userId, query.householdId, 'member')),
+    items: listFences(requireHouseholdId(tables, userId, query.householdId, 'member')).filter(
+      ({ id }) => query.ids?.includes(id) ?? true,
+    ),
   }));
   setHandler(fenceEndpoints.listFenceSyncs, ({ userId, query }) => ({
     items: listFences(requireHouseholdId(tables, userId, query.householdId, 'member')).map(

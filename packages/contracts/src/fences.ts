@@ -14,6 +14,8 @@ import {
 import type { Endpoint } from './endpoint';
 
 export const MAX_FENCE_REQUEST_BYTES = 16 * 1024 * 1024;
+/** Keeps the URL of `GET /fences?ids=` within 2 kB. */
+export const MAX_FENCE_QUERY_IDS = 50;
 
 const vertexSchema = z.tuple([latitudeSchema, longitudeSchema]);
 export type Vertex = z.infer<typeof vertexSchema>;
@@ -79,12 +81,22 @@ export type FenceCreation = z.infer<typeof fenceCreationSchema>;
 const fenceUpdateSchema = fenceContentSchema.extend({ version: z.int().min(1) });
 export type FenceUpdate = z.infer<typeof fenceUpdateSchema>;
 
+const fenceQuerySchema = householdScopeSchema.extend({
+  /** Comma-separated. An id that is not one of the household's fences is ignored. */
+  ids: z
+    .string()
+    .transform((text) => text.split(','))
+    .pipe(z.array(idSchema).max(MAX_FENCE_QUERY_IDS))
+    .optional(),
+});
+export type FenceQuery = z.infer<typeof fenceQuerySchema>;
+
 export const fenceEndpoints = {
   listFences: {
     method: 'GET',
     path: '/fences',
-    summary: "List all of a household's fences",
-    query: householdScopeSchema,
+    summary: "List all of a household's fences, or those in `ids`",
+    query: fenceQuerySchema,
     response: createListSchema(fenceSchema),
   },
   listFenceSyncs: {

@@ -6,11 +6,16 @@ import type { Tables } from '../db/tables';
 
 export type FenceRow = Selectable<Tables['fences']>;
 
-export function listFenceRows(db: Database, householdId: string): Promise<FenceRow[]> {
+export function listFenceRows(
+  db: Database,
+  householdId: string,
+  fenceIds?: string[],
+): Promise<FenceRow[]> {
   return db
     .selectFrom('fences')
     .selectAll()
     .where('householdId', '=', householdId)
+    .$if(fenceIds !== undefined, (query) => query.where('id', 'in', fenceIds!))
     .orderBy('createdAt')
     .orderBy('id')
     .execute();

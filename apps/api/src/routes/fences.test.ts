@@ -48,6 +48,15 @@ test('saves a fence with its area, pending while the household has no collar', a
   expect(await listFences(owner)).toEqual([body]);
 });
 
+test("lists only the household's own fences among `ids`", async () => {
+  const [fence] = await Promise.all([createFence(owner), createFence(owner)]);
+  const foreignFence = await createFence(await createOwner(server));
+  const listByIds = (ids) => owner.send(fenceEndpoints.listFences, { query: { ids } });
+
+  expect((await listByIds(`${fence.id},${foreignFence.id}`)).body.items).toEqual([fence]);
+  expect((await listByIds('yard')).status).toBe(422);
+});
+
 test.each([
   ['0.3 acres', createRectangle(0, 0, 35, 35), /^Fence must be 0\.5–100,000 acres$/],
   ['109,000 acres', createRectangle(0, 0, 21_000, 21_000), /^Fence must be 0\.5–100,000 acres$/],

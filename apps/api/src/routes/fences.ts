@@ -19,7 +19,7 @@ export function registerFenceRoutes(app: FastifyInstance, context: ServiceContex
   void app.register(async (scope) => {
     await scope.register(compress);
     registerEndpoint(scope, fenceEndpoints.listFences, ({ actor, query }) =>
-      listFences(context, actor, query.householdId),
+      listFences(context, actor, query),
     );
   });
   registerEndpoint(app, fenceEndpoints.listFenceSyncs, ({ actor, query }) =>

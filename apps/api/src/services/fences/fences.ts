@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Fence, FenceContent, FenceCreation, FenceUpdate } from '@roamwell/contracts/fences';
+import type {
+  Fence,
+  FenceContent,
+  FenceCreation,
+  FenceQuery,
+  FenceUpdate,
+} from '@roamwell/contracts/fences';
 import { isSameFenceContent } from '@roamwell/domain/fences';
 import { buildFenceSync, hasUnconfirmedFences } from '@roamwell/domain/sync';
 
@@ -104,10 +110,10 @@ async function saveFence(
 export async function listFences(
   context: ServiceContext,
   actor: Actor,
-  requestedHouseholdId?: string,
+  { householdId, ids }: FenceQuery,
 ): Promise<{ items: Fence[] }> {
-  const access = await requireHouseholdAccess(context, actor, requestedHouseholdId, 'member');
-  const rows = await listFenceRows(context.db, access.householdId);
+  const access = await requireHouseholdAccess(context, actor, householdId, 'member');
+  const rows = await listFenceRows(context.db, access.householdId, ids);
   const collars = await listHouseholdCollars(context.db, access.householdId);
   return { items: rows.map((row) => buildFence(row, collars)) };
 }

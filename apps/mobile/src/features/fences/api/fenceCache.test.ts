@@ -1,4 +1,4 @@
-import { fenceEndpoints } from '@roamwell/contracts/fences';
+import { fenceEndpoints, MAX_FENCE_QUERY_IDS } from '@roamwell/contracts/fences';
 
 import { callApi } from '@/src/services/apiClient';
 import { queryClient } from '@/src/services/queryClient';
@@ -59,19 +59,26 @@ test('ignores a list that was requested before an upload', async () => {
   expect(queryClient.getQueryData(queryKey)).toEqual([buildFence(2, 'pending')]);
 });
 
+const newFences = Array.from({ length: MAX_FENCE_QUERY_IDS + 1 }, (_, index) => ({
+  ...buildFence(1, 'pending'),
+  id: `new${index}`,
+}));
+
 test.each([
-  ['an acknowledgement', 0, [buildFence(2, 'synced')]],
-  ['a deletion', 0, []],
-  ['an edit', 1, [buildFence(3, 'pending')]],
-  ['a new fence', 1, [buildFence(2, 'pending'), { ...buildFence(1, 'pending'), id: 'new' }]],
-])('a refetch after %s downloads polygons %i times', async (_name, expectedCount, syncs) => {
+  ['nothing after an acknowledgement', [buildFence(2, 'synced')], []],
+  ['nothing after a deletion', [], []],
+  ['an edited fence', [buildFence(3, 'pending')], ['fence']],
+  ['only the new fences', [buildFence(2, 'pending'), ...newFences.slice(0, 2)], ['new0,new1']],
+  ['the whole list when the ids exceed the limit', newFences, [undefined]],
+])('a refetch downloads %s', async (_name, syncs, expectedIdParameters) => {
   const polygon = [[1, 2]];
   const fences = syncs.map((sync) => ({ ...sync, polygon }));
-  const listFences = jest.fn(() => fences);
-  jest.mocked(callApi).mockImplementation(async (endpoint) => ({
-    items: endpoint === fenceEndpoints.listFences ? listFences() : syncs,
+  const listFences = jest.fn((ids) => fences.filter(({ id }) => ids?.includes(id) ?? true));
+  jest.mocked(callApi).mockImplementation(async (endpoint, { query }) => ({
+    items: endpoint === fenceEndpoints.listFences ? listFences(query.ids) : syncs,
   }));
   queryClient.setQueryData(queryKey, [{ ...buildFence(2, 'pending'), polygon }]);
+
   expect(await fetchFences('household')).toEqual(fences);
-  expect(listFences).toHaveBeenCalledTimes(expectedCount);
+  expect(listFences.mock.calls.flat()).toStrictEqual(expectedIdParameters);
 });

@@ -1,4 +1,9 @@
-import { type Fence, fenceEndpoints, type FenceSync } from '@roamwell/contracts/fences';
+import {
+  type Fence,
+  fenceEndpoints,
+  type FenceSync,
+  MAX_FENCE_QUERY_IDS,
+} from '@roamwell/contracts/fences';
 import type { UseQueryOptions } from '@tanstack/react-query';
 
 import { callApi } from '@/src/services/apiClient';
@@ -40,20 +45,32 @@ export async function requestFences(sendRequest: () => Promise<Fence[]>): Promis
   }
 }
 
-/** Downloads polygons only when the server has a fence version that the cache lacks. */
+/** The result can also hold fences that are not in `ids`. */
+async function downloadFences(householdId: string, ids: string[]): Promise<Fence[]> {
+  if (ids.length === 0) return [];
+  const { items } = await callApi(
+    fenceEndpoints.listFences,
+    { query: { householdId, ids: ids.length > MAX_FENCE_QUERY_IDS ? undefined : ids.join() } },
+    { transferBytes: LIST_TRANSFER_BYTES },
+  );
+  return items;
+}
+
+/** Downloads only the fences whose version the cache lacks. */
 export function fetchFences(householdId: string): Promise<Fence[]> {
-  const input = { query: { householdId } };
   return requestFences(async () => {
-    const { items } = await callApi(fenceEndpoints.listFenceSyncs, input);
+    const { items } = await callApi(fenceEndpoints.listFenceSyncs, { query: { householdId } });
     const syncs: SyncsByFenceId = new Map(items.map((sync) => [sync.id, sync]));
     const cachedFences = queryClient.getQueryData<Fence[]>(getFencesKey(householdId)) ?? [];
-    const currentFences = cachedFences.filter(
-      ({ id, version }) => version === syncs.get(id)?.version,
+    const fencesById = new Map(
+      cachedFences
+        .filter(({ id, version }) => version === syncs.get(id)?.version)
+        .map((fence) => [fence.id, mergeSync(fence, syncs)]),
     );
-    if (currentFences.length === syncs.size)
-      return currentFences.map((fence) => mergeSync(fence, syncs));
-    return (await callApi(fenceEndpoints.listFences, input, { transferBytes: LIST_TRANSFER_BYTES }))
-      .items;
+    const missingIds = [...syncs.keys()].filter((id) => !fencesById.has(id));
+    for (const fence of await downloadFences(householdId, missingIds))
+      fencesById.set(fence.id, fence);
+    return items.flatMap(({ id }) => fencesById.get(id) ?? []);
   });
 }
 
