@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { accountEndpoints } from '@roamwell/contracts/accounts';
 import { fenceEndpoints } from '@roamwell/contracts/fences';
 
 import { createMember, type TestAccount } from '../support/accounts';
@@ -91,6 +92,28 @@ test('offline edits survive a restart and end at Synced with no duplicate', asyn
   ]);
   expect(storedFences[0].polygon[0]).not.toEqual(fence.polygon[0]);
   expect(storedFences[0].polygon.slice(1)).toEqual(fence.polygon.slice(1));
+});
+
+test('an offline edit outlives a revoked session, and uploads at the next sign-in', async ({
+  page,
+  owner,
+}) => {
+  // Large enough to be stored outside localStorage.
+  await createFence(owner, { polygon: createRadialRing(5000, () => 100) });
+  const network = await createNetworkSwitch(page);
+  await openApp(page, owner, '/fences');
+  await renameFence(page, 'Yard', 'Big yard', () => (network.isReachable = false));
+  await expect(getFenceStatus(page, 'Big yard')).toHaveText('Saved on this phone');
+
+  await owner.call(accountEndpoints.signOut);
+  network.isReachable = true;
+  await page.goto('/');
+  await page.getByLabel('E-mail').fill(owner.user.email);
+  await page.getByLabel('Password', { exact: true }).fill(owner.password);
+  await pressButton(page, 'Sign in');
+  await expect(page.getByLabel('Your profile')).toBeVisible();
+  await page.goto('/fences');
+  await expect(getFenceStatus(page, 'Big yard')).toHaveText('No collar yet');
 });
 
 test('names the collar that is missing or rejected a fence, and Retry ends at Synced', async ({

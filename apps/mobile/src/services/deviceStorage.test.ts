@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory, Paths } from 'expo-file-system';
 
-import { deviceStorage } from './deviceStorage';
+import { deviceStorage, RETAINED_KEY_PREFIX } from './deviceStorage';
 
 const LARGE_VALUE = 'ü'.repeat(3_000_000);
 
@@ -39,4 +39,13 @@ test.each(['removeItem', 'removeAllItems'])('%s deletes the file too', async (me
   await deviceStorage[method]('key');
   expect(await deviceStorage.getItem('key')).toBeNull();
   expect(countFiles()).toBe(0);
+});
+
+test('removeAllItems keeps a retained item and its file', async () => {
+  const retainedKey = `${RETAINED_KEY_PREFIX}key`;
+  for (const key of ['key', retainedKey]) await deviceStorage.setItem(key, LARGE_VALUE);
+  await deviceStorage.removeAllItems();
+  expect((await deviceStorage.getItem(retainedKey)) === LARGE_VALUE).toBe(true);
+  expect(countFiles()).toBe(1);
+  await deviceStorage.removeItem(retainedKey);
 });

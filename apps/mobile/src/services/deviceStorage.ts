@@ -10,6 +10,8 @@ import { SESSION_STORAGE_KEY } from './session';
  */
 const MAX_INLINE_LENGTH = 100_000;
 const REFERENCE_PREFIX = 'large-value:';
+/** `removeAllItems` keeps a key with this prefix, so the key must name the user that it is for. */
+export const RETAINED_KEY_PREFIX = 'roamwell.retained.';
 
 let lastOperation: Promise<unknown> = Promise.resolve();
 
@@ -64,13 +66,22 @@ async function deleteMatchingItems(isMatch: ItemPredicate): Promise<void> {
   }
 }
 
-/** In a browser, the same localStorage holds the session, which may already be the next user's. */
 async function deleteAllItems(): Promise<void> {
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key !== SESSION_STORAGE_KEY);
-  await Promise.all([AsyncStorage.multiRemove(keys), largeValueStorage.removeAllValues()]);
+  const keys = await AsyncStorage.getAllKeys();
+  // In a browser, the same localStorage holds the session, which may already be the next user's.
+  const retainedKeys = keys.filter(
+    (key) => key === SESSION_STORAGE_KEY || key.startsWith(RETAINED_KEY_PREFIX),
+  );
+  await AsyncStorage.multiRemove(keys.filter((key) => !retainedKeys.includes(key)));
+
+  const retainedItems = await Promise.all(retainedKeys.map((key) => AsyncStorage.getItem(key)));
+  const retainedValueIds = retainedItems.map(parseReference);
+  for (const valueId of await largeValueStorage.listValueIds()) {
+    if (!retainedValueIds.includes(valueId)) await largeValueStorage.removeValue(valueId);
+  }
 }
 
-/** Storage for the signed-in user's data, as JSON text of any size. Signing out empties it. */
+/** Storage for the signed-in user's data, as JSON text of any size. The end of a session empties it. */
 export const deviceStorage = {
   getItem: (key: string): Promise<string | null> => enqueueOperation(() => readItem(key)),
   setItem: (key: string, value: string): Promise<void> =>

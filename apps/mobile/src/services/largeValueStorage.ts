@@ -15,8 +15,8 @@ export const largeValueStorage = {
     const file = new File(getDirectory(), id);
     if (file.exists) file.delete();
   },
-  async removeAllValues(): Promise<void> {
+  async listValueIds(): Promise<string[]> {
     const directory = getDirectory();
-    if (directory.exists) directory.delete();
+    return directory.exists ? directory.list().map(({ name }) => name) : [];
   },
 };

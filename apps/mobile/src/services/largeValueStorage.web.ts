@@ -1,4 +1,4 @@
-import { clear, createStore, del, get, set } from 'idb-keyval';
+import { createStore, del, get, keys, set } from 'idb-keyval';
 
 const store = createStore('roamwell', 'large-values');
 
@@ -7,5 +7,5 @@ export const largeValueStorage = {
   readValue: (id: string): Promise<string | undefined> => get(id, store),
   writeValue: (id: string, value: string): Promise<void> => set(id, value, store),
   removeValue: (id: string): Promise<void> => del(id, store),
-  removeAllValues: (): Promise<void> => clear(store),
+  listValueIds: (): Promise<string[]> => keys(store),
 };

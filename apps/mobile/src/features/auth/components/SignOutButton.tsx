@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { confirmAction } from '@/src/components/feedback/ConfirmDialog';
 import { Button } from '@/src/components/ui/Button';
 import { useUnsentEditCount } from '@/src/features/fences/hooks/useOutbox';
+import { discardAllEdits } from '@/src/features/fences/outbox/fenceOutbox';
 import { callApi } from '@/src/services/apiClient';
 import { endSession } from '@/src/services/session';
 
@@ -23,6 +24,7 @@ export function SignOutButton(): ReactElement {
       isDestructive: hasUnsentEdits,
     });
     if (!isConfirmed) return;
+    await discardAllEdits();
     // The request reads the token synchronously. Not awaiting it lets sign-out work offline.
     callApi(accountEndpoints.signOut).catch(() => undefined);
     endSession();

@@ -10,6 +10,7 @@ import {
 } from '@roamwell/contracts/accounts';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
+import { discardAllEdits } from '@/src/features/fences/outbox/fenceOutbox';
 import { callApi } from '@/src/services/apiClient';
 import { invalidateResource } from '@/src/services/queryClient';
 import { endSession, startSession, useSessionStore } from '@/src/services/session';
@@ -66,7 +67,7 @@ export function useSetPassword(): UseMutationResult<void, Error, PasswordChange>
 export function useDeleteAccount(): UseMutationResult<void, Error, Reauthentication> {
   return useMutation({
     mutationFn: (body) => callApi(accountEndpoints.deleteAccount, { body }),
-    onSuccess: endSession,
+    onSuccess: () => discardAllEdits().then(endSession),
     onError: () => void invalidateResource('account'),
   });
 }

@@ -69,7 +69,8 @@ export async function uploadEdit(edit: FenceEdit, signal: AbortSignal): Promise<
     const storedVersion = fence?.version ?? null;
     return isApplied ? { storedVersion } : { failure: { type: 'conflict', storedVersion } };
   } catch (error) {
-    if (!(error instanceof ApiError) || error.isTransient) throw error;
+    // A 401 refuses the token, not the edit, and a magic link may have replaced that token.
+    if (!(error instanceof ApiError) || error.isTransient || error.status === 401) throw error;
     return { failure: { type: 'refused', message: error.message } };
   }
 }

@@ -5,12 +5,16 @@ import { useIsOffline } from '@/src/services/connectivity';
 
 import { cacheFenceSyncs } from '../api/fenceCache';
 import { fenceOutbox } from '../outbox/fenceOutbox';
+import { useOutbox } from './useOutbox';
 
-/** Applies collar acknowledgements, and replays the outbox at launch and on reconnection. */
+/** Applies collar acknowledgements, and replays the outbox once loaded and on reconnection. */
 export function useFenceUpdates(): void {
   useHouseholdEvents((event, householdId) => {
     if (event.type === 'fenceSync') cacheFenceSyncs(householdId, event.fences);
   });
   const isOffline = useIsOffline();
-  useEffect(() => void fenceOutbox.flushEdits(), [isOffline]);
+  const isRestored = useOutbox((state) => state.isRestored);
+  useEffect(() => {
+    if (isRestored) void fenceOutbox.flushEdits();
+  }, [isOffline, isRestored]);
 }

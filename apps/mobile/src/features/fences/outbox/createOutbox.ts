@@ -7,23 +7,16 @@ import {
   type FenceEdit,
   findNextEdit,
 } from './fenceEdits';
+import { loadEdits, storeEdits } from './outboxStorage';
 
-const STORAGE_KEY = 'roamwell.fenceOutbox.v1';
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
 /** `storedVersion` is null after a deletion. */
 export type UploadResult = { storedVersion: number | null } | { failure: EditFailure };
 
-type OutboxDependencies = {
-  storage: {
-    getItem: (key: string) => Promise<string | null>;
-    setItem: (key: string, value: string) => Promise<void>;
-    removeItem: (key: string) => Promise<void>;
-  };
-  /** Rejects when a later attempt can succeed. `signal` aborts when the outbox is reset. */
-  uploadEdit: (edit: FenceEdit, signal: AbortSignal) => Promise<UploadResult>;
-};
+/** Rejects when a later attempt can succeed. `signal` aborts when the user changes. */
+type EditUploader = (edit: FenceEdit, signal: AbortSignal) => Promise<UploadResult>;
 
 export type OutboxState = {
   edits: FenceEdit[];
@@ -38,49 +31,54 @@ type Outbox = {
   updateEdits: (update: (edits: FenceEdit[]) => FenceEdit[]) => Promise<void>;
   /** Uploads the queued edits in order, one at a time, without waiting for the retry delay. */
   flushEdits: () => Promise<void>;
-  clearEdits: () => void;
+  /** Loads the edits of `userId`. Those of the previous user stop uploading, and stay in storage. */
+  selectUser: (userId: string | undefined) => void;
 };
 
-export function createOutbox({ storage, uploadEdit }: OutboxDependencies): Outbox {
+type OutboxSession = {
+  userId: string;
+  controller: AbortController;
+  restoration: Promise<void>;
+  isFlushing: boolean;
+  retryDelayMs: number;
+};
+
+export function createOutbox(uploadEdit: EditUploader): Outbox {
   const store = createStore<OutboxState>(() => ({
     edits: [],
     isRestored: false,
     hasStorageError: false,
   }));
-  let restoration: Promise<void> | undefined;
-  let activeFlush: AbortController | undefined;
+  let currentSession: OutboxSession | undefined;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
-  let retryDelayMs = MIN_RETRY_DELAY_MS;
 
-  function restoreEdits(): Promise<void> {
-    restoration ??= storage
-      .getItem(STORAGE_KEY)
-      .then((json) => JSON.parse(json ?? '[]') as FenceEdit[])
+  function openSession(userId: string): OutboxSession {
+    const controller = new AbortController();
+    const restoration = loadEdits(userId)
       // An unreadable value must not block new edits.
       .catch(() => [])
       .then((edits) => {
-        if (!store.getState().isRestored) store.setState({ edits, isRestored: true });
+        if (!controller.signal.aborted) store.setState({ edits, isRestored: true });
       });
-    return restoration;
+    return { userId, controller, restoration, isFlushing: false, retryDelayMs: MIN_RETRY_DELAY_MS };
   }
 
-  async function writeEdits(edits: FenceEdit[]): Promise<void> {
-    store.setState({ edits, isRestored: true });
-    try {
-      if (edits.length > 0) await storage.setItem(STORAGE_KEY, JSON.stringify(edits));
-      else await storage.removeItem(STORAGE_KEY);
-      store.setState({ hasStorageError: false });
-    } catch {
-      store.setState({ hasStorageError: store.getState().edits.length > 0 });
-    }
+  async function writeEdits(session: OutboxSession, edits: FenceEdit[]): Promise<void> {
+    store.setState({ edits });
+    const hasStorageError = await storeEdits(session.userId, edits).then(
+      () => false,
+      () => store.getState().edits.length > 0,
+    );
+    if (session === currentSession) store.setState({ hasStorageError });
   }
 
   async function flushEdits(): Promise<void> {
-    await restoreEdits();
-    if (activeFlush) return;
+    const session = currentSession;
+    await session?.restoration;
+    if (!session || session !== currentSession || session.isFlushing) return;
     clearTimeout(retryTimer);
-    activeFlush = new AbortController();
-    const { signal } = activeFlush;
+    session.isFlushing = true;
+    const { signal } = session.controller;
 
     // An edit that keeps timing out must not block those of unrelated fences.
     const deferredEditIds = new Set<string>();
@@ -95,35 +93,39 @@ export function createOutbox({ storage, uploadEdit }: OutboxDependencies): Outbo
       }
       const { edits } = store.getState();
       await writeEdits(
+        session,
         'failure' in result
           ? failEdit(edits, edit, result.failure)
           : completeEdit(edits, edit, result.storedVersion),
       );
       if (signal.aborted) return;
     }
-    activeFlush = undefined;
+
+    session.isFlushing = false;
     if (deferredEditIds.size === 0) {
-      retryDelayMs = MIN_RETRY_DELAY_MS;
+      session.retryDelayMs = MIN_RETRY_DELAY_MS;
       return;
     }
-    retryTimer = setTimeout(flushEdits, retryDelayMs);
-    retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+    retryTimer = setTimeout(flushEdits, session.retryDelayMs);
+    session.retryDelayMs = Math.min(session.retryDelayMs * 2, MAX_RETRY_DELAY_MS);
   }
 
   return {
     store,
     flushEdits,
     async updateEdits(update) {
-      await restoreEdits();
-      await writeEdits(update(store.getState().edits));
+      const session = currentSession;
+      await session?.restoration;
+      if (!session || session !== currentSession) return;
+      await writeEdits(session, update(store.getState().edits));
       void flushEdits();
     },
-    clearEdits() {
-      activeFlush?.abort();
-      activeFlush = undefined;
+    selectUser(userId) {
+      if (userId === currentSession?.userId) return;
+      currentSession?.controller.abort();
       clearTimeout(retryTimer);
-      retryDelayMs = MIN_RETRY_DELAY_MS;
-      void writeEdits([]);
+      store.setState(store.getInitialState());
+      currentSession = userId ? openSession(userId) : undefined;
     },
   };
 }

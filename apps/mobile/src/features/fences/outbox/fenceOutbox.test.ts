@@ -8,7 +8,7 @@ import { waitFor } from '@testing-library/react-native';
 import { callApi, setApiUrl } from '@/src/services/apiClient';
 import { ApiError } from '@/src/services/apiError';
 import { deviceStorage } from '@/src/services/deviceStorage';
-import { endSession, startSession } from '@/src/services/session';
+import { endSession, startSession, useSessionStore } from '@/src/services/session';
 import { createHousehold } from '@/test/household';
 
 import { uploadEdit } from '../api/uploadEdit';
@@ -17,6 +17,7 @@ import { mergeFences } from '../utils/mergeFences';
 import { createOutbox } from './createOutbox';
 import {
   deleteFence,
+  discardAllEdits,
   fenceOutbox,
   retryFailedEdit,
   retryStorageWrite,
@@ -77,10 +78,20 @@ async function reconnectNetwork() {
   await waitForUploads();
 }
 
+function signIn({ token, user }) {
+  startSession({ token, userId: user.id });
+}
+
+function flushAfterRestart() {
+  const outbox = createOutbox(uploadEdit);
+  outbox.selectUser(household.owner.user.id);
+  return outbox.flushEdits();
+}
+
 beforeEach(async () => {
   household = await createHousehold();
   setApiUrl(household.api.baseUrl);
-  startSession({ token: household.owner.token, userId: household.owner.user.id });
+  signIn(household.owner);
   transport.mockReset().mockImplementation(sendToServer);
 });
 afterEach(() => endSession());
@@ -121,8 +132,8 @@ test('uploads after a restart, and nothing after a second restart', async () => 
   await flushMicrotasks();
   fenceOutbox.store.setState({ edits: [] });
   await reconnectNetwork();
-  await createOutbox({ storage: deviceStorage, uploadEdit }).flushEdits();
-  await createOutbox({ storage: deviceStorage, uploadEdit }).flushEdits();
+  await flushAfterRestart();
+  await flushAfterRestart();
   expect(getSentMethods()).toEqual(['DELETE', 'POST']);
   expect(getStoredFences()).toMatchObject([{ name: 'Meadow', version: 1 }]);
 });
@@ -262,11 +273,63 @@ test('reports a failed storage write until one succeeds', async () => {
   expect(getLabel()).toBe('Saved on this phone');
 });
 
-test('discards queued edits when the session ends', async () => {
-  disconnectNetwork();
-  await saveDraft({});
-  endSession();
+test("keeps edits after a 401 for the same user's next sign-in, and from every other user", async () => {
+  const { api, owner, member } = household;
+  api.tables.userIdsByToken.delete(owner.token);
+  await saveDraft({ name: 'Meadow' });
+  await waitFor(() => expect(useSessionStore.getState().credentials).toBeNull());
+  expect(getEdits()).toEqual([]);
+
+  signIn(member);
   await reconnectNetwork();
-  await createOutbox({ storage: deviceStorage, uploadEdit }).flushEdits();
-  expect(getSentMethods()).toEqual([]);
+  expect([...getEdits(), ...getSentMethods()]).toEqual([]);
+  await discardAllEdits();
+
+  api.tables.userIdsByToken.set(owner.token, owner.user.id);
+  signIn(owner);
+  await reconnectNetwork();
+  expect(getStoredFences()).toMatchObject([{ name: 'Meadow' }]);
+});
+
+test('gives the next user no edit that is saved while the session changes', async () => {
+  const save = saveDraft({});
+  signIn(household.member);
+  await save;
+  await reconnectNetwork();
+
+  expect([...getEdits(), ...getSentMethods()]).toEqual([]);
+});
+
+test('repeats an edit whose token was replaced during its upload', async () => {
+  transport.mockRejectedValueOnce(new ApiError(401));
+  await saveDraft({ name: 'Meadow' });
+  await waitForUploads();
+
+  expect(getStoredFences()).toMatchObject([{ name: 'Meadow' }]);
+});
+
+describe('with edits in the version 1 format', () => {
+  beforeEach(async () => {
+    disconnectNetwork();
+    await saveDraft({ name: 'Meadow' });
+    const json = JSON.stringify(getEdits());
+    await discardAllEdits();
+    await reconnectNetwork();
+    await deviceStorage.setItem('roamwell.fenceOutbox.v1', json);
+  });
+
+  test('uploads them once', async () => {
+    await flushAfterRestart();
+    await flushAfterRestart();
+
+    expect(getSentMethods()).toEqual(['POST']);
+    expect(getStoredFences()).toMatchObject([{ name: 'Meadow' }]);
+  });
+
+  test('does not give them to the next user', async () => {
+    signIn(household.member);
+    await reconnectNetwork();
+
+    expect([...getEdits(), ...getSentMethods()]).toEqual([]);
+  });
 });

@@ -1,16 +1,20 @@
 import { randomUUID } from 'expo-crypto';
 
-import { deviceStorage } from '@/src/services/deviceStorage';
-import { onSessionEnd } from '@/src/services/session';
+import { useSessionStore } from '@/src/services/session';
 
 import { uploadEdit } from '../api/uploadEdit';
 import type { LocalFence } from '../utils/mergeFences';
 import { createOutbox } from './createOutbox';
 import { appendEdit, computeChecksum, type FenceEdit, requeueEdit } from './fenceEdits';
 
-export const fenceOutbox = createOutbox({ storage: deviceStorage, uploadEdit });
+export const fenceOutbox = createOutbox(uploadEdit);
 
-onSessionEnd(fenceOutbox.clearEdits);
+function selectSignedInUser(): void {
+  fenceOutbox.selectUser(useSessionStore.getState().credentials?.userId);
+}
+
+selectSignedInUser();
+useSessionStore.subscribe(selectSignedInUser);
 
 type FenceChange = Pick<FenceEdit, 'fenceId' | 'householdId' | 'draft'>;
 
@@ -46,6 +50,11 @@ export function discardFailedEdit(fenceId: string): Promise<void> {
   return fenceOutbox.updateEdits((edits) =>
     edits.filter((edit) => edit.fenceId !== fenceId || !edit.failure),
   );
+}
+
+/** The end of a session does not do this, so that edits outlive one that the server revoked. */
+export function discardAllEdits(): Promise<void> {
+  return fenceOutbox.updateEdits(() => []);
 }
 
 export function retryStorageWrite(): Promise<void> {
