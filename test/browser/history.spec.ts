@@ -4,7 +4,7 @@ import { createMember } from '../support/accounts';
 import { createPairedDog } from '../support/records';
 import { pressButton } from './support/buttons';
 import { expect, expectAccessibleScreen, test } from './support/fixtures';
-import { getPinTip, isTrailAt } from './support/liveMap';
+import { createLocatedDog, getPinTip, isTrailAt } from './support/liveMap';
 import { openApp } from './support/openApp';
 
 const DATE = '2026-06-01';
@@ -52,4 +52,34 @@ test('a member picks a day, and plays its track with a gap and time-weighted hea
   const isTrackAt = (eastM) =>
     isTrailAt(page, { x: start.x + ((end.x - start.x) * eastM) / 100, y: start.y });
   await expect.poll(() => Promise.all([25, 60, 90].map(isTrackAt))).toEqual([true, false, true]);
+});
+
+test("today's track grows with live fixes, and leaves a chosen time in place", async ({
+  page,
+  server,
+  owner,
+}) => {
+  // Noon keeps the fixes within one day.
+  server.clock.setTime(new Date(server.clock.getNow().setUTCHours(36)));
+  const { dog, collar } = await createLocatedDog(server, owner, getPosition(0, 0));
+  await openApp(page, owner, `/dogs/${dog.id}/history`);
+  const slider = page.getByRole('slider', { name: 'Time' });
+  const getEndS = async () => Number(await slider.getAttribute('max'));
+  const pin = page.getByTestId('playback-pin');
+  const start = await getPinTip(pin);
+
+  async function extendTrack(eastM) {
+    const endS = await getEndS();
+    await collar.sendFix(getPosition(eastM, 0), {
+      ts: new Date(server.clock.getNow().getTime() + eastM * 100).toISOString(),
+    });
+    await expect.poll(getEndS).toBeGreaterThan(endS);
+  }
+  await extendTrack(20);
+  expect((await getPinTip(pin)).x).toBeGreaterThan(start.x);
+
+  await slider.fill('0');
+  await extendTrack(40);
+  await expect(slider).toHaveValue('0');
+  expect((await getPinTip(pin)).x).toBe(start.x);
 });

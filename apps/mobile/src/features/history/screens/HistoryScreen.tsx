@@ -21,7 +21,7 @@ function DogHistory({ dog }: Props): ReactElement {
   const { t } = useTranslation('history');
   const today = useToday(dog.householdId);
   const [date, setDate] = useState(today);
-  const query = useDayTrack(dog.id, date);
+  const query = useDayTrack(dog, date);
   return (
     <Screen header={<TitleBar title={t('dogTitle', { name: dog.name })} />} isScrollable={false}>
       <DayPicker date={date} onChange={setDate} today={today} />
@@ -46,7 +46,7 @@ function DogHistory({ dog }: Props): ReactElement {
 
 export function HistoryScreen(): ReactElement {
   const { t } = useTranslation('history');
-  return <DogRoute title={t('title')}>{(dog) => <DogHistory dog={dog} />}</DogRoute>;
+  return <DogRoute title={t('title')}>{(dog) => <DogHistory dog={dog} key={dog.id} />}</DogRoute>;
 }
 
 const styles = StyleSheet.create({ fallback: { flexGrow: 1 } });

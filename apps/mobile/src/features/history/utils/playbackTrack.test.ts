@@ -1,6 +1,6 @@
 import type { TrackPoint } from '@roamwell/domain/history';
 
-import { buildTrackLines, findIndexAtTime, isPointCurrent } from './playbackTrack';
+import { buildTrackLines, extendTrack, findIndexAtTime, isPointCurrent } from './playbackTrack';
 
 function createTrack(timesS: number[], stepDeg = 0.0001): TrackPoint[] {
   return timesS.map((timeS, index) => ({ timeMs: timeS * 1000, vertex: [10, index * stepDeg] }));
@@ -32,4 +32,16 @@ test('has no line and no current point across a gap', () => {
   expect(buildTrackLines(track)).toHaveLength(2);
   const results = [0, 30_000, 200_000].map((timeMs) => isPointCurrent(track[1], timeMs));
   expect(results).toEqual([false, true, false]);
+});
+
+test('extends a track only with later points of its own day', () => {
+  const day = { startMinute: 1, endMinute: 2 };
+  const getExtendedTimesS = (trackTimesS, pointTimesS) =>
+    extendTrack(createTrack(trackTimesS), createTrack(pointTimesS), day)?.map(
+      ({ timeMs }) => timeMs / 1000,
+    );
+
+  expect(getExtendedTimesS([], [59, 60, 119, 120])).toEqual([60, 119]);
+  expect(getExtendedTimesS([70], [65, 70, 75, 75])).toEqual([70, 75]);
+  expect(getExtendedTimesS([70], [70])).toBeUndefined();
 });
