@@ -63,8 +63,8 @@ test("a member plays back yesterday's track, which breaks at a gap", async () =>
   expect(screen.UNSAFE_getAllByType(Polyline)).toHaveLength(2);
 });
 
-test("the editor's search sends the phone's rounded position and moves the map", async () => {
-  const { api, owner } = await createHousehold();
+test("a saved fence's search sends the phone's rounded position and moves the map", async () => {
+  const { api, owner, addFence } = await createHousehold();
   const place = {
     name: 'Springfield',
     region: 'Illinois',
@@ -74,7 +74,7 @@ test("the editor's search sends the phone's rounded position and moves the map",
   };
   const searchPlaces = jest.fn(() => ({ items: [place] }));
   api.setHandler(placeEndpoints.searchPlaces, searchPlaces);
-  renderApp(api, owner, '/fences/new');
+  renderApp(api, owner, `/fences/${(await addFence()).id}`);
   await layOutMap('fence-map');
 
   fireEvent.press(screen.getByLabelText('Search for a place'));

@@ -101,7 +101,7 @@ export function MapScreen(): ReactElement {
       <PlaceSearch
         getCamera={() => useMapViewStore.getState().camera}
         onSelect={showSearchResult}
-        variant={isShortWindow ? 'floatingButton' : 'box'}
+        variant={isShortWindow ? 'button' : 'box'}
       />
       <LayerButton />
     </View>

@@ -15,8 +15,8 @@ import { PlaceSearchSheet } from './PlaceSearchSheet';
 const MIN_BIAS_ZOOM = 4;
 
 type Props = {
-  /** `floatingButton` is for a map with little room, and `button` for a title bar. */
-  variant: 'box' | 'floatingButton' | 'button';
+  /** `button` is for a map with little room. */
+  variant: 'box' | 'button';
   getCamera: () => MapCamera | null;
   onSelect: (result: SearchResult) => void;
 };
@@ -36,13 +36,8 @@ export function PlaceSearch({ variant, getCamera, onSelect }: Props): ReactEleme
 
   return (
     <>
-      {variant !== 'box' ? (
-        <IconButton
-          icon="search-outline"
-          isFloating={variant === 'floatingButton'}
-          label={t('search')}
-          onPress={openSheet}
-        />
+      {variant === 'button' ? (
+        <IconButton icon="search-outline" isFloating label={t('search')} onPress={openSheet} />
       ) : (
         <Touchable aria-label={t('search')} onPress={openSheet} style={styles.box}>
           <Icon name="search-outline" />

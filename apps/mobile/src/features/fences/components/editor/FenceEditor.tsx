@@ -100,19 +100,18 @@ export function FenceEditor({ originalFence, fences }: Props): ReactElement {
   const titleActions = (
     <>
       <AreaChip draft={draft} />
-      {originalFence ? (
+      {originalFence && (
         <IconButton icon="trash-outline" label={t('deletion.action')} onPress={requestDeletion} />
-      ) : (
-        <PlaceSearch
-          getCamera={() => camera.viewportStore.getState().camera}
-          onSelect={({ position, zoom }) => camera.mapRef.current?.setCamera({ ...position, zoom })}
-          variant="button"
-        />
       )}
     </>
   );
   const mapButtons = (
     <>
+      <PlaceSearch
+        getCamera={() => camera.viewportStore.getState().camera}
+        onSelect={({ position, zoom }) => camera.mapRef.current?.setCamera({ ...position, zoom })}
+        variant="button"
+      />
       <IconButton
         icon="scan-outline"
         isFloating
