@@ -43,19 +43,20 @@ export function MapView({
 }: MapViewProps): ReactElement {
   const padding = useMemo(() => ({ top, right, bottom, left }), [top, right, bottom, left]);
   const [initialGoogleCamera] = useState(() => convertToGoogleCamera(initialCamera, padding));
-  const [isMapReady, setIsMapReady] = useState(false);
+  const [readyEventCount, setReadyEventCount] = useState(0);
   const [viewWidth, setViewWidth] = useState(0);
   const mapRef = useRef<GoogleMap>(null);
   const cameraRef = useRef(initialCamera);
   const animationTargetRef = useRef<MapCamera>(null);
   // Android drops or rejects camera commands before the map is ready and laid out.
-  const isReady = isMapReady && viewWidth > 0;
+  const isReady = readyEventCount > 0 && viewWidth > 0;
 
-  // Google moves the map when its padding changes, so the camera is set again.
+  // Google moves the map when its padding changes, so the camera is set again. Android also
+  // recreates the map when its screen is uncovered, without the camera commands sent meanwhile.
   useLayoutEffect(() => {
     const camera = animationTargetRef.current ?? cameraRef.current;
     if (isReady) mapRef.current?.setCamera(convertToGoogleCamera(camera, padding));
-  }, [isReady, padding]);
+  }, [isReady, padding, readyEventCount]);
 
   useImperativeHandle(ref, () => ({
     setCamera(camera, { isAnimated } = {}) {
@@ -94,7 +95,7 @@ export function MapView({
           maxZoomLevel={MAX_ZOOM}
           minZoomLevel={MIN_ZOOM}
           moveOnMarkerPress={false}
-          onMapReady={() => setIsMapReady(true)}
+          onMapReady={() => setReadyEventCount((count) => count + 1)}
           onPress={reportPress}
           onRegionChange={reportRegion}
           onRegionChangeComplete={(region) => {

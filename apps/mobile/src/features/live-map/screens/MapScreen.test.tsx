@@ -4,6 +4,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import GoogleMap, { Circle, MapMarker, Polygon, Polyline } from 'react-native-maps';
 
+import { convertToLatLng } from '@/src/components/map/googleCamera';
 import { createHousehold, recordFix } from '@/test/household';
 import { publishMessage, renderApp } from '@/test/renderApp';
 
@@ -28,10 +29,6 @@ const animateCamera = jest.spyOn(GoogleMap.prototype, 'animateCamera').mockImple
 const redrawMarker = jest.spyOn(MapMarker.prototype, 'redraw').mockImplementation();
 
 beforeEach(() => jest.clearAllMocks());
-
-function convertToLatLng({ lat, lng }) {
-  return { latitude: lat, longitude: lng };
-}
 
 function getMarkerProps() {
   return screen.UNSAFE_getAllByType(MapMarker).map(({ props }) => props);
@@ -135,6 +132,15 @@ it('follows a pressed pin until a gesture moves the map', async () => {
   await moveDog(getPosition(60, 50));
   expect(screen.getByLabelText('Follow Biscuit')).toBeOnTheScreen();
   expect(animateCamera).not.toHaveBeenCalled();
+});
+
+it('sends the last camera again to a map that Android has recreated', async () => {
+  await renderMap();
+  fireEvent.press(screen.getByLabelText('Follow Biscuit'));
+  const [followCamera] = animateCamera.mock.lastCall;
+
+  fireEvent(screen.getByTestId('google-map'), 'mapReady');
+  expect(setCamera).toHaveBeenLastCalledWith(followCamera);
 });
 
 it('asks for location only on a press, and shares one watch until the screen closes', async () => {
