@@ -21,13 +21,13 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('mqtt', () => jest.requireActual('./fakeMqtt').fakeMqtt);
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { DEFAULT: 5, HIGH: 6, MAX: 7 },
-  AndroidNotificationPriority: { HIGH: 'high', MAX: 'max' },
+  AndroidImportance: { NONE: 2, HIGH: 6, MAX: 7 },
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   clearLastNotificationResponse: jest.fn(),
   dismissAllNotificationsAsync: jest.fn(async () => undefined),
   dismissNotificationAsync: jest.fn(async () => undefined),
   getLastNotificationResponse: jest.fn(() => null),
+  getNotificationChannelAsync: jest.fn(async () => ({ importance: 6 })),
   getPermissionsAsync: jest.fn(async () => ({ granted: true, status: 'granted' })),
   requestPermissionsAsync: jest.fn(async () => ({ granted: true, status: 'granted' })),
   scheduleNotificationAsync: jest.fn(async () => 'notification-id'),

@@ -112,6 +112,23 @@ test('with permission denied, offers Settings and leaves a background push uncon
   await waitFor(() => expect(screen.queryByText('Notifications are off')).toBeNull());
 });
 
+test('leaves a background push unconfirmed when its Android channel is turned off', async () => {
+  const { api, owner, addAlert, confirmedIds, pushTopic } = await createScenario();
+  renderApp(api, owner, '/alerts');
+  AppState.currentState = 'background';
+  const isAndroid = Platform.OS === 'android';
+  if (isAndroid)
+    notifications.getNotificationChannelAsync.mockResolvedValueOnce({
+      importance: Notifications.AndroidImportance.NONE,
+    });
+  const alerts = [addAlert(), addAlert()];
+  for (const alert of alerts) await publishMessage(pushTopic, alert);
+
+  const expectedIds = alerts.slice(isAndroid ? 1 : 0).map(({ id }) => id);
+  await waitFor(() => expect(confirmedIds.sort()).toEqual(expectedIds.sort()));
+  expect(notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(expectedIds.length);
+});
+
 test('asks for permission only once a collar is paired', async () => {
   const { api, owner, householdId, addDog } = await createHousehold();
   setPermission(false, true);

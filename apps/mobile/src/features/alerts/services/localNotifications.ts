@@ -37,7 +37,14 @@ async function createChannels(): Promise<void> {
   });
 }
 
-function toPermissionState({
+/** Android drops a notification on a channel that the user turned off, with no error. */
+async function isChannelBlocked(channelId: string): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await Notifications.getNotificationChannelAsync(channelId);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
+function convertToPermissionState({
   granted,
   canAskAgain,
 }: Notifications.NotificationPermissionsStatus): PermissionState {
@@ -46,15 +53,18 @@ function toPermissionState({
 }
 
 export const localNotifications: LocalNotifications = {
-  getPermission: async () => toPermissionState(await Notifications.getPermissionsAsync()),
+  getPermission: async () => convertToPermissionState(await Notifications.getPermissionsAsync()),
   async requestPermission() {
     await createChannels();
-    return toPermissionState(await Notifications.requestPermissionsAsync());
+    return convertToPermissionState(await Notifications.requestPermissionsAsync());
   },
   openSettings: () => Linking.openSettings(),
   async showAlert(alert) {
     await createChannels();
     const isDanger = alert.kind === 'danger';
+    const channelId = isDanger ? DANGER_CHANNEL_ID : ALERT_CHANNEL_ID;
+    if (await isChannelBlocked(channelId))
+      throw new Error(`Notification channel "${channelId}" is blocked`);
     await Notifications.scheduleNotificationAsync({
       identifier: alert.id,
       content: {
@@ -65,7 +75,7 @@ export const localNotifications: LocalNotifications = {
         sound: true,
         interruptionLevel: isDanger ? 'timeSensitive' : 'active',
       },
-      trigger: { channelId: isDanger ? DANGER_CHANNEL_ID : ALERT_CHANNEL_ID },
+      trigger: { channelId },
     });
   },
   dismissAlert: (alertId) => Notifications.dismissNotificationAsync(alertId),

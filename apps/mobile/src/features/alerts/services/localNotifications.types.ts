@@ -10,6 +10,7 @@ export type LocalNotifications = {
   requestPermission: () => Promise<PermissionState>;
   /** Null where the app cannot open the system's notification settings. */
   openSettings: (() => Promise<void>) | null;
+  /** Rejects when the system would not show the notification. */
   showAlert: (alert: Alert) => Promise<void>;
   dismissAlert: (alertId: string) => Promise<void>;
   dismissAllAlerts: () => Promise<void>;

@@ -3,15 +3,15 @@ import type { AlertHandler, LocalNotifications, PermissionState } from './localN
 const tapHandlers = new Set<AlertHandler>();
 const notificationsByAlertId = new Map<string, Notification>();
 
-function toPermissionState(permission: NotificationPermission): PermissionState {
+function convertToPermissionState(permission: NotificationPermission): PermissionState {
   return permission === 'default' ? 'requestable' : permission;
 }
 
 export const localNotifications: LocalNotifications = {
   // Safari on iOS has no Notification API in a tab.
   getPermission: async () =>
-    'Notification' in window ? toPermissionState(Notification.permission) : 'denied',
-  requestPermission: async () => toPermissionState(await Notification.requestPermission()),
+    'Notification' in window ? convertToPermissionState(Notification.permission) : 'denied',
+  requestPermission: async () => convertToPermissionState(await Notification.requestPermission()),
   openSettings: null,
   async showAlert(alert) {
     // The tag merges the notifications of several open tabs into one.
