@@ -10,9 +10,10 @@ export function useNextPage(
 ): NextPage {
   const [itemCountAtRequest, setItemCountAtRequest] = useState<number | null>(null);
   const isRequestOpen = itemCount === itemCountAtRequest && hasNextPage && !error;
+  // Runs on every render, since a fetch can start and end without a render that shows `isFetching`.
   useEffect(() => {
     if (isRequestOpen && !isFetching) void fetchNextPage();
-  }, [isRequestOpen, isFetching, fetchNextPage]);
+  });
 
   function loadNextPage(): void {
     setItemCountAtRequest(itemCount ?? null);
