@@ -2,7 +2,7 @@ import { join } from 'node:path';
 
 import type { Topic } from '@roamwell/contracts/topics';
 import type { ApiStandIn } from '@roamwell/dev/api-stand-in/server';
-import { act, cleanup, render, waitFor } from '@testing-library/react-native';
+import { act, render, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import {
@@ -30,7 +30,6 @@ void [Animated.View, FlatList, Modal, Pressable, ScrollView, SectionList, TextIn
 const pushGateway = createMqttPushGateway();
 
 afterEach(() => {
-  cleanup();
   endSession();
   queryClient.clear();
 });
