@@ -2,7 +2,7 @@ import type { WeightEntry } from '@roamwell/contracts/healthRecords';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { confirmAction } from '@/src/components/feedback/ConfirmDialog';
+import { confirmDeletion } from '@/src/components/feedback/ConfirmDialog';
 import { OfflineBanner } from '@/src/components/feedback/OfflineBanner';
 import { QueryFallback } from '@/src/components/feedback/QueryFallback';
 import { showErrorToast } from '@/src/components/feedback/Toasts';
@@ -27,17 +27,15 @@ import { useWeights } from '../hooks/useHealthRecords';
 type RowProps = { dogId: string; entry: WeightEntry; isDeletable: boolean };
 
 function WeightRow({ dogId, entry, isDeletable }: RowProps): ReactElement {
-  const { t } = useTranslation(['health', 'common']);
+  const { t } = useTranslation('health');
   const deleteWeight = useDeleteWeight(dogId);
   const value = formatWeight(entry.weightKg, useAccount().user.units);
   const date = formatDate(entry.date);
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirmAction({
+  async function requestDeletion(): Promise<void> {
+    const isConfirmed = await confirmDeletion({
       title: t('weight.deleteTitle'),
       message: t('weight.deleteMessage', { value, date }),
-      confirmLabel: t('common:delete'),
-      isDestructive: true,
     });
     if (isConfirmed) deleteWeight.mutate(entry.date, { onError: showErrorToast });
   }
@@ -47,7 +45,7 @@ function WeightRow({ dogId, entry, isDeletable }: RowProps): ReactElement {
       icon="trash-outline"
       isDisabled={deleteWeight.isPending}
       label={t('weight.delete', { date })}
-      onPress={confirmDeletion}
+      onPress={requestDeletion}
     />
   );
   return <ListRow subtitle={date} title={value} trailing={deleteButton} />;

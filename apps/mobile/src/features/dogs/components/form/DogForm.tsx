@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Dog, DogProfile } from '@roamwell/contracts/dogs';
 import { randomUUID } from 'expo-crypto';
-import { DateTime } from 'luxon';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,11 +10,11 @@ import { FormErrorBanner } from '@/src/components/feedback/FormErrorBanner';
 import { Screen } from '@/src/components/layout/Screen';
 import { TitleBar } from '@/src/components/layout/TitleBar';
 import { Button } from '@/src/components/ui/Button';
-import { useAccount, useHousehold } from '@/src/features/household/hooks/useAccount';
+import { useAccount } from '@/src/features/household/hooks/useAccount';
+import { useToday } from '@/src/features/household/hooks/useToday';
 import { useDiscardGuard } from '@/src/hooks/useDiscardGuard';
 import { useFormSubmit } from '@/src/hooks/useFormSubmit';
 import { getErrorMessage } from '@/src/services/apiError';
-import { getServerNowMs } from '@/src/services/serverClock';
 
 import { type PhotoChange, useChangePhoto } from '../../hooks/useDogChanges';
 import { useSaveProfile } from '../../hooks/useSaveProfile';
@@ -34,14 +33,13 @@ type Props = {
 export function DogForm({ dog, title, submitLabel, onSaved }: Props): ReactElement {
   const { t } = useTranslation('dogs');
   const { units } = useAccount().user;
-  const { timeZone } = useHousehold(dog?.householdId);
+  const today = useToday(dog?.householdId);
   const [initialProfile] = useState(dog);
   const [dogId] = useState(() => dog?.id ?? randomUUID());
   const [photoChange, setPhotoChange] = useState<PhotoChange | null>(null);
   const saveProfile = useSaveProfile(dogId, initialProfile);
   const changePhoto = useChangePhoto(dogId);
 
-  const today = DateTime.fromMillis(getServerNowMs(), { zone: timeZone }).toISODate() ?? '';
   const formContext = { units, today, initialProfile };
   const form = useForm<DogFormValues, unknown, DogProfile>({
     defaultValues: getDefaultValues(formContext),
