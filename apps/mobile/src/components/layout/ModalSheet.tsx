@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
@@ -20,6 +21,8 @@ export function ModalSheet({ title, isTall, onShow, onClose, children }: Props):
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // A modal stays above every screen, including the one that a tapped notification opens.
+  const isFocused = useIsFocused();
   return (
     <Modal
       animationType="fade"
@@ -29,6 +32,7 @@ export function ModalSheet({ title, isTall, onShow, onClose, children }: Props):
       onShow={onShow}
       statusBarTranslucent
       transparent
+      visible={isFocused}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <Pressable aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} tabIndex={-1} />
