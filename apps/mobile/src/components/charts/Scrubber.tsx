@@ -96,6 +96,8 @@ export function Scrubber<Point extends Interval>({
       <View
         {...keyboardProps}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
+        // iOS derives no adjustable trait from `role="slider"`.
+        accessibilityRole="adjustable"
         accessible
         aria-label={label}
         aria-valuemax={points.length}
@@ -105,7 +107,6 @@ export function Scrubber<Point extends Interval>({
         onAccessibilityAction={({ nativeEvent }) => runAction(nativeEvent.actionName)}
         onBlur={clearSelection}
         onLayout={onLayout}
-        role="slider"
         style={styles.area}
         tabIndex={0}
       >

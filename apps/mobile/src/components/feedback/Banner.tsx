@@ -6,6 +6,8 @@ import { Text } from '@/src/components/ui/Text';
 import { Touchable } from '@/src/components/ui/Touchable';
 import { radius, spacing, type Tone, useColors } from '@/src/theme';
 
+import { LiveRegion } from './LiveRegion';
+
 export type BannerProps = {
   tone: Tone;
   icon: IconName;
@@ -30,12 +32,14 @@ export function Banner({
   style,
 }: BannerProps): ReactElement {
   const backgroundColor = useColors().tones[tone].background;
-  return (
-    <View
-      aria-live={isStatic ? 'off' : 'polite'}
-      role={isStatic ? 'note' : 'alert'}
-      style={[styles.banner, isCompact && styles.compactBanner, { backgroundColor }, style]}
-    >
+  const bannerStyle = [
+    styles.banner,
+    isCompact && styles.compactBanner,
+    { backgroundColor },
+    style,
+  ];
+  const content = (
+    <>
       <Icon name={icon} size={isCompact ? 18 : 22} tone={tone} />
       <View style={[styles.text, isCompact && styles.compactText]}>
         {!!title && (
@@ -56,7 +60,17 @@ export function Banner({
           </Text>
         </Touchable>
       )}
+    </>
+  );
+
+  return isStatic ? (
+    <View role="note" style={bannerStyle}>
+      {content}
     </View>
+  ) : (
+    <LiveRegion role="alert" style={bannerStyle} textParts={[title, message]}>
+      {content}
+    </LiveRegion>
   );
 }
 

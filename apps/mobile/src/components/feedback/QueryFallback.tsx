@@ -20,7 +20,7 @@ export function QueryFallback({ query }: Props): ReactElement {
   if (!query.error) {
     return (
       <ActivityIndicator
-        aria-label={t('loading')}
+        accessibilityLabel={t('loading')}
         color={colors.primary}
         size="large"
         style={styles.spinner}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { create } from 'zustand';
@@ -51,7 +51,14 @@ export function setToastOffset(offset: number): void {
 
 function ToastBanner(props: BannerProps): ReactElement {
   const { offset } = useToastOffsetStore();
-  return <Banner {...props} style={[styles.toast, { marginTop: offset }]} />;
+  // On phones, `showToast` announces it.
+  return (
+    <Banner
+      {...props}
+      isStatic={Platform.OS !== 'web'}
+      style={[styles.toast, { marginTop: offset }]}
+    />
+  );
 }
 
 const toastConfig: ToastConfig = {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { createThemedStyles, radius, spacing } from '@/src/theme';
 
+import { LiveRegion } from '../feedback/LiveRegion';
 import { Text } from './Text';
 
 export type FieldProps = { label: string; error?: string; hint?: string; isLabelHidden?: boolean };
@@ -20,9 +21,11 @@ export function Field({
       {!isLabelHidden && <Text variant="label">{label}</Text>}
       {children}
       {!!error && (
-        <Text role="alert" tone="error" variant="caption">
-          {error}
-        </Text>
+        <LiveRegion role="alert" textParts={[error]}>
+          <Text tone="error" variant="caption">
+            {error}
+          </Text>
+        </LiveRegion>
       )}
       {!error && !!hint && (
         <Text isSecondary variant="caption">

@@ -3,12 +3,13 @@ import { randomUUID } from 'node:crypto';
 import type { Alert } from '@roamwell/contracts/alerts';
 import { type Incident, incidentEndpoints } from '@roamwell/contracts/incidents';
 import { getFixTopic, getPushTopic } from '@roamwell/contracts/topics';
-import { DANGER_DURATION_MS } from '@roamwell/domain/danger';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DANGER_DURATION_MS, DANGER_SILENCE_TIMEOUT_MS } from '@roamwell/domain/danger';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import * as Notifications from 'expo-notifications';
 import { AccessibilityInfo, AppState, Linking, Platform, Share } from 'react-native';
 
+import { LiveRegion } from '@/src/components/feedback/LiveRegion';
 import { createHousehold, recordFix } from '@/test/household';
 import { publishMessage, renderApp } from '@/test/renderApp';
 
@@ -85,6 +86,10 @@ async function createScenario(overrides: Partial<Incident> = {}) {
   return { api, owner, member, dog, incident, alert, createFixMessage, handleReadReceipt };
 }
 
+function buildTapResponse(alert: Alert) {
+  return { notification: { request: { content: { data: { alertJson: JSON.stringify(alert) } } } } };
+}
+
 beforeEach(() => {
   jest.clearAllMocks();
   jest.mocked(Linking.openURL).mockResolvedValue(true);
@@ -122,9 +127,7 @@ test('announces Danger once, notifies on its own channel, and shows the repeat o
 test("opens the incident from its notification, with the phone's maps, share sheet and dialer", async () => {
   const { api, member, alert, handleReadReceipt } = await createScenario();
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
-  notifications.getLastNotificationResponse.mockReturnValueOnce({
-    notification: { request: { content: { data: { alertJson: JSON.stringify(alert) } } } },
-  } as unknown as Notifications.NotificationResponse);
+  notifications.getLastNotificationResponse.mockReturnValueOnce(buildTapResponse(alert));
   renderApp(api, member);
   await screen.findByText(/Heart rate 205 bpm · Frantic movement/);
   for (const label of ['Directions', 'Call vet', 'Share position'])
@@ -140,6 +143,31 @@ test("opens the incident from its notification, with the phone's maps, share she
   });
   expect(screen.queryByText('Resume')).toBeNull();
   await waitFor(() => expect(handleReadReceipt).toHaveBeenCalled());
+});
+
+test('hides an open sheet behind the incident that a notification opens, and keeps its text', async () => {
+  const { api, owner, alert } = await createScenario();
+  renderApp(api, owner, '/settings');
+  fireEvent.press(await screen.findByText('Test Owner'));
+  fireEvent.changeText(screen.getByDisplayValue('Test Owner'), 'New Name');
+
+  const [handleTap] = notifications.addNotificationResponseReceivedListener.mock.lastCall;
+  act(() => handleTap(buildTapResponse(alert)));
+  await screen.findByText('Directions');
+  expect(screen.queryByDisplayValue('New Name', { includeHiddenElements: true })).toBeNull();
+
+  fireEvent.press(screen.getByLabelText('Back'));
+  expect(await screen.findByDisplayValue('New Name')).toBeOnTheScreen();
+});
+
+test("keeps a silent collar's running duration out of a live region", async () => {
+  const { api, owner, dog, incident } = await createScenario();
+  dog.status.lastSeenAt = new Date(Date.now() - DANGER_SILENCE_TIMEOUT_MS).toISOString();
+  renderApp(api, owner, `/incidents/${incident.id}`);
+
+  await screen.findByText(/^Collar silent for/);
+  const liveTexts = screen.UNSAFE_getAllByType(LiveRegion).flatMap(({ props }) => props.textParts);
+  expect(liveTexts).not.toContainEqual(expect.stringMatching(/^Collar silent for/));
 });
 
 test('does not count an incident screen in the background as read', async () => {

@@ -49,6 +49,7 @@ test('draws a chart whose days a screen reader can step through and open', async
   const { api, owner } = await createScenario();
   renderApp(api, owner, '/health');
   const chart = await screen.findByLabelText('Rest hours chart');
+  expect(chart).toHaveProp('accessibilityRole', 'adjustable');
   const runAction = (actionName) =>
     fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName } });
 

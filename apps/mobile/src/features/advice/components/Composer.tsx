@@ -4,10 +4,11 @@ import { isUrgentQuestion } from '@roamwell/domain/advice';
 import { type ReactElement, type ReactNode, useDeferredValue, useMemo } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Keyboard, StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { Banner } from '@/src/components/feedback/Banner';
+import { LiveRegion } from '@/src/components/feedback/LiveRegion';
 import { OfflineBanner } from '@/src/components/feedback/OfflineBanner';
 import { FormTextField } from '@/src/components/ui/FormTextField';
 import { IconButton } from '@/src/components/ui/IconButton';
@@ -68,12 +69,12 @@ export function Composer({ dog, askMutation, suggestions }: Props): ReactElement
         />
       )}
       {isPending && (
-        <View role="status" style={styles.pending}>
+        <LiveRegion role="status" style={styles.pending} textParts={[t('chat.pending')]}>
           <ActivityIndicator aria-hidden color={colors.primary} />
           <Text isSecondary variant="caption">
             {t('chat.pending')}
           </Text>
-        </View>
+        </LiveRegion>
       )}
       {isIdle && (isOffline ? <OfflineBanner message={t('chat.offline')} /> : suggestions)}
       <FormTextField

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { LiveRegion } from '@/src/components/feedback/LiveRegion';
 import { Card } from '@/src/components/ui/Card';
 import { Chip } from '@/src/components/ui/Chip';
 import { ListRow, type ListRowProps } from '@/src/components/ui/ListRow';
@@ -15,10 +16,10 @@ export function BeaconCard({ status, batteryPct, ...row }: Props): ReactElement 
   return (
     <Card style={styles.card} testID="beacon-row">
       <ListRow {...row} />
-      <View aria-live="polite" style={styles.status}>
+      <LiveRegion style={styles.status} textParts={[row.title, status.label]}>
         <Chip icon={status.icon} label={status.label} tone={status.tone} />
         {batteryPct !== null && <BatteryLevel isCharging={false} percent={batteryPct} />}
-      </View>
+      </LiveRegion>
       {!!status.detail && (
         <Text isSecondary style={styles.detail} variant="caption">
           {status.detail}

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { LiveRegion } from '@/src/components/feedback/LiveRegion';
 import { Chip } from '@/src/components/ui/Chip';
 import type { Appearance } from '@/src/components/ui/Icon';
 import { Text } from '@/src/components/ui/Text';
@@ -35,20 +36,26 @@ export function CommandStatus({ command, timeZone }: Props): ReactElement {
   const { t } = useTranslation('commands');
   const { kind, status, failureReason, createdAt } = command;
   const isResultUnknown = useIsOffline() && isCommandOpen(command);
+  const detail =
+    status === 'failed' ? failureReason : t(`details.${isResultUnknown ? 'unknown' : status}`);
   return (
-    <View accessible aria-live="polite" role="status" style={styles.row} testID="command-status">
+    <LiveRegion
+      accessible
+      role="status"
+      style={styles.row}
+      testID="command-status"
+      textParts={[t(`kinds.${kind}`), t(`statuses.${status}`), detail]}
+    >
       <View style={styles.text}>
         <Text variant="label">
           {t('heading', { kind: t(`kinds.${kind}`), time: formatTime(createdAt, timeZone) })}
         </Text>
         <Text isSecondary tone={status === 'failed' ? 'error' : undefined} variant="caption">
-          {status === 'failed'
-            ? failureReason
-            : t(`details.${isResultUnknown ? 'unknown' : status}`)}
+          {detail}
         </Text>
       </View>
       <CommandStatusChip status={status} />
-    </View>
+    </LiveRegion>
   );
 }
 

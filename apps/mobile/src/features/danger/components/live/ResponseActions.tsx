@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { LiveRegion } from '@/src/components/feedback/LiveRegion';
 import { showErrorToast } from '@/src/components/feedback/Toasts';
 import { Icon, type IconName } from '@/src/components/ui/Icon';
 import { IconText } from '@/src/components/ui/IconText';
@@ -60,6 +61,12 @@ export function ResponseActions({ dog, incidentId, incident }: Props): ReactElem
   const setResponding = useSetResponding(incidentId);
   const position = getLastPosition(dog.status, incident);
   const isResponding = incident?.responders.some(({ userId }) => userId === user.id) ?? false;
+  const responderLines = (incident?.responders ?? []).map(({ userId, displayName: name, ts }) =>
+    t(userId === user.id ? 'responders.self' : 'responders.other', {
+      name,
+      time: formatTime(ts, timeZone),
+    }),
+  );
 
   function sharePosition(): void {
     if (!position) return;
@@ -92,22 +99,14 @@ export function ResponseActions({ dog, incidentId, incident }: Props): ReactElem
         />
         <Action {...getVetAction(dog)} />
       </View>
-      <View aria-live="polite" style={styles.responders} testID="responders">
+      <LiveRegion style={styles.responders} testID="responders" textParts={responderLines}>
         {incident?.responders.length === 0 && (
           <IconText icon="people-outline" text={t('responders.none')} />
         )}
-        {incident?.responders.map(({ userId, displayName: name, ts }) => (
-          <IconText
-            icon="walk"
-            key={userId}
-            text={t(userId === user.id ? 'responders.self' : 'responders.other', {
-              name,
-              time: formatTime(ts, timeZone),
-            })}
-            tone="primary"
-          />
+        {responderLines.map((text, index) => (
+          <IconText icon="walk" key={index} text={text} tone="primary" />
         ))}
-      </View>
+      </LiveRegion>
     </View>
   );
 }

@@ -31,8 +31,8 @@ export function TrackingNotice({
   return (
     <Banner
       icon={ICONS[problem]}
-      // This text changes with every fix, which a live region would speak each time.
-      isStatic={problem === 'weakGps'}
+      // These texts change every second, which a live region would speak each time.
+      isStatic={problem === 'weakGps' || problem === 'collarSilent'}
       message={t(`problems.${problem}.message`, { distance })}
       title={t(`problems.${problem}.title`, { duration })}
       tone="warning"

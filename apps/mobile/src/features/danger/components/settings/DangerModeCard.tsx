@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { confirmAction } from '@/src/components/feedback/ConfirmDialog';
 import { ErrorBanner } from '@/src/components/feedback/ErrorBanner';
+import { LiveRegion } from '@/src/components/feedback/LiveRegion';
 import { ListCard } from '@/src/components/ui/Card';
 import { Chip } from '@/src/components/ui/Chip';
 import { ListRow } from '@/src/components/ui/ListRow';
@@ -37,6 +38,7 @@ function DangerModeSwitch({ dog }: Props): ReactElement {
     if (isConfirmed) updateDog.mutate({ dangerModeEnabled });
   }
 
+  const confirmation = describeDangerMode(dog);
   const row = { icon: 'warning-outline', tone: 'error', title: t('settings.toggle') } as const;
   return (
     <View>
@@ -50,13 +52,13 @@ function DangerModeSwitch({ dog }: Props): ReactElement {
       ) : (
         <ListRow {...row} />
       )}
-      <View aria-live="polite" style={styles.details}>
+      <LiveRegion style={styles.details} textParts={[confirmation.label]}>
         <Text isSecondary variant="caption">
           {t(dog.dangerModeEnabled ? 'settings.on' : 'settings.off', { name: dog.name })}
         </Text>
-        <Chip {...describeDangerMode(dog)} />
+        <Chip {...confirmation} />
         <ErrorBanner error={updateDog.error} />
-      </View>
+      </LiveRegion>
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { LiveRegion } from '@/src/components/feedback/LiveRegion';
 import { Button } from '@/src/components/ui/Button';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { Text } from '@/src/components/ui/Text';
@@ -82,9 +83,11 @@ export function PhotoField({ dog, change, onChange }: Props): ReactElement {
         )}
       </View>
       {!!error && (
-        <Text isCentered role="alert" tone="error" variant="caption">
-          {error}
-        </Text>
+        <LiveRegion role="alert" textParts={[error]}>
+          <Text isCentered tone="error" variant="caption">
+            {error}
+          </Text>
+        </LiveRegion>
       )}
     </View>
   );

@@ -8,7 +8,6 @@ import { useStore } from 'zustand';
 import { Banner } from '@/src/components/feedback/Banner';
 import { Button } from '@/src/components/ui/Button';
 import { Text } from '@/src/components/ui/Text';
-import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { createThemedStyles, radius, shadow, spacing } from '@/src/theme';
 
 import type { FenceViolation } from '../../hooks/useFenceForm';
@@ -32,7 +31,6 @@ export function EditorNotice({ draft, violation }: Props): ReactElement {
     return polygon.length < 3 ? 'moreCorners' : 'adjust';
   });
   const suggestsBeacon = violation?.code === 'invalidSize' && isTooSmall;
-  useAnnouncement(violation?.message);
   return (
     <View style={styles.layer}>
       <View style={styles.message}>

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { LiveRegion } from '@/src/components/feedback/LiveRegion';
 import { Button } from '@/src/components/ui/Button';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { Text } from '@/src/components/ui/Text';
 import { useAccount } from '@/src/features/household/hooks/useAccount';
-import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { spacing } from '@/src/theme';
 import { formatDistance, METERS_PER_FOOT } from '@/src/utils/formatUnits';
 
@@ -97,7 +97,6 @@ export function VertexControls({ draft, camera, invalidIndexes, onDone }: Props)
     ? t('controls.empty')
     : t('controls.position', { number: index + 1, total: polygon.length });
   const description = describeVertex();
-  useAnnouncement(`${title}. ${description}`);
 
   return (
     <View style={styles.panel}>
@@ -108,14 +107,14 @@ export function VertexControls({ draft, camera, invalidIndexes, onDone }: Props)
           label={t('controls.previous')}
           onPress={() => selectNeighbor(-1)}
         />
-        <View aria-live="polite" style={styles.fill}>
+        <LiveRegion style={styles.fill} textParts={[title, description]}>
           <Text isCentered variant="strong">
             {title}
           </Text>
           <Text isCentered isSecondary variant="caption">
             {description}
           </Text>
-        </View>
+        </LiveRegion>
         <IconButton
           icon="chevron-forward"
           isDisabled={isEmpty}

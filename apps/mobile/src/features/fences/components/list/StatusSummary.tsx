@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { LiveRegion } from '@/src/components/feedback/LiveRegion';
 import { Chip } from '@/src/components/ui/Chip';
 import { Icon } from '@/src/components/ui/Icon';
 import { Text } from '@/src/components/ui/Text';
@@ -43,7 +44,10 @@ export function StatusSummary({
           </View>
           {hasChevron && <Icon name="chevron-forward" size={18} />}
         </View>
-        <View aria-live="polite" style={styles.status}>
+        <LiveRegion
+          style={styles.status}
+          textParts={[title, inactiveLabel, status.label, status.detail]}
+        >
           <View style={styles.chips}>
             {!!inactiveLabel && <Chip icon="power-outline" label={inactiveLabel} tone="neutral" />}
             <Chip
@@ -62,7 +66,7 @@ export function StatusSummary({
               {status.detail}
             </Text>
           )}
-        </View>
+        </LiveRegion>
       </View>
     </View>
   );

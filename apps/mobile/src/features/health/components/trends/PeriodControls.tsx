@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { LiveRegion } from '@/src/components/feedback/LiveRegion';
 import { Button } from '@/src/components/ui/Button';
 import { ChoiceGroup } from '@/src/components/ui/ChoiceGroup';
 import { IconButton } from '@/src/components/ui/IconButton';
@@ -21,6 +22,7 @@ export function PeriodControls({ period }: Props): ReactElement {
   const styles = useStyles();
   const { range, endDate, selectRange, selectPeriod } = period;
   const dayCount = RANGE_DAY_COUNTS[range];
+  const title = period.isToday ? t('period.today') : formatDateRange(period);
   return (
     <View style={styles.controls}>
       <ChoiceGroup
@@ -31,9 +33,11 @@ export function PeriodControls({ period }: Props): ReactElement {
         value={range}
       />
       <View style={styles.pager}>
-        <Text aria-live="polite" role="heading" style={styles.title} variant="strong">
-          {period.isToday ? t('period.today') : formatDateRange(period)}
-        </Text>
+        <LiveRegion style={styles.title} textParts={[title]}>
+          <Text role="heading" variant="strong">
+            {title}
+          </Text>
+        </LiveRegion>
         {period.hasNextPage && (
           <Button
             accessibilityLabel={t('period.latest')}
