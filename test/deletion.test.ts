@@ -88,8 +88,9 @@ async function fillEveryTable() {
     await requestMagicToken(server, account.user.email);
   }
 
-  // Only a deletion fills `fix_purges`.
-  const tableNames = (await listTables(server)).filter((name) => name !== 'fix_purges');
+  // Only a deletion fills `fix_purges`, and only RabbitMQ's transport `connection_revocations`.
+  const emptyTables = ['connection_revocations', 'fix_purges'];
+  const tableNames = (await listTables(server)).filter((name) => !emptyTables.includes(name));
   expect(await findNonEmptyTables()).toEqual(tableNames);
   const dogRecordIds = [dog, incidentParams, ...alerts].map(({ id }) => id);
   return { owner, member, collar, credentials, params, incidentParams, dogRecordIds };

@@ -1,4 +1,4 @@
-import { BURST_BYTES } from '@roamwell/api/mqtt/uplinkThrottle';
+import { BURST_BYTES } from '@roamwell/api/mqtt/uplinkRate';
 import { MAX_FIX_BATCH_SIZE, MAX_UPLINK_BYTES } from '@roamwell/contracts/collarMessages';
 import { dogEndpoints } from '@roamwell/contracts/dogs';
 import { fenceEndpoints } from '@roamwell/contracts/fences';

@@ -19,6 +19,7 @@ import { connectApp, connectCollar } from '../support/mqttClients';
 import { createFence, listFences } from '../support/records';
 import type { TestServer } from '../support/testServer';
 import { createTrackedDog, getTimestamp } from '../support/trackedDog';
+import { expectOrderedFixes, sendFixes } from './orderedFixes';
 
 /** Crosses the east edge of the Safe square, far enough to confirm an exit. */
 export async function sendExitFixes(server: TestServer, { sendFix }) {
@@ -91,6 +92,13 @@ export async function defineTransportSuite(server: TestServer, appServer: { base
     const oversizedPayload = buildFixPayload().padEnd(MAX_UPLINK_BYTES + 1);
     await expect(collar.sendMessage(oversizedPayload)).rejects.toThrow('closed');
     await expect.poll(listFixes).toHaveLength(1);
+  });
+
+  test('stores a backlog of 18 MB in order, and keeps the collar connected', async () => {
+    const trackedDog = await createTrackedDog(server);
+    await sendFixes([trackedDog], 100, { padding: ' '.repeat(180_000) });
+    await expectOrderedFixes(server, [trackedDog], 100);
+    expect(trackedDog.collar.client.connected).toBe(true);
   });
 
   test.each([

@@ -4,12 +4,16 @@ import { startSmtpSink } from '@roamwell/dev/stand-ins/smtpSink';
 import { findFreePorts, startServerProcess } from '../../support/serverProcess';
 import { createTestDatabase } from '../../support/testDatabase';
 import { startLoadBalancer } from './loadBalancer';
-import { startRabbitmqNode } from './rabbitmqNode';
+import { type ClusterOptions, startRabbitmqCluster } from './rabbitmqCluster';
 
-/** Starts a RabbitMQ node and two server processes that share a temporary database. */
-export async function startDeployment() {
-  const resources = [];
-  function trackResource(resource) {
+type Closable = { close: () => Promise<unknown> };
+
+/** Starts RabbitMQ and two server processes that share a temporary database. */
+export async function startDeployment(
+  options: ClusterOptions & { serverArguments?: string[] } = {},
+) {
+  const resources: Closable[] = [];
+  function trackResource<Resource extends Closable>(resource: Resource) {
     resources.unshift(resource);
     return resource;
   }
@@ -21,30 +25,37 @@ export async function startDeployment() {
     const database = await createTestDatabase();
     trackResource({ close: database.drop });
     const smtpSink = trackResource(await startSmtpSink(systemClock));
-    const internalPorts = [];
+    const internalPorts: number[] = [];
     const loadBalancer = trackResource(await startLoadBalancer(internalPorts));
-    const node = trackResource(await startRabbitmqNode(loadBalancer.port));
-    internalPorts.push(...(await findFreePorts(2)));
+    const { nodes, ca, certFile } = trackResource(
+      await startRabbitmqCluster(loadBalancer.port, options),
+    );
 
-    const startingReplicas = internalPorts.map(async (internalPort) => {
-      const replica = await startServerProcess({
-        DATABASE_URL: database.url,
-        SMTP_URL: smtpSink.url,
-        INTERNAL_PORT: String(internalPort),
-        RABBITMQ_URL: node.amqpUrl,
-        RABBITMQ_MANAGEMENT_URL: node.managementUrl,
-      });
+    /** The result's `mqttUrl` is that of the first node. */
+    async function startReplica(environment: Record<string, string> = {}) {
+      const [internalPort] = await findFreePorts(1);
+      const replica = await startServerProcess(
+        {
+          DATABASE_URL: database.url,
+          SMTP_URL: smtpSink.url,
+          INTERNAL_PORT: String(internalPort),
+          RABBITMQ_URL: nodes.map(({ amqpUrl }) => amqpUrl).join(),
+          RABBITMQ_MANAGEMENT_URL: nodes.map(({ managementUrl }) => managementUrl).join(),
+          NODE_EXTRA_CA_CERTS: certFile,
+          ...environment,
+        },
+        options.serverArguments,
+      );
+      internalPorts.push(internalPort);
       const metricsUrl = `http://127.0.0.1:${internalPort}/metrics`;
-      return trackResource({ ...replica, metricsUrl, mqttUrl: node.mqttUrl, ca: node.ca });
-    });
+      return trackResource({ ...replica, metricsUrl, mqttUrl: nodes[0].mqttUrl, ca });
+    }
+
+    const startingReplicas = [startReplica(), startReplica()];
     // If one fails, the other must be tracked before the cleanup runs.
     await Promise.allSettled(startingReplicas);
-    return {
-      node,
-      smtpSink,
-      replicas: await Promise.all(startingReplicas),
-      close: closeDeployment,
-    };
+    const replicas = await Promise.all(startingReplicas);
+    return { nodes, smtpSink, replicas, startReplica, close: closeDeployment };
   } catch (error) {
     await closeDeployment();
     throw error;

@@ -7,7 +7,7 @@ import { text } from 'node:stream/consumers';
 export async function startLoadBalancer(upstreamPorts: number[]) {
   const server = createServer(async (request, response) => {
     const body = await text(request);
-    const headers = { 'content-type': request.headers['content-type'] };
+    const headers = { 'content-type': String(request.headers['content-type']) };
     for (const port of upstreamPorts) {
       const url = `http://127.0.0.1:${port}${request.url}`;
       const reply = await fetch(url, { method: 'POST', headers, body })

@@ -1,22 +1,40 @@
+import { EventEmitter, once } from 'node:events';
+
+import {
+  convertTopicToRoutingKey,
+  MQTT_EXCHANGE,
+  UPLINK_QUEUES,
+} from '@roamwell/api/mqtt/rabbitmq/topology';
+import { BURST_BYTES } from '@roamwell/api/mqtt/uplinkRate';
 import { accountEndpoints } from '@roamwell/contracts/accounts';
 import { alertEndpoints } from '@roamwell/contracts/alerts';
 import { MAX_UPLINK_BYTES } from '@roamwell/contracts/collarMessages';
+import { householdEndpoints } from '@roamwell/contracts/households';
 import { pauseEndpoints } from '@roamwell/contracts/pauses';
-import { getDownlinkTopic, getFixTopic, getPushTopic } from '@roamwell/contracts/topics';
+import {
+  getDownlinkTopic,
+  getFixTopic,
+  getPushTopic,
+  getUplinkTopic,
+} from '@roamwell/contracts/topics';
 import { createApiClient } from '@roamwell/dev/apiClient';
 import { connect } from 'amqplib';
 import { sql } from 'kysely';
-import { afterAll, describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 
+import { startTcpProxy } from '../../faults/support/tcpProxy';
+import { createMember } from '../../support/accounts';
 import { createRectangle, getPosition } from '../../support/coordinates';
 import { connectApp, connectCollar } from '../../support/mqttClients';
 import { createFence } from '../../support/records';
 import { createTrackedDog } from '../../support/trackedDog';
+import { countLateFixes, expectOrderedFixes, sendFixes } from '../orderedFixes';
 import { defineTransportSuite, sendExitFixes } from '../transportSuite';
 import { startDeployment } from './deployment';
 
-const { node, replicas, smtpSink, close } = await startDeployment();
+const { nodes, replicas, smtpSink, startReplica, close } = await startDeployment();
 afterAll(close);
+const [node] = nodes;
 const [server, secondServer] = replicas;
 const appServer = { baseUrl: node.webMqttUrl };
 const { db } = server.context;
@@ -27,25 +45,32 @@ function createTrackedDogs(dogCount) {
   return Promise.all(Array.from({ length: dogCount }, () => createTrackedDog(server)));
 }
 
-/** Publishes without waiting for each PUBACK, so that a collar has many messages in flight. */
-function sendFixes(trackedDogs, fixCount, overrides = {}) {
-  return Promise.all(
-    trackedDogs.flatMap(({ collar }) =>
-      Array.from({ length: fixCount }, () => collar.sendFix(getPosition(50, 50), overrides)),
-    ),
-  );
+async function openChannel() {
+  const connection = await connect(node.amqpUrl, { ca: server.ca });
+  onTestFinished(() => connection.close());
+  return connection.createChannel();
 }
 
-/** A fix that commits after a newer one sets no zone. */
-async function countLateFixes({ dog }) {
-  const fixes = await db.selectFrom('fixes').selectAll().where('dogId', '=', dog.id).execute();
-  return fixes.filter(({ zoneState }) => !zoneState).length;
-}
-
-async function expectOrderedFixes(trackedDogs, expectedFixCount) {
-  for (const trackedDog of trackedDogs) {
-    await expect.poll(trackedDog.listFixes).toHaveLength(expectedFixCount);
-    expect(await countLateFixes(trackedDog)).toBe(0);
+/** Returns two dogs whose collars hash to one queue, as a copy of the uplink exchange shows. */
+async function createDogsSharingQueue() {
+  const channel = await openChannel();
+  const { exchange } = await channel.assertExchange('probe', 'x-consistent-hash', {
+    autoDelete: true,
+  });
+  const deliveries = new EventEmitter();
+  for (const uplinkQueue of UPLINK_QUEUES) {
+    const { queue } = await channel.assertQueue('', { exclusive: true });
+    await channel.bindQueue(queue, exchange, '1');
+    await channel.consume(queue, () => deliveries.emit('delivery', uplinkQueue), { noAck: true });
+  }
+  const dogsByQueue = new Map();
+  for (;;) {
+    const trackedDog = await createTrackedDog(server);
+    const routingKey = convertTopicToRoutingKey(getUplinkTopic(trackedDog.credentials.id));
+    channel.publish(exchange, routingKey, Buffer.alloc(0));
+    const [queue] = await once(deliveries, 'delivery');
+    if (dogsByQueue.has(queue)) return [dogsByQueue.get(queue), trackedDog];
+    dogsByQueue.set(queue, trackedDog);
   }
 }
 
@@ -69,8 +94,8 @@ function renameTable(tableName, newTableName) {
 describe('configuration', () => {
   test("refuses a collar's credentials over AMQP", async () => {
     const { credentials } = await createTrackedDog(server);
-    const url = `amqp://${credentials.id}:${credentials.secret}@${new URL(node.amqpUrl).host}`;
-    await expect(connect(url)).rejects.toThrow('ACCESS-REFUSED');
+    const url = `amqps://${credentials.id}:${credentials.secret}@${new URL(node.amqpUrl).host}`;
+    await expect(connect(url, { ca: server.ca })).rejects.toThrow('ACCESS-REFUSED');
   });
 
   test('keeps no subscription for a client that asks for a persistent session', async () => {
@@ -90,13 +115,29 @@ describe('configuration', () => {
     const { collar, credentials } = await createTrackedDog(server);
     await collar.acknowledgeConfig();
     const padding = ' '.repeat(17 * 1024 * 1024);
-    const connection = await connect(node.amqpUrl);
-    const routingKey = getDownlinkTopic(credentials.id).replaceAll('/', '.');
-    const channel = await connection.createChannel();
-    channel.publish('amq.topic', routingKey, Buffer.from(`"large"${padding}`));
+    const routingKey = convertTopicToRoutingKey(getDownlinkTopic(credentials.id));
+    (await openChannel()).publish(MQTT_EXCHANGE, routingKey, Buffer.from(`"large"${padding}`));
 
     await expect.poll(() => collar.downlinkMessages).toContain('large');
-    await connection.close();
+  });
+
+  test('stamps each uplink with its arrival time, which the rate limit uses', async () => {
+    const { collar, credentials } = await createTrackedDog(server);
+    const channel = await openChannel();
+    const { queue } = await channel.assertQueue('', { exclusive: true });
+    const routingKey = convertTopicToRoutingKey(getUplinkTopic(credentials.id));
+    await channel.bindQueue(queue, MQTT_EXCHANGE, routingKey);
+
+    await collar.sendFix(getPosition(50, 50));
+
+    const headers = { timestamp_in_ms: expect.any(Number) };
+    await expect.poll(() => channel.get(queue)).toMatchObject({ properties: { headers } });
+  });
+
+  test('stops a replica that does not trust the certificate', async () => {
+    await expect(startReplica({ NODE_EXTRA_CA_CERTS: '' })).rejects.toThrow(
+      'Cannot connect to RabbitMQ (self-signed certificate',
+    );
   });
 });
 
@@ -104,14 +145,14 @@ describe('two replicas', () => {
   test("share the collars, and commit each collar's messages in order", async () => {
     const trackedDogs = await createTrackedDogs(8);
     await sendFixes(trackedDogs, 200);
-    await expectOrderedFixes(trackedDogs, 200);
+    await expectOrderedFixes(server, trackedDogs, 200);
     for (const replica of replicas) expect(await countIngestedUplinks(replica)).toBeGreaterThan(0);
 
     // The control: a fix that is out of order does count as late.
     const [{ collar, listFixes }] = trackedDogs;
     const ts = new Date(Date.parse((await listFixes())[0].ts) - 1).toISOString();
     await collar.sendFix(getPosition(50, 50), { ts });
-    await expect.poll(() => countLateFixes(trackedDogs[0])).toBe(1);
+    await expect.poll(() => countLateFixes(server, trackedDogs[0])).toBe(1);
   });
 
   test('enforce a fence saved on either of them', async () => {
@@ -145,6 +186,25 @@ describe('two replicas', () => {
     const app = await connectApp(appServer, owner);
     await createApiClient(secondServer.baseUrl, owner.token).call(accountEndpoints.signOut);
     await expect(app.closed).resolves.toBeUndefined();
+  });
+
+  test('finish the revocation of a replica that was killed after its commit', async () => {
+    const { owner, credentials } = await createTrackedDog(server);
+    const member = await createMember(server, owner);
+    const app = await connectApp(appServer, member, [getFixTopic(credentials.id)]);
+    const managementProxy = await startTcpProxy(node.managementUrl);
+    onTestFinished(managementProxy.close);
+    const replica = await startReplica({ RABBITMQ_MANAGEMENT_URL: managementProxy.url });
+
+    managementProxy.setMode('stalled');
+    await createApiClient(replica.baseUrl, owner.token).call(householdEndpoints.removeMember, {
+      params: { id: owner.householdId, userId: member.user.id },
+    });
+    await replica.stop('SIGKILL');
+
+    await expect.poll(() => app.client.connected).toBe(false);
+    const listRevocations = () => db.selectFrom('connectionRevocations').selectAll().execute();
+    await expect.poll(listRevocations).toEqual([]);
   });
 
   test('apply each deadline, and send each push and e-mail, once', async () => {
@@ -194,7 +254,7 @@ describe('two replicas', () => {
       await secondServer.stop('SIGKILL');
     });
     await sendFixes(trackedDogs, 50);
-    await expectOrderedFixes(trackedDogs, 100);
+    await expectOrderedFixes(server, trackedDogs, 100);
 
     // The restarted replica takes queues over while fixes keep arriving.
     let isStarted = false;
@@ -202,41 +262,79 @@ describe('two replicas', () => {
     const started = secondServer.start().finally(() => (isStarted = true));
     for (; !isStarted && fixCount < 2000; fixCount++) await sendFixes(trackedDogs, 1);
     await started;
-    await expectOrderedFixes(trackedDogs, fixCount);
+    await expectOrderedFixes(server, trackedDogs, fixCount);
   });
 
   test("drain a backlog that is larger than the pipeline's queues", async () => {
-    const trackedDogs = await createTrackedDogs(3);
+    // At least three of them share one of a replica's two partitions.
+    const trackedDogs = await createTrackedDogs(9);
     const padding = ' '.repeat(MAX_UPLINK_BYTES - 1000);
     await db.transaction().execute(async (transaction) => {
       await sql`LOCK TABLE fixes`.execute(transaction);
-      await sendFixes(trackedDogs.slice(0, 1), 300, { padding });
-      await sendFixes(trackedDogs.slice(1), 20, { padding });
+      await sendFixes(trackedDogs, 90, { padding });
     });
 
-    await expectOrderedFixes(trackedDogs.slice(0, 1), 300);
-    await expectOrderedFixes(trackedDogs.slice(1), 20);
+    await expectOrderedFixes(server, trackedDogs, 90);
     expect(getLogs()).not.toContain('The ingest queue holds');
   });
 
-  test("dead-letter an uplink that always fails, and store the collar's later ones", async () => {
+  test('suspend a flooding collar, serve the rest of its queue first, and lose nothing', async () => {
+    const [floodingDog, otherDog] = await createDogsSharingQueue();
+    const { collar, credentials, dog, listFixes } = floodingDog;
+    const padding = ' '.repeat(MAX_UPLINK_BYTES - 1000);
+    const acknowledgedTimes = [];
+
+    await db.transaction().execute(async (transaction) => {
+      // No message of the flood can commit, and it has more than a consumer prefetches.
+      await sql`SELECT FROM dog_states WHERE dog_id = ${dog.id} FOR UPDATE`.execute(transaction);
+      const largeFixCount = BURST_BYTES / MAX_UPLINK_BYTES + 16;
+      await Promise.allSettled(
+        Array.from({ length: largeFixCount + 600 }, async (_, index) => {
+          const overrides = index < largeFixCount ? { padding } : {};
+          acknowledgedTimes.push((await collar.sendFix(getPosition(50, 50), overrides)).ts);
+        }),
+      );
+      await collar.closed;
+      await expect(connectCollar(server, credentials)).rejects.toThrow('refused');
+
+      await otherDog.collar.sendFix(getPosition(50, 50));
+      await expect.poll(otherDog.listFixes).toHaveLength(1);
+    });
+
+    await expect
+      .poll(async () => (await listFixes()).map(({ ts }) => ts), {
+        interval: 500,
+        timeout: 120_000,
+      })
+      .toEqual(expect.arrayContaining(acknowledgedTimes));
+    await vi.waitFor(async () => {
+      await sql`UPDATE collars SET suspended_until = now() - interval '1 s'`.execute(db);
+      await connectCollar(server, credentials);
+    }, 30_000);
+  });
+
+  test("store a collar's later uplinks past failing ones, and replay each once it can commit", async () => {
     const { collar, listFixes } = await createTrackedDog(server);
+    const listSpeeds = async () => (await listFixes()).map(({ speedMps }) => speedMps);
     await sql`
-      CREATE FUNCTION raise_deadlock() RETURNS trigger LANGUAGE plpgsql AS
-        'BEGIN RAISE deadlock_detected; END';
-      CREATE TRIGGER fail_fix BEFORE INSERT ON fixes FOR EACH ROW WHEN (NEW.speed_mps = 13)
-        EXECUTE FUNCTION raise_deadlock()
+      CREATE TABLE failing_speeds AS SELECT unnest(ARRAY[13, 14]) AS speed_mps;
+      CREATE FUNCTION fail_fix() RETURNS trigger LANGUAGE plpgsql AS 'BEGIN
+        IF NEW.speed_mps IN (TABLE failing_speeds) THEN RAISE deadlock_detected; END IF;
+        RETURN NEW;
+      END';
+      CREATE TRIGGER fail_fix BEFORE INSERT ON fixes FOR EACH ROW EXECUTE FUNCTION fail_fix()
     `.execute(db);
 
-    for (const speedMps of [1, 13, 2]) await collar.sendFix(getPosition(50, 50), { speedMps });
+    for (const speedMps of [1, 13, 13, 14, 2]) {
+      await collar.sendFix(getPosition(50, 50), { speedMps });
+    }
+    await expect.poll(listSpeeds).toEqual([1, 2]);
 
-    await expect.poll(listFixes).toMatchObject([{ speedMps: 1 }, { speedMps: 2 }]);
-    const connection = await connect(node.amqpUrl);
-    const channel = await connection.createChannel();
-    await expect
-      .poll(() => channel.checkQueue('roamwell.dead-letters'))
-      .toMatchObject({ messageCount: 1 });
-    await connection.close();
+    // As many dead letters as replicas are ahead of this one, and still fail.
+    await sql`DELETE FROM failing_speeds WHERE speed_mps = 14`.execute(db);
+    await expect.poll(listSpeeds).toEqual([1, 14, 2]);
+    await sql`DELETE FROM failing_speeds`.execute(db);
+    await expect.poll(listSpeeds).toEqual([1, 13, 13, 14, 2]);
   });
 
   test('keep acknowledged uplinks through a database failure and a broker restart', async () => {
@@ -253,7 +351,7 @@ describe('two replicas', () => {
     await node.start();
 
     await expect.poll(() => listStatusCodes('/healthz')).toEqual([200, 200]);
-    await expectOrderedFixes(trackedDogs, 40);
+    await expectOrderedFixes(server, trackedDogs, 40);
     const collar = await connectCollar(server, trackedDogs[0].credentials);
     expect((await collar.acknowledgeConfig()).fences).toHaveLength(1);
   });

@@ -7,6 +7,7 @@ export default defineConfig({
     ...baseConfig.test,
     include: ['test/transport/rabbitmq/*.test.ts'],
     exclude: [],
+    fileParallelism: false,
     testTimeout: 180_000,
     expect: { ...baseConfig.test.expect, poll: { timeout: 30_000, interval: 50 } },
   },

@@ -19,7 +19,7 @@ await runEntryPoint(async () => {
     // This process has no MQTT clients. A server delivers the notifications from the outbox.
     broker: {
       publish: () => undefined,
-      disconnectClients: () => undefined,
+      disconnectClients: async () => undefined,
       isAvailable: () => false,
     },
     signals: new EventEmitter(),

@@ -19,10 +19,15 @@ export type ClientSelector =
   | { userId: string; sessionId: string }
   | { userIds: string[]; collarId: string };
 
+/** The part of a transaction that a broker uses. */
+export type CommitScope = { db: Database; afterCommit: (effect: () => void) => void };
+
 export type Broker = {
   publish: <Payload>(topic: Topic<Payload>, payload: NoInfer<Payload>) => void;
-  /** Closes connections so that they are authorized again. */
-  disconnectClients: (selector: ClientSelector) => void;
+  /** Closes connections once `transaction` commits, so that they are authorized again. */
+  disconnectClients: (transaction: CommitScope, selector: ClientSelector) => Promise<void>;
+  /** For a transport whose connections outlive this process: finishes interrupted disconnections. */
+  retryDueRevocations?: () => Promise<void>;
   /** While false, no collar message arrives and published messages may be dropped. */
   isAvailable: () => boolean;
 };

@@ -14,6 +14,21 @@ function isAddressRange(text: string): boolean {
   return addressRangeSchema.safeParse(text.trim()).success && !text.trim().endsWith('/0');
 }
 
+/** A comma separates two addresses only before a scheme, since a password may contain one. */
+export function splitUrlList(urlList: string): string[] {
+  return urlList.split(/\s*,\s*(?=\w+:\/\/)/);
+}
+
+function createUrlListSchema(protocol: RegExp, exampleUrl: string): z.ZodString {
+  const urlSchema = z.url({ protocol, hostname: /^[^,]+$/ });
+  return z
+    .string()
+    .refine(
+      (urlList) => splitUrlList(urlList).every((url) => urlSchema.safeParse(url).success),
+      `an address such as ${exampleUrl}, or several separated by commas`,
+    );
+}
+
 /** Each key is read from the environment variable of the same name in CONSTANT_CASE. */
 export const settingsSchema = z.object({
   databaseUrl: z
@@ -43,10 +58,8 @@ export const settingsSchema = z.object({
     .optional(),
   internalHost: z.string().default('127.0.0.1'),
   internalPort: portSchema.optional(),
-  rabbitmqUrl: z
-    .url({ protocol: /^amqps?$/, error: 'an address such as amqps://user:password@host' })
-    .optional(),
-  rabbitmqManagementUrl: httpUrlSchema.optional(),
+  rabbitmqUrl: createUrlListSchema(/^amqps?$/, 'amqps://user:password@host').optional(),
+  rabbitmqManagementUrl: createUrlListSchema(/^https?$/, 'https://host:15671').optional(),
   logLevel: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'], 'debug, info, warn, error or silent')
     .default('info'),

@@ -16,6 +16,8 @@ import { startTestServer } from '@roamwell/test/support/testServer';
 import { createTrackedDog, getTimestamp } from '@roamwell/test/support/trackedDog';
 import { afterAll, describe, expect, test } from 'vitest';
 
+import { runTransaction } from '../core/transaction';
+
 const server = await startTestServer();
 afterAll(() => server.close());
 const home = await createTrackedDog(server);
@@ -168,7 +170,9 @@ describe('revocation', () => {
     const memberApps = [await connectApp(server, member), await connectApp(server, member)];
     const ownerApp = await connectApp(server, home.owner);
 
-    server.context.broker.disconnectClients({ userId: member.user.id });
+    await runTransaction(server.context, (transaction) =>
+      transaction.broker.disconnectClients(transaction, { userId: member.user.id }),
+    );
     await Promise.all(memberApps.map(({ closed }) => closed));
 
     expect(await listGrantedTopics(ownerApp, listAppTopics(home))).toHaveLength(4);

@@ -88,7 +88,8 @@ export function createEmbeddedBroker(): BrokerTransport {
         () => undefined,
       );
     },
-    disconnectClients: (selector) => registry.revokeClients(selector),
+    disconnectClients: async ({ afterCommit }, selector) =>
+      afterCommit(() => registry.revokeClients(selector)),
     isAvailable: () => aedes?.closed === false,
     async listen(context, httpServer, handleUplink) {
       aedes = await Aedes.createBroker({

@@ -1,78 +1,58 @@
 import type { ServiceContext } from '../core/context';
 import type { PausableConnection } from './pausableConnection';
+import { getChargedBytes, MAX_PENDING_BYTES, TokenBucket } from './uplinkRate';
 
-/** A full backlog of 100,000 fixes and 30 days of samples is about 18 MB. */
-export const BURST_BYTES = 32 * 1024 * 1024;
-const REFILL_BYTES_PER_SECOND = 64 * 1024;
-const MAX_PENDING_BYTES = 256 * 1024;
-/** A smaller message is charged this much, since it has a fixed cost. */
-const MIN_CHARGED_BYTES = 1024;
 const REFILL_CHECK_INTERVAL_MS = 250;
 
-/** A token bucket of bytes. It outlives the connection, so reconnecting does not refill it. */
-type Bucket = {
+/** It outlives the connection, so reconnecting does not refill the bucket. */
+type CollarFlow = {
+  bucket: TokenBucket;
   connection?: PausableConnection;
-  availableBytes: number;
-  refilledAtMs: number;
   /** Received and not yet acknowledged. */
   pendingBytes: number;
   refillTimer?: NodeJS.Timeout;
-  /** True from the time that the bucket is empty until it is full again. */
-  isFlooding: boolean;
 };
 
-/** Stops reading from a collar that sends too much. No message is dropped or reordered. */
+/** Stops the embedded broker reading from a collar that sends too much. No message is dropped. */
 export class UplinkThrottle {
-  private readonly bucketsByCollar = new Map<string, Bucket>();
+  private readonly flowsByCollar = new Map<string, CollarFlow>();
 
   constructor(private readonly context: ServiceContext) {}
 
   addConnection(collarId: string, connection: PausableConnection): void {
-    const bucket = this.bucketsByCollar.get(collarId) ?? {
-      availableBytes: BURST_BYTES,
-      refilledAtMs: 0,
+    const flow = this.flowsByCollar.get(collarId) ?? {
+      bucket: new TokenBucket(collarId, this.context.logger),
       pendingBytes: 0,
-      isFlooding: false,
     };
-    this.bucketsByCollar.set(collarId, bucket);
+    this.flowsByCollar.set(collarId, flow);
     if (connection.destroyed) return;
-    bucket.connection = connection;
+    flow.connection = connection;
     connection.once('close', () => {
-      if (bucket.connection === connection) bucket.connection = undefined;
+      if (flow.connection === connection) flow.connection = undefined;
     });
-    this.updateFlow(bucket);
+    this.updateFlow(flow);
   }
 
   /** Charges an uplink, and returns a function to call when it is acknowledged or rejected. */
   chargeUplink(collarId: string, byteLength: number): () => void {
-    const bucket = this.bucketsByCollar.get(collarId)!;
-    const chargedBytes = Math.max(byteLength, MIN_CHARGED_BYTES);
-    bucket.pendingBytes += chargedBytes;
-    this.updateFlow(bucket, chargedBytes);
-    if (bucket.availableBytes < 0 && !bucket.isFlooding) {
-      bucket.isFlooding = true;
-      this.context.logger.warn({ collarId }, 'Throttling a collar that exceeds the uplink rate');
-    }
+    const flow = this.flowsByCollar.get(collarId)!;
+    const chargedBytes = getChargedBytes(byteLength);
+    flow.pendingBytes += chargedBytes;
+    this.updateFlow(flow, chargedBytes);
     return () => {
-      bucket.pendingBytes -= chargedBytes;
-      this.updateFlow(bucket);
+      flow.pendingBytes -= chargedBytes;
+      this.updateFlow(flow);
     };
   }
 
-  private updateFlow(bucket: Bucket, chargedBytes = 0): void {
+  private updateFlow(flow: CollarFlow, chargedBytes = 0): void {
     const nowMs = this.context.clock.getNow().getTime();
-    const refillBytes = (Math.max(0, nowMs - bucket.refilledAtMs) * REFILL_BYTES_PER_SECOND) / 1000;
-    const refilledBytes = Math.min(BURST_BYTES, bucket.availableBytes + refillBytes);
-    if (refilledBytes === BURST_BYTES) bucket.isFlooding = false;
-    bucket.availableBytes = refilledBytes - chargedBytes;
-    bucket.refilledAtMs = nowMs;
-
-    const isEmpty = bucket.availableBytes < 0;
-    bucket.connection?.setSuspended(isEmpty || bucket.pendingBytes > MAX_PENDING_BYTES);
-    if (!isEmpty || !bucket.connection) return;
-    bucket.refillTimer ??= setTimeout(() => {
-      bucket.refillTimer = undefined;
-      this.updateFlow(bucket);
+    const isOverdrawn = flow.bucket.consumeBytes(chargedBytes, nowMs) > 0;
+    flow.connection?.setSuspended(isOverdrawn || flow.pendingBytes > MAX_PENDING_BYTES);
+    if (!isOverdrawn || !flow.connection) return;
+    flow.refillTimer ??= setTimeout(() => {
+      flow.refillTimer = undefined;
+      this.updateFlow(flow);
     }, REFILL_CHECK_INTERVAL_MS).unref();
   }
 }

@@ -25,16 +25,31 @@ export async function insertCollars(
   `.execute(db);
 }
 
+/** Omits the collars that are suspended at `now`. */
 export async function findCollarSecretHashes(
   db: Database,
   collarIds: string[],
+  now: Date,
 ): Promise<Map<string, Buffer>> {
   const collars = await db
     .selectFrom('collars')
     .select(['id', 'secretHash'])
     .where(sql<boolean>`id = ANY(${collarIds})`)
+    .where(sql<boolean>`(suspended_until > ${now}) IS NOT TRUE`)
     .execute();
   return new Map(collars.map(({ id, secretHash }) => [id, secretHash]));
+}
+
+export async function extendCollarSuspension(
+  db: Database,
+  collarId: string,
+  until: Date,
+): Promise<void> {
+  await db
+    .updateTable('collars')
+    .set({ suspendedUntil: sql`greatest(suspended_until, ${until})` })
+    .where('id', '=', collarId)
+    .execute();
 }
 
 export function findCollarPairing(

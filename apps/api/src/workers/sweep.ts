@@ -42,6 +42,7 @@ export function startSweep(context: ServiceContext): { stop: () => Promise<void>
     expireInvites,
     purgeDeletedFixes,
     resendDueConfigs,
+    retryDueRevocations: async ({ broker }) => broker.retryDueRevocations?.(),
     runDueHealthJobs,
     sendDueMagicLinks,
   };

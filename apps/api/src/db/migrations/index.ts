@@ -10,6 +10,7 @@ import { beaconsMigration } from './0009-beacons';
 import { adviceMigration } from './0010-advice';
 import { versionsMigration } from './0011-versions';
 import { dangerSpeedMigration } from './0012-dangerSpeed';
+import { revocationsMigration } from './0013-revocations';
 
 /** Applied in name order. A released migration never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -25,4 +26,5 @@ export const migrationScripts: Record<string, string> = {
   '0010-advice': adviceMigration,
   '0011-versions': versionsMigration,
   '0012-dangerSpeed': dangerSpeedMigration,
+  '0013-revocations': revocationsMigration,
 };

@@ -20,6 +20,7 @@ export type AccountTables = {
     isFromMagicLink: Generated<boolean>;
     createdAt: Date;
   };
+  connectionRevocations: { id: Generated<number>; username: string; retryAt: Date };
   households: {
     id: Generated<string>;
     ownerId: string;

@@ -29,6 +29,7 @@ export type DogTables = {
     dataValidFrom: Date | null;
     configState: JSONColumnType<ConfigState>;
     configDueAt: Date | null;
+    suspendedUntil: Date | null;
   };
   fences: {
     id: string;

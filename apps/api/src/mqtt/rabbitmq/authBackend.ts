@@ -2,8 +2,9 @@ import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
 import type { ServiceContext } from '../../core/context';
+import { splitUrlList } from '../../core/settings';
 import { authenticateClient, canPublish, canSubscribe, type Principal } from '../authorization';
-import { convertRoutingKeyToTopic, MQTT_EXCHANGE } from './topology';
+import { convertRoutingKeyToTopic, getVirtualHost, MQTT_EXCHANGE } from './topology';
 
 const optionalTextSchema = z.string().default('');
 /** Only MQTT connections have a `client_id`, so AMQP and management logins are denied. */
@@ -35,7 +36,7 @@ const AUTH_CHECKS: Record<string, AuthCheck> = {
   },
   // An MQTT client can ask for another virtual host, with a `vhost:` prefix on its username.
   vhost({ settings: { rabbitmqUrl = '' } }, { vhost }) {
-    return vhost === (decodeURIComponent(new URL(rabbitmqUrl).pathname.slice(1)) || '/');
+    return vhost === getVirtualHost(splitUrlList(rabbitmqUrl)[0]);
   },
   resource(_context, { resource, name, client_id: clientId }) {
     if (resource === 'exchange') return name === MQTT_EXCHANGE;

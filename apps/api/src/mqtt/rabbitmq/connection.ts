@@ -1,9 +1,13 @@
-import { type Channel, type ChannelModel, connect } from 'amqplib';
+import { setTimeout } from 'node:timers/promises';
+
+import { type Channel, connect } from 'amqplib';
 import type { Logger } from 'pino';
 
 import { StartupError } from '../../core/startupError';
+import { createFailover } from './failover';
 
-const CONNECTION_TIMEOUT_MS = 10_000;
+const CONNECTION_TIMEOUT_MS = 5000;
+const MIN_RECONNECT_DELAY_MS = 100;
 const MAX_RECONNECT_DELAY_MS = 5000;
 
 /** The state of one TCP connection. A reconnection creates a new session. */
@@ -14,60 +18,100 @@ export type AmqpSession = {
   /** Ends the session, which returns its unacknowledged messages to their queues. */
   resetConnection: () => void;
 };
+type SessionStarter = (session: AmqpSession) => Promise<void>;
 
 export type AmqpConnection = {
   /** Undefined while reconnecting, and while a memory or disk alarm blocks publishers. */
   getChannel: () => Channel | undefined;
   close: () => Promise<void>;
 };
+/** `closed` resolves to the error that ended the session, if there was one. */
+type OpenSession = Pick<AmqpConnection, 'getChannel'> & { closed: Promise<unknown> };
 
-/** Opens a connection with one channel, and reopens it whenever either closes. */
-export async function openAmqpConnection(
+async function openSession(
   url: string,
-  logger: Logger,
-  startSession?: (session: AmqpSession) => Promise<void>,
-): Promise<AmqpConnection> {
-  let current: { channel: Channel; controller: AbortController } | undefined;
+  closeSignal: AbortSignal,
+  startSession?: SessionStarter,
+): Promise<OpenSession> {
+  closeSignal.throwIfAborted();
+  const model = await connect(url, { noDelay: true, timeout: CONNECTION_TIMEOUT_MS });
+  const controller = new AbortController();
+  const { signal } = controller;
   let isBlocked = false;
+  let failure: unknown;
 
-  async function openSession(model: ChannelModel): Promise<void> {
-    const controller = new AbortController();
-    const channel = await model.createChannel();
-    function resetConnection(): void {
-      if (controller.signal.aborted) return;
-      controller.abort();
-      // Deferred, since a closing connection closes its channels first. It then rejects.
-      setImmediate(() => void model.close().catch(() => undefined));
-    }
-    channel.on('error', (error) => logger.error(error, 'RabbitMQ closed a channel'));
-    channel.on('close', resetConnection);
-    await startSession?.({ channel, signal: controller.signal, resetConnection });
-    current = { channel, controller };
-    isBlocked = false;
+  function resetConnection(): void {
+    if (signal.aborted) return;
+    controller.abort();
+    // Deferred, since a closing connection closes its channels first. It then rejects.
+    setImmediate(() => void model.close().catch(() => undefined));
   }
 
-  const connection = await connect(url, {
-    noDelay: true,
-    timeout: CONNECTION_TIMEOUT_MS,
-    recovery: { setup: openSession, initialMaxRetries: 0, maxDelay: MAX_RECONNECT_DELAY_MS },
-  }).catch(({ message, code }: NodeJS.ErrnoException) => {
+  const closed = new Promise((resolve) =>
+    model.once('close', (error) => resolve(failure ?? error)),
+  );
+  model.on('error', (error) => (failure ??= error));
+  model.on('blocked', () => (isBlocked = true));
+  model.on('unblocked', () => (isBlocked = false));
+  closeSignal.addEventListener('abort', resetConnection, { signal });
+  try {
+    closeSignal.throwIfAborted();
+    const channel = await model.createChannel();
+    channel.on('error', (error) => (failure ??= error));
+    channel.on('close', resetConnection);
+    await startSession?.({ channel, signal, resetConnection });
+    return { closed, getChannel: () => (isBlocked || signal.aborted ? undefined : channel) };
+  } catch (error) {
+    resetConnection();
+    throw error;
+  }
+}
+
+/** Opens a connection with one channel to any of `urls`, and reopens it whenever either closes. */
+export async function openAmqpConnection(
+  urls: string[],
+  logger: Logger,
+  startSession?: SessionStarter,
+): Promise<AmqpConnection> {
+  const controller = new AbortController();
+  const { signal } = controller;
+  const callAnyNode = createFailover(urls);
+
+  function connectAnyNode(): Promise<OpenSession> {
+    return callAnyNode((url) => openSession(url, signal, startSession));
+  }
+
+  let session = await connectAnyNode().catch(({ message, code }: NodeJS.ErrnoException) => {
     throw new StartupError(
       `Cannot connect to RabbitMQ (${message || code}): start it with the files in infra/rabbitmq, or correct RABBITMQ_URL.`,
     );
   });
-  // Every error is followed by a disconnect event with the same error.
-  connection.on('error', () => undefined);
-  connection.on('disconnect', (error) => logger.error(error, 'RabbitMQ connection closed'));
-  connection.on('connect-failed', (error) => logger.warn(error, 'RabbitMQ reconnection failed'));
-  connection.on('blocked', () => (isBlocked = true));
-  connection.on('unblocked', () => (isBlocked = false));
 
+  async function reopenSession(): Promise<void> {
+    for (let delayMs = MIN_RECONNECT_DELAY_MS; !signal.aborted; delayMs *= 2) {
+      try {
+        await setTimeout(Math.min(delayMs, MAX_RECONNECT_DELAY_MS), undefined, { signal });
+        session = await connectAnyNode();
+        return;
+      } catch (error) {
+        if (!signal.aborted) logger.warn(error, 'RabbitMQ reconnection failed');
+      }
+    }
+  }
+
+  async function maintainSession(): Promise<void> {
+    for (let error = await session.closed; !signal.aborted; error = await session.closed) {
+      logger.error({ err: error }, 'RabbitMQ connection closed');
+      await reopenSession();
+    }
+  }
+
+  const stopped = maintainSession();
   return {
-    getChannel: () =>
-      isBlocked || current?.controller.signal.aborted ? undefined : current?.channel,
+    getChannel: () => session.getChannel(),
     close() {
-      current?.controller.abort();
-      return connection.close();
+      controller.abort();
+      return stopped;
     },
   };
 }

@@ -1,15 +1,46 @@
-import { type BrokerTransport, getTopicQos } from '../transport';
+import type { ServiceContext } from '../../core/context';
+import { splitUrlList } from '../../core/settings';
+import { StartupError } from '../../core/startupError';
+import {
+  type ConnectionRevoker,
+  createConnectionRevoker,
+} from '../../services/connectionRevocations';
+import { suspendCollar } from '../../services/devices/collarAuthentication';
+import { type BrokerTransport, getTopicQos, type UplinkHandler } from '../transport';
 import { type AmqpConnection, openAmqpConnection } from './connection';
-import { type ConnectionRevoker, createConnectionRevoker } from './revocation';
-import { convertTopicToRoutingKey, MQTT_EXCHANGE } from './topology';
+import { createFloodGuard } from './floodGuard';
+import { createManagementApi, type ManagementApi } from './managementApi';
+import { convertTopicToRoutingKey, MQTT_EXCHANGE, QUEUE_POLICIES } from './topology';
 import { consumeUplinks } from './uplinkConsumer';
 
+/** Also verifies the management API's address and credentials, which revocations depend on. */
+async function setQueuePolicies(managementApi: ManagementApi): Promise<void> {
+  await Promise.all(QUEUE_POLICIES.map(managementApi.setPolicy)).catch((error: Error) => {
+    const { message } = (error.cause as Error | undefined) ?? error;
+    throw new StartupError(
+      `Cannot use RabbitMQ's management API (${message}): correct RABBITMQ_MANAGEMENT_URL, and give the user in RABBITMQ_URL the administrator tag.`,
+    );
+  });
+}
+
 /** Collars and apps connect to RabbitMQ over MQTT, and every replica connects to it over AMQP. */
-export function createRabbitmqBroker(url: string): BrokerTransport {
+export function createRabbitmqBroker(urlList: string): BrokerTransport {
+  const urls = splitUrlList(urlList);
   // Two connections, because an alarm blocks a publishing one, acknowledgements included.
   let publisher: AmqpConnection | undefined;
   let consumer: AmqpConnection | undefined;
   let revoker: ConnectionRevoker | undefined;
+
+  async function startBroker(context: ServiceContext, handleUplink: UplinkHandler): Promise<void> {
+    publisher = await openAmqpConnection(urls, context.logger);
+    const managementApi = createManagementApi(urls, context.settings.rabbitmqManagementUrl);
+    await setQueuePolicies(managementApi);
+    revoker = createConnectionRevoker(context, managementApi.closeConnections);
+    const admitUplink = createFloodGuard(context, suspendCollar.bind(null, context, revoker));
+    consumer = await openAmqpConnection(urls, context.logger, (session) =>
+      consumeUplinks(context, session, { admitUplink, handleUplink }),
+    );
+  }
 
   async function closeBroker(): Promise<void> {
     await consumer?.close();
@@ -24,15 +55,18 @@ export function createRabbitmqBroker(url: string): BrokerTransport {
         persistent: getTopicQos(topic) === 1,
       });
     },
-    disconnectClients: (selector) => revoker?.revokeClients(selector),
+    async disconnectClients(transaction, selector) {
+      const userIds = 'userIds' in selector ? selector.userIds : [selector.userId];
+      // A connection authenticated just before the token's deletion may not be listed yet. Other
+      // revocations need no second pass, because that connection's subscriptions are denied.
+      const isRepeated = 'sessionId' in selector;
+      await revoker?.revokeConnections(transaction, userIds, { isRepeated });
+    },
+    retryDueRevocations: async () => revoker?.retryDueRevocations(),
     isAvailable: () => Boolean(publisher?.getChannel() && consumer?.getChannel()),
     async listen(context, _httpServer, handleUplink) {
       try {
-        publisher = await openAmqpConnection(url, context.logger);
-        revoker = await createConnectionRevoker(context, url);
-        consumer = await openAmqpConnection(url, context.logger, (session) =>
-          consumeUplinks(context, session, handleUplink),
-        );
+        await startBroker(context, handleUplink);
       } catch (error) {
         await closeBroker();
         throw error;

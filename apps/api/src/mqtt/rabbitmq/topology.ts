@@ -4,7 +4,7 @@ import type { Channel } from 'amqplib';
 /** RabbitMQ's MQTT plugin publishes to, and subscribes on, this exchange. */
 export const MQTT_EXCHANGE = 'amq.topic';
 const UPLINK_EXCHANGE = 'roamwell.uplinks';
-const DEAD_LETTER_QUEUE = 'roamwell.dead-letters';
+export const DEAD_LETTER_QUEUE = 'roamwell.dead-letters';
 /** Changing the count moves collars between queues, so it requires empty queues. */
 const UPLINK_QUEUE_COUNT = 16;
 
@@ -12,6 +12,26 @@ export const UPLINK_QUEUES = Array.from(
   { length: UPLINK_QUEUE_COUNT },
   (_, index) => `${UPLINK_EXCHANGE}.${index}`,
 );
+
+/** Unlike the arguments of a declaration, a policy also changes the queues that already exist. */
+export const QUEUE_POLICIES = [
+  {
+    name: UPLINK_EXCHANGE,
+    // By default, a node failure can lose a message on its way to the dead-letter queue. This
+    // strategy requires `reject-publish`, which has no effect without a length limit.
+    definition: { 'dead-letter-strategy': 'at-least-once', overflow: 'reject-publish' },
+  },
+  // Without a limit, a dead letter is never dropped, and a requeued one goes to the back.
+  { name: DEAD_LETTER_QUEUE, definition: { 'delivery-limit': -1 } },
+].map((policy) => ({ ...policy, pattern: `^${policy.name}`, 'apply-to': 'quorum_queues' }));
+
+export function getVirtualHost(amqpUrl: string): string {
+  return decodeURIComponent(new URL(amqpUrl).pathname.slice(1)) || '/';
+}
+
+export function getCollarId(uplinkRoutingKey: string): string {
+  return uplinkRoutingKey.split('.')[1];
+}
 
 export function convertTopicToRoutingKey(topic: string): string {
   return topic.replaceAll('/', '.');

@@ -1,89 +1,45 @@
 import { randomInt } from 'node:crypto';
-import { setTimeout } from 'node:timers/promises';
 
 import type { ConsumeMessage } from 'amqplib';
 
 import type { ServiceContext } from '../../core/context';
-import { classifyFailure } from '../../db/failures';
 import { checkDatabase } from '../../services/readiness';
 import type { UplinkHandler } from '../transport';
+import { createCollarBacklogs } from './collarBacklogs';
 import type { AmqpSession } from './connection';
-import { declareTopology, UPLINK_QUEUES } from './topology';
+import { replayDeadLetter } from './deadLetters';
+import type { FloodGuard } from './floodGuard';
+import { DEAD_LETTER_QUEUE, declareTopology, getCollarId, UPLINK_QUEUES } from './topology';
 
-const RETRY_DELAY_MS = 1000;
-const MAX_ATTEMPT_COUNT = 3;
 const MAX_CONSUMER_PRIORITY = 1_000_000;
-/** Prefetch counts messages, not bytes. These two keep a backlog within the pipeline's queue limit. */
-const MAX_IN_FLIGHT_BYTES = 8 * 1024 * 1024;
-const MAX_IN_FLIGHT_MESSAGES_PER_COLLAR = 64;
 
-type Failure = { message: ConsumeMessage; error: unknown };
-
-/** Acknowledges each uplink after its commit. A failure delays only the collar that it affects. */
+/** Declares the queues, and consumes them until the session ends. */
 export async function consumeUplinks(
   context: ServiceContext,
-  { channel, signal, resetConnection }: AmqpSession,
-  handleUplink: UplinkHandler,
+  session: AmqpSession,
+  { admitUplink, handleUplink }: { admitUplink: FloodGuard; handleUplink: UplinkHandler },
 ): Promise<void> {
-  const backlogsByCollar = new Map<string, ConsumeMessage[]>();
-  const capacityWaiters: (() => void)[] = [];
-  let inFlightBytes = 0;
+  const { channel, signal, resetConnection } = session;
+  const enqueueUplink = createCollarBacklogs(context, session, handleUplink);
 
-  /** Returns the failures, in order. After one message fails, `handleUplink` rejects the rest. */
-  async function ingestMessages(collarId: string, messages: ConsumeMessage[]): Promise<Failure[]> {
-    const byteCount = messages.reduce((sum, { content }) => sum + content.length, 0);
-    inFlightBytes += byteCount;
-    const results = await Promise.allSettled(
-      messages.map(({ content }) => handleUplink(collarId, content)),
-    );
-    inFlightBytes -= byteCount;
-    for (const resolveWaiter of capacityWaiters.splice(0)) resolveWaiter();
-    if (signal.aborted) return [];
-    return results.flatMap((result, index) => {
-      const message = messages[index];
-      if (result.status === 'rejected') return { message, error: result.reason as unknown };
-      channel.ack(message);
-      return [];
-    });
-  }
-
-  async function drainBacklog(collarId: string, backlog: ConsumeMessage[]): Promise<void> {
-    let attemptCount = 0;
-    while (backlog.length > 0 && !signal.aborted) {
-      if (inFlightBytes >= MAX_IN_FLIGHT_BYTES) {
-        await new Promise<void>((resolve) => capacityWaiters.push(resolve));
-        continue;
-      }
-      const messages = backlog.splice(0, MAX_IN_FLIGHT_MESSAGES_PER_COLLAR);
-      const failures = await ingestMessages(collarId, messages);
-      if (failures.length < messages.length) attemptCount = 0;
-      if (failures.length === 0) continue;
-
-      if (++attemptCount < MAX_ATTEMPT_COUNT) {
-        await setTimeout(RETRY_DELAY_MS, undefined, { ref: false });
-      } else if (classifyFailure(failures[0].error) === 'unavailable') {
-        // Another replica may still reach the database.
-        resetConnection();
-      } else {
-        const [{ message, error }] = failures.splice(0, 1);
-        context.logger.error({ err: error, collarId }, 'Moved an uplink to the dead-letter queue');
-        channel.reject(message, false);
-        attemptCount = 0;
-      }
-      backlog.unshift(...failures.map(({ message }) => message));
+  async function consumeQueue(
+    queue: string,
+    priority: number,
+    handleMessage: (message: ConsumeMessage) => void,
+  ): Promise<void> {
+    /** `message` is null when RabbitMQ cancels the consumer, as it does for a deleted queue. */
+    function handleDelivery(message: ConsumeMessage | null): void {
+      if (!message) resetConnection();
+      else if (!signal.aborted) handleMessage(message);
     }
-    backlogsByCollar.delete(collarId);
+    await channel.consume(queue, handleDelivery, { priority });
   }
 
-  /** `message` is null when RabbitMQ cancels the consumer, as it does for a deleted queue. */
-  function handleDelivery(message: ConsumeMessage | null): void {
-    if (!message) return resetConnection();
-    const collarId = message.fields.routingKey.split('.')[1];
-    const backlog = backlogsByCollar.get(collarId) ?? [];
-    backlog.push(message);
-    if (backlogsByCollar.has(collarId)) return;
-    backlogsByCollar.set(collarId, backlog);
-    drainBacklog(collarId, backlog).catch(resetConnection);
+  function routeUplink(message: ConsumeMessage): void {
+    const collarId = getCollarId(message.fields.routingKey);
+    if (admitUplink(collarId, message)) enqueueUplink(collarId, message);
+    // Holding the excess would fill the prefetch window, which the queue's collars share.
+    else channel.reject(message, false);
   }
 
   // A replica without a database must not become the active consumer.
@@ -92,6 +48,11 @@ export async function consumeUplinks(
   await channel.prefetch(context.settings.ingestBatchSize);
   for (const queue of UPLINK_QUEUES) {
     // The highest priority is the active consumer, so random ones spread the queues over replicas.
-    await channel.consume(queue, handleDelivery, { priority: randomInt(MAX_CONSUMER_PRIORITY) });
+    await consumeQueue(queue, randomInt(MAX_CONSUMER_PRIORITY), routeUplink);
   }
+  // One at a time, so that all dead letters together take one collar's share of the pipeline.
+  await channel.prefetch(1);
+  await consumeQueue(DEAD_LETTER_QUEUE, 0, (message) => {
+    replayDeadLetter(session, message, handleUplink).catch(resetConnection);
+  });
 }

@@ -83,7 +83,7 @@ export async function revokeMembership(
 ): Promise<void> {
   if (!(await deleteMembership(transaction.db, householdId, userId)))
     throw new NotFoundError('member');
-  transaction.afterCommit(() => transaction.broker.disconnectClients({ userId }));
+  await transaction.broker.disconnectClients(transaction, { userId });
   announceChange(transaction, householdId, 'account', 'incidents');
 }
 

@@ -83,7 +83,7 @@ export async function revokeSessions(
   keptSessionId?: string,
 ): Promise<void> {
   for (const sessionId of await deleteUserSessions(transaction.db, userId, keptSessionId)) {
-    transaction.afterCommit(() => transaction.broker.disconnectClients({ userId, sessionId }));
+    await transaction.broker.disconnectClients(transaction, { userId, sessionId });
   }
 }
 
@@ -101,12 +101,11 @@ export async function setPassword(
   });
 }
 
-export async function signOut(
-  { db, broker }: ServiceContext,
-  { userId, sessionId }: Actor,
-): Promise<void> {
-  await deleteSession(db, sessionId);
-  broker.disconnectClients({ userId, sessionId });
+export function signOut(context: ServiceContext, { userId, sessionId }: Actor): Promise<void> {
+  return runTransaction(context, async (transaction) => {
+    await deleteSession(transaction.db, sessionId);
+    await transaction.broker.disconnectClients(transaction, { userId, sessionId });
+  });
 }
 
 export function authenticateToken(

@@ -73,7 +73,7 @@ export async function unpairCollar(transaction: Transaction, dog: Dog): Promise<
   await detachCollar(transaction.db, collarId, transaction.now);
   await syncPairing(transaction, householdId, collarId, null);
   const userIds = await listHouseholdUserIds(transaction.db, householdId);
-  transaction.afterCommit(() => transaction.broker.disconnectClients({ userIds, collarId }));
+  await transaction.broker.disconnectClients(transaction, { userIds, collarId });
 }
 
 async function pairCollar(
