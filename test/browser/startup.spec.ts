@@ -1,9 +1,62 @@
+import { accountEndpoints } from '@roamwell/contracts/accounts';
+import type { Page } from '@playwright/test';
+
 import { getPosition } from '../support/coordinates';
 import { expect, test } from './support/fixtures';
 import { createLocatedDog, getDogPin } from './support/liveMap';
 import { openApp } from './support/openApp';
 
 const DEFERRED_SCRIPT_URL = /\/(deferredScreens|mqtt)[^/]*\.js$/;
+
+function listStoredQueryKeys(page: Page): Promise<string[]> {
+  return page.evaluate(() =>
+    Object.keys(localStorage).filter((key) => key.startsWith('roamwell.query')),
+  );
+}
+
+test.describe('with stored data', () => {
+  test.beforeEach(async ({ page, server, owner }) => {
+    await createLocatedDog(server, owner, getPosition(50, 50));
+    await openApp(page, owner);
+    await expect
+      .poll(() => listStoredQueryKeys(page))
+      .toContainEqual(expect.stringContaining('"dogs"'));
+  });
+
+  test('has the pin in view from its first render, without any response', async ({ page }) => {
+    await page.route('**/*', (route) =>
+      route.request().resourceType() === 'xhr' ? route.abort() : route.continue(),
+    );
+    await page.addInitScript(() => {
+      new MutationObserver((_mutations, observer) => {
+        const pin = document.querySelector('[data-testid="dog-pin"]');
+        if (!pin) return;
+        observer.disconnect();
+        const { x, y, width, height } = pin.getBoundingClientRect();
+        const isInView = pin.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+        document.body.dataset.isFirstPinInView = String(isInView);
+      }).observe(document, { childList: true, subtree: true });
+    });
+    await page.reload();
+    await expect(page.locator('body')).toHaveAttribute('data-is-first-pin-in-view', 'true');
+  });
+
+  test('erases the data of a screen that this start never opened when the session has ended', async ({
+    page,
+    owner,
+  }) => {
+    await page.goto('/library');
+    await expect
+      .poll(() => listStoredQueryKeys(page))
+      .toContainEqual(expect.stringContaining('"articles"'));
+    await page.goto('about:blank');
+    await owner.call(accountEndpoints.signOut);
+
+    await page.goto('/');
+    await expect(page.getByText('Create an account')).toBeVisible();
+    await expect.poll(() => listStoredQueryKeys(page)).toEqual([]);
+  });
+});
 
 test('opens the other screens when the network drops after the Map has loaded', async ({
   context,

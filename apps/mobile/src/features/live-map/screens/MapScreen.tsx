@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { OfflineBanner } from '@/src/components/feedback/OfflineBanner';
 import { Screen } from '@/src/components/layout/Screen';
-import { centerCamera, NO_PADDING, WORLD_CAMERA } from '@/src/components/map/camera';
+import { centerCamera, NO_PADDING } from '@/src/components/map/camera';
 import type { MapViewHandle } from '@/src/components/map/MapView.types';
 import {
   useToastSuppression,
@@ -21,7 +21,6 @@ import type { SearchResult } from '@/src/features/places/utils/searchResult';
 import { AppHeader } from '@/src/features/shell/components/AppHeader';
 import { useIsShortWindow } from '@/src/hooks/useIsShortWindow';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
-import { useAppServices } from '@/src/services/appServices';
 import { shadow, spacing, TOUCH_TARGET_SIZE } from '@/src/theme';
 
 import { CameraButtons } from '../components/CameraButtons';
@@ -34,6 +33,7 @@ import { MapFooter } from '../components/MapFooter';
 import { PhoneDot } from '../components/PhoneDot';
 import { UserMapView } from '../components/UserMapView';
 import { useDogLink } from '../hooks/useDogLink';
+import { useInitialCamera } from '../hooks/useInitialCamera';
 import { type CameraMode, setMapFocus, useMapFocus } from '../stores/useMapFocusStore';
 import { storeCamera, useMapViewStore } from '../stores/useMapViewStore';
 
@@ -44,7 +44,7 @@ const MIN_HEIGHT_WITH_HEADER = 568;
 
 export function MapScreen(): ReactElement {
   const { t } = useTranslation('liveMap');
-  const { initialMapCamera = WORLD_CAMERA } = useAppServices();
+  const initialCamera = useInitialCamera();
   const householdId = useHousehold().id;
   const { dogs, endangeredDogIds } = useDogsByUrgency();
   const fences = useFencePolygons();
@@ -110,7 +110,7 @@ export function MapScreen(): ReactElement {
     <Screen header={hasHeader && <AppHeader />} isScrollable={false} isTab>
       <View onLayout={handleLayout} style={styles.area} testID="map-area">
         <UserMapView
-          initialCamera={initialMapCamera}
+          initialCamera={initialCamera}
           onCameraChange={(camera) => storeCamera(camera, padding)}
           onGestureStart={() => focus.cameraMode !== 'manual' && setCameraMode('manual')}
           padding={padding}
