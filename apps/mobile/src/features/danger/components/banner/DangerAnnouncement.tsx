@@ -19,9 +19,13 @@ export function DangerAnnouncement({ eventId, message }: Props): null {
   useEffect(() => {
     announceMessage();
     playHaptics();
-    return pushGateway.onReceive(({ kind, payload, isRepeat }) => {
-      if (isRepeat && kind === 'danger' && payload.eventId === eventId) playHaptics();
+    const unsubscribe = pushGateway.onReceive(({ kind, payload, isRepeat }) => {
+      if (!isRepeat || kind !== 'danger' || payload.eventId !== eventId) return;
+      // An event has one repeat, so any further one is a redelivery.
+      unsubscribe();
+      playHaptics();
     });
+    return unsubscribe;
   }, [eventId, pushGateway]);
   return null;
 }
