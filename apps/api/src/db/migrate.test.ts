@@ -1,3 +1,7 @@
+import { randomUUID } from 'node:crypto';
+
+import { buildDogBody, buildFenceBody } from '@roamwell/test/support/requestBodies';
+import { createShorelineRing } from '@roamwell/test/support/rings';
 import { createTestDatabase } from '@roamwell/test/support/testDatabase';
 import { Migrator, sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
@@ -45,11 +49,35 @@ test('keeps the rows of a 1.0.0 database, and continues its config versions', as
   const household = await insertRow('households', { ownerId: user.id, timeZone: 'UTC' });
   const secretHash = Buffer.alloc(32);
   const collar = await insertRow('collars', { serial: 'RW', secretHash, configState: '{}' });
+  const now = new Date();
+  const record = { id: randomUUID(), householdId: household.id, createdAt: now };
+  const dog = await insertRow('dogs', { ...buildDogBody(), ...record, fenceFeedback: '{}' });
+  await insertRow('dogStates', { dogId: dog.id, householdId: household.id, state: '{}' });
+  const fence = await insertRow('fences', {
+    ...buildFenceBody({ polygon: JSON.stringify(createShorelineRing(1000)) }),
+    ...record,
+    areaAcres: 3000,
+    version: 1,
+    configVersion: household.configVersion,
+    updatedAt: now,
+  });
+  const event = { dogId: dog.id, eventId: randomUUID() };
+  const period = { startedAt: now, reportedAt: now, endsAt: now };
+  const incident = await insertRow('incidents', { id: randomUUID(), ...event, ...period });
+  const measurements = { ts: now, speedMps: 9, motionStress: true };
+  const dangerEvent = await insertRow('dangerEvents', { ...event, ...measurements });
 
   expect(await migrateDatabase(db)).toEqual(Object.keys(migrationScripts).slice(10));
 
-  expect(await db.selectFrom('households').selectAll().execute()).toMatchObject([household]);
-  expect(await db.selectFrom('collars').selectAll().execute()).toMatchObject([collar]);
+  const rowsByTable = {
+    households: household,
+    collars: collar,
+    fences: fence,
+    incidents: incident,
+    dangerEvents: dangerEvent,
+  };
+  for (const [tableName, row] of Object.entries(rowsByTable))
+    expect(await db.selectFrom(tableName).selectAll().execute()).toMatchObject([row]);
   const { rows } = await sql`UPDATE households SET config_version = DEFAULT RETURNING *`.execute(
     db,
   );

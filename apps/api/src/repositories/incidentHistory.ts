@@ -1,6 +1,6 @@
 import type { TimelineEntry } from '@roamwell/contracts/incidents';
 import { FOLLOW_UP_DURATION_MS, type IncidentFix, TRACK_LEAD_IN_MS } from '@roamwell/domain/danger';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../db/database';
 import { buildInterval } from './incidents';
@@ -8,12 +8,9 @@ import { buildInterval } from './incidents';
 const rangeStart = sql`started_at - ${buildInterval(TRACK_LEAD_IN_MS)}`;
 const rangeEnd = sql`COALESCE(ended_at, ends_at) + ${buildInterval(FOLLOW_UP_DURATION_MS)}`;
 
-/** Returns a superset of each incident's track, oldest first. */
-export async function listIncidentFixes(
-  db: Database,
-  incidentIds: string[],
-): Promise<(IncidentFix & { incidentId: string })[]> {
-  const { rows } = await sql<Omit<IncidentFix, 'ts'> & { incidentId: string; ts: Date }>`
+/** Defines `ranges`: for each incident, a period that covers its track. */
+export function buildTrackRanges(incidentIds: string[]): RawBuilder<unknown> {
+  return sql`
     WITH ranges AS MATERIALIZED (
       SELECT id, dog_id, ${rangeStart} AS min_ts, COALESCE(
         (
@@ -25,6 +22,17 @@ export async function listIncidentFixes(
       ) AS max_ts
       FROM incidents WHERE id = ANY(${incidentIds})
     )
+  `;
+}
+
+/** Returns a superset of each incident's track, oldest first. */
+export async function listIncidentFixes(
+  db: Database,
+  incidentIds: string[],
+): Promise<(IncidentFix & { incidentId: string })[]> {
+  if (incidentIds.length === 0) return [];
+  const { rows } = await sql<Omit<IncidentFix, 'ts'> & { incidentId: string; ts: Date }>`
+    ${buildTrackRanges(incidentIds)}
     SELECT ranges.id AS incident_id, ts, lat, lng, accuracy_m, speed_mps, zone_state, crossed_fence_name
     FROM ranges JOIN fixes ON fixes.dog_id = ranges.dog_id AND ts BETWEEN min_ts AND max_ts
     ORDER BY ts

@@ -166,6 +166,20 @@ it('completes late incidents from a backlog, pages them, and clusters them', asy
   expect(items.map(({ incidentIds }) => incidentIds.length)).toEqual([2]);
 });
 
+it('reads the track of an ended incident again only after a late fix', async () => {
+  const { dog, collar, moveDog, getIncident, resumeFeedback } = await startIncident();
+  await moveDog(70, 11);
+  await resumeFeedback();
+  expect((await getIncident()).topSpeedMps).toBe(11);
+
+  const fixes = server.context.db.updateTable('fixes').where('dogId', '=', dog.id);
+  await fixes.set({ speedMps: 12 }).execute();
+  expect((await getIncident()).topSpeedMps).toBe(11);
+
+  await collar.sendFix(getPosition(65, 50), { ts: getTimestamp(server, -2), speedMps: 13 });
+  expect((await getIncident()).topSpeedMps).toBe(13);
+});
+
 it('ends an incident with the release of its collar, and deletes it with its dog', async () => {
   const { owner, dog, params, getIncident, getStatus } = await startIncident();
   await owner.call(addResponder, { params });

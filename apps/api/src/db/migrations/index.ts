@@ -11,6 +11,7 @@ import { adviceMigration } from './0010-advice';
 import { versionsMigration } from './0011-versions';
 import { dangerSpeedMigration } from './0012-dangerSpeed';
 import { revocationsMigration } from './0013-revocations';
+import { largeValuesMigration } from './0014-largeValues';
 
 /** Applied in name order. A released migration never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -27,4 +28,5 @@ export const migrationScripts: Record<string, string> = {
   '0011-versions': versionsMigration,
   '0012-dangerSpeed': dangerSpeedMigration,
   '0013-revocations': revocationsMigration,
+  '0014-largeValues': largeValuesMigration,
 };

@@ -1,6 +1,14 @@
-import type { IncidentCause, IncidentEndReason, InjurySign } from '@roamwell/contracts/incidents';
+import type {
+  IncidentCause,
+  IncidentEndReason,
+  IncidentSummary,
+  InjurySign,
+} from '@roamwell/contracts/incidents';
 import type { Position } from '@roamwell/domain/geometry';
 import type { Generated } from 'kysely';
+
+/** `inputKey` identifies the data that `summary` was computed from. */
+export type SummaryCache = { inputKey: string; summary: IncidentSummary };
 
 export type IncidentTables = {
   incidents: {
@@ -15,6 +23,7 @@ export type IncidentTables = {
     cause: IncidentCause | null;
     note: Generated<string>;
     injurySigns: InjurySign[] | null;
+    summaryCache: SummaryCache | null;
   };
   dangerEvents: {
     dogId: string;

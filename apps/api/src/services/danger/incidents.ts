@@ -9,10 +9,8 @@ import {
   CLUSTER_PERIOD_MS,
   findIncidentClusters,
   FOLLOW_UP_DURATION_MS,
-  type IncidentFix,
   isIncidentOpen,
   selectIncidentTrack,
-  summarizeIncident,
 } from '@roamwell/domain/danger';
 
 import type { Actor, ServiceContext } from '../../core/context';
@@ -23,26 +21,22 @@ import { listResponders } from '../../repositories/incidentActions';
 import { listIncidentFixes, listTimelineRecords } from '../../repositories/incidentHistory';
 import { type IncidentRow, listIncidentRows } from '../../repositories/incidents';
 import { requireDogAccess } from '../access';
+import { addSummaries } from './incidentSummaries';
 
 /** Clustering is quadratic in this count. */
 const MAX_CLUSTERED_INCIDENT_COUNT = 100;
 
-/** The summary is derived from the stored fixes on every read, so late fixes correct it. */
-async function buildIncidents(
-  { db, clock }: ServiceContext,
-  rows: IncidentRow[],
-): Promise<{ incident: Incident; track: IncidentFix[] }[]> {
+async function buildIncidents(context: ServiceContext, rows: IncidentRow[]): Promise<Incident[]> {
   if (rows.length === 0) return [];
   const ids = rows.map(({ id }) => id);
-  const [events, responders, fixes] = await Promise.all([
-    listDangerEvents(db, ids),
-    listResponders(db, ids),
-    listIncidentFixes(db, ids),
+  const [events, responders] = await Promise.all([
+    listDangerEvents(context.db, ids),
+    listResponders(context.db, ids),
   ]);
-  return rows.map((row) => {
+  const incidents = rows.map((row) => {
     const isInIncident = (record: { incidentId: string | null }): boolean =>
       record.incidentId === row.id;
-    const fields = {
+    return {
       ...row,
       startedAt: row.startedAt.toISOString(),
       reportedAt: row.reportedAt.toISOString(),
@@ -55,10 +49,8 @@ async function buildIncidents(
         .filter(isInIncident)
         .map(({ userId, displayName, ts }) => ({ userId, displayName, ts: ts.toISOString() })),
     };
-    const track = selectIncidentTrack(fields, fixes.filter(isInIncident));
-    const summary = summarizeIncident(fields, track, clock.getNow().getTime());
-    return { incident: { ...fields, ...summary }, track };
   });
+  return addSummaries(context, incidents);
 }
 
 /** The access check for one incident: every user of its household may read it and respond. */
@@ -78,7 +70,7 @@ export async function getIncident(
   id: string,
 ): Promise<Incident> {
   const row = await requireIncidentAccess(context, actor, id);
-  const [{ incident }] = await buildIncidents(context, [row]);
+  const [incident] = await buildIncidents(context, [row]);
   return incident;
 }
 
@@ -87,8 +79,8 @@ export async function getIncidentReplay(
   actor: Actor,
   id: string,
 ): Promise<IncidentReplay> {
-  const row = await requireIncidentAccess(context, actor, id);
-  const [{ incident, track }] = await buildIncidents(context, [row]);
+  const incident = await getIncident(context, actor, id);
+  const track = selectIncidentTrack(incident, await listIncidentFixes(context.db, [id]));
   return {
     track,
     timeline: buildTimeline(incident, track, await listTimelineRecords(context.db, id)),
@@ -102,7 +94,7 @@ export async function listOpenIncidents(
   const nowMs = context.clock.getNow().getTime();
   const endedAfter = new Date(nowMs - FOLLOW_UP_DURATION_MS);
   const rows = await listIncidentRows(context.db, { userId, endedAfter });
-  const incidents = (await buildIncidents(context, rows)).map(({ incident }) => incident);
+  const incidents = await buildIncidents(context, rows);
   return { items: incidents.filter((incident) => isIncidentOpen(incident, nowMs)) };
 }
 
@@ -116,7 +108,7 @@ export async function listDogIncidents(
   const filter = { userId: actor.userId, dogId, beforeId: cursor, limit: limit + 1 };
   const rows = await listIncidentRows(context.db, filter);
   return {
-    items: (await buildIncidents(context, rows.slice(0, limit))).map(({ incident }) => incident),
+    items: await buildIncidents(context, rows.slice(0, limit)),
     nextCursor: getNextCursor(rows, limit, ({ id }) => id),
   };
 }
