@@ -22,11 +22,23 @@ export type Vertex = z.infer<typeof vertexSchema>;
 /** A ring of `[lat, lng]` vertices. Repeating the first vertex at the end is optional. */
 export type Polygon = Vertex[];
 
-/** Stops at the first invalid vertex; `z.array` would build an issue for each of millions. */
+function isInRange(value: unknown, { minValue, maxValue }: z.ZodNumber): boolean {
+  return typeof value === 'number' && value >= minValue! && value <= maxValue!;
+}
+
+function isVertex(value: unknown): boolean {
+  return (
+    Array.isArray(value) &&
+    value.length === 2 &&
+    isInRange(value[0], latitudeSchema) &&
+    isInRange(value[1], longitudeSchema)
+  );
+}
+
+/** `z.array` would copy each of up to millions of vertices, or build an issue for each. */
 export const polygonSchema = z
   .custom<Polygon>(
-    (polygon) =>
-      Array.isArray(polygon) && polygon.every((vertex) => vertexSchema.safeParse(vertex).success),
+    (polygon) => Array.isArray(polygon) && polygon.every(isVertex),
     'Each corner needs a latitude from -90 to 90 and a longitude from -180 to 180',
   )
   .meta({ type: 'array', items: z.toJSONSchema(vertexSchema) });

@@ -8,6 +8,7 @@ import type { Database } from '../db/database';
 import type { AdviceModel } from '../integrations/advice/adviceModel';
 import type { Mailer } from '../integrations/mailer';
 import type { Clock } from './clock';
+import type { Serializable } from './serializedJson';
 import type { Settings } from './settings';
 
 /**
@@ -23,7 +24,7 @@ export type ClientSelector =
 export type CommitScope = { db: Database; afterCommit: (effect: () => void) => void };
 
 export type Broker = {
-  publish: <Payload>(topic: Topic<Payload>, payload: NoInfer<Payload>) => void;
+  publish: <Payload>(topic: Topic<Payload>, payload: NoInfer<Serializable<Payload>>) => void;
   /** Closes connections once `transaction` commits, so that they are authorized again. */
   disconnectClients: (transaction: CommitScope, selector: ClientSelector) => Promise<void>;
   /** For a transport whose connections outlive this process: finishes interrupted disconnections. */

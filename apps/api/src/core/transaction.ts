@@ -1,6 +1,7 @@
 import { getHouseholdTopic, type Resource, type Topic } from '@roamwell/contracts/topics';
 
 import type { JobContext, ServiceContext } from './context';
+import type { Serializable } from './serializedJson';
 
 export type Transaction<Context extends JobContext = ServiceContext> = Context & {
   /** One reading of the clock for the whole transaction. */
@@ -40,7 +41,7 @@ export async function runTransaction<Result, Context extends JobContext = Servic
 export function publishAfterCommit<Payload>(
   transaction: Transaction<JobContext>,
   topic: Topic<Payload>,
-  payload: NoInfer<Payload>,
+  payload: NoInfer<Serializable<Payload>>,
 ): void {
   transaction.afterCommit(() => transaction.broker.publish(topic, payload));
 }

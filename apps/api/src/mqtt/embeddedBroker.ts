@@ -8,6 +8,7 @@ import { MAX_UPLINK_BYTES } from '@roamwell/contracts/collarMessages';
 import { Aedes, type Client } from 'aedes';
 
 import type { ServiceContext } from '../core/context';
+import { serializeJson } from '../core/serializedJson';
 import { waitForListener } from '../core/startupError';
 import { createAedesHooks } from './aedesHooks';
 import { ClientRegistry, disconnectClient } from './clientRegistry';
@@ -82,7 +83,7 @@ export function createEmbeddedBroker(): BrokerTransport {
   return {
     publish(topic, message) {
       if (!registry.hasSubscribers(topic)) return;
-      const payload = Buffer.from(JSON.stringify(message));
+      const payload = Buffer.from(serializeJson(message));
       aedes?.publish(
         { cmd: 'publish', topic, payload, qos: getTopicQos(topic), retain: false, dup: false },
         () => undefined,

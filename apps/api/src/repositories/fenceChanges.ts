@@ -1,4 +1,4 @@
-import type { FenceType, Polygon } from '@roamwell/contracts/fences';
+import type { FenceType } from '@roamwell/contracts/fences';
 import type { FenceChanges } from '@roamwell/domain/sync';
 import { sql } from 'kysely';
 
@@ -9,7 +9,7 @@ export type ConfigFenceRow = FenceVersionRow & {
   type: FenceType;
   parentId: string | null;
   enabled: boolean;
-  polygon: Polygon | null;
+  polygonJson: string | null;
 };
 
 /** Lists every fence, but reads only the polygons that were saved after `afterConfigVersion`. */
@@ -18,18 +18,13 @@ export function listConfigFences(
   householdId: string,
   afterConfigVersion: number,
 ): Promise<ConfigFenceRow[]> {
-  const polygon = sql<Polygon | null>`CASE WHEN config_version > ${afterConfigVersion} THEN polygon END`;
+  const polygonJson = sql<string | null>`
+    CASE WHEN config_version > ${afterConfigVersion} THEN polygon::text END
+  `;
   return db
     .selectFrom('fences')
-    .select([
-      'id',
-      'version',
-      'configVersion',
-      'type',
-      'parentId',
-      'enabled',
-      polygon.as('polygon'),
-    ])
+    .select(['id', 'version', 'configVersion', 'type', 'parentId', 'enabled'])
+    .select(polygonJson.as('polygonJson'))
     .where('householdId', '=', householdId)
     .orderBy('createdAt')
     .orderBy('id')

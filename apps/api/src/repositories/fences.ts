@@ -1,10 +1,10 @@
 import type { FenceContent } from '@roamwell/contracts/fences';
-import type { Selectable } from 'kysely';
+import { type Selectable, sql } from 'kysely';
 
 import type { Database } from '../db/database';
 import type { Tables } from '../db/tables';
 
-export type FenceRow = Selectable<Tables['fences']>;
+export type FenceRow = Omit<Selectable<Tables['fences']>, 'polygon'> & { polygonJson: string };
 
 export function listFenceRows(
   db: Database,
@@ -13,25 +13,14 @@ export function listFenceRows(
 ): Promise<FenceRow[]> {
   return db
     .selectFrom('fences')
-    .selectAll()
+    .select(['id', 'householdId', 'name', 'type', 'parentId', 'areaAcres', 'enabled'])
+    .select(['version', 'configVersion', 'createdAt', 'updatedAt'])
+    .select(sql<string>`polygon::text`.as('polygonJson'))
     .where('householdId', '=', householdId)
     .$if(fenceIds !== undefined, (query) => query.where('id', 'in', fenceIds!))
     .orderBy('createdAt')
     .orderBy('id')
     .execute();
-}
-
-export function findFenceRow(
-  db: Database,
-  householdId: string,
-  fenceId: string,
-): Promise<FenceRow | undefined> {
-  return db
-    .selectFrom('fences')
-    .selectAll()
-    .where('id', '=', fenceId)
-    .where('householdId', '=', householdId)
-    .executeTakeFirst();
 }
 
 export async function findFenceHouseholdId(
@@ -60,10 +49,10 @@ export function listParentAndChildren(
 
 /** Returns false when the id belongs to another household's fence. */
 export async function upsertFence(db: Database, fence: FenceRow): Promise<boolean> {
-  const { polygon, ...columns } = fence;
+  const { polygonJson, ...columns } = fence;
   const row = await db
     .insertInto('fences')
-    .values({ ...columns, polygon: JSON.stringify(polygon) })
+    .values({ ...columns, polygon: polygonJson })
     .onConflict((conflict) =>
       conflict
         .column('id')

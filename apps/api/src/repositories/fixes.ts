@@ -2,6 +2,7 @@ import type { PositionFix } from '@roamwell/contracts/tracking';
 import type { FixZone } from '@roamwell/domain/danger';
 import { sql } from 'kysely';
 
+import { SerializedJson } from '../core/serializedJson';
 import { buildArray } from '../db/arrays';
 import type { Database } from '../db/database';
 
@@ -52,7 +53,7 @@ export async function listFixesAsJson(
   db: Database,
   dogId: string,
   { start, end, limit }: { start: Date; end?: Date; limit?: number },
-): Promise<string> {
+): Promise<SerializedJson<PositionFix[]>> {
   // An aggregate keeps the order of its subquery as long as its own query level has no join.
   const { rows } = await sql<{ items: string }>`
     SELECT coalesce(string_agg(concat(
@@ -69,5 +70,5 @@ export async function listFixesAsJson(
       ORDER BY ts
     ) AS sorted
   `.execute(db);
-  return `[${rows[0].items}]`;
+  return new SerializedJson(`[${rows[0].items}]`);
 }

@@ -63,6 +63,8 @@ test.each([
   ['two vertices', createRectangle(0, 0, 100, 100).slice(2), /3 corners/],
   ['crossing edges', [0, 2, 1, 3].map((index) => createRectangle(0, 0, 99, 99)[index]), /cross/],
   ['a latitude of 91', [...createRectangle(0, 0, 100, 100), [91, 0]], /latitude/],
+  ['a longitude of -181', [...createRectangle(0, 0, 100, 100), [0, -181]], /longitude/],
+  ['a null coordinate', [...createRectangle(0, 0, 100, 100), [null, 0]], /latitude/],
   ['a million malformed vertices', Array(1_000_000).fill(null), /latitude/],
 ])('refuses a fence with %s', async (_description, polygon, pattern) => {
   const body = { message: expect.stringMatching(pattern) };

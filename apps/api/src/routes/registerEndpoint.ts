@@ -9,11 +9,11 @@ import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
 import type { Actor } from '../core/context';
-import { SerializedJson } from '../core/serializedJson';
+import { type Serializable, SerializedJson } from '../core/serializedJson';
 
 type Handler<E extends Endpoint> = (
   request: EndpointRequest<E> & (E extends { isPublic: true } ? unknown : { actor: Actor }),
-) => Promise<EndpointResponse<E> | SerializedJson>;
+) => Promise<Serializable<EndpointResponse<E>>>;
 
 type EndpointOptions = {
   bodyLimitBytes?: number;

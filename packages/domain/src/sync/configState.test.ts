@@ -71,7 +71,7 @@ test('doubles the resend delay up to 10 minutes', () => {
 });
 
 test('gives a large config time to transfer before the first resend', () => {
-  expect(markConfigSent(changeFences(syncedState, 2, 0), 0, 100_000).sendAtMs).toBe(305_000);
+  expect(markConfigSent(changeFences(syncedState, 2, 0), 0, 3_000_000).sendAtMs).toBe(305_000);
 });
 
 test('coalesces changes for a silent collar and keeps its state small', () => {

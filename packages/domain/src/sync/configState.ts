@@ -9,8 +9,8 @@ import {
 
 const MIN_RESEND_DELAY_MS = 5000;
 const MAX_RESEND_DELAY_MS = 10 * MINUTE_MS;
-/** About 30 bytes a vertex on a cellular link of 10 KB/s. */
-const VERTEX_TRANSFER_MS = 3;
+/** A slow cellular link. */
+const TRANSFER_BYTES_PER_SECOND = 10_000;
 /** Past this many unanswered versions, changes are coalesced into the next resend. */
 const MAX_IN_FLIGHT_VERSIONS = 8;
 /** A collar that reports an older version than these gets a full config. */
@@ -135,15 +135,16 @@ export function isConfigDue({ sendAtMs }: ConfigState, nowMs: number): boolean {
   return sendAtMs !== null && sendAtMs <= nowMs;
 }
 
-/** The resend waits for `vertexCount` vertices to transfer, or copies would queue ahead of commands. */
-export function markConfigSent(state: ConfigState, nowMs: number, vertexCount = 0): ConfigState {
+/** The resend waits for `byteLength` bytes to transfer, or copies would queue ahead of commands. */
+export function markConfigSent(state: ConfigState, nowMs: number, byteLength = 0): ConfigState {
+  const transferMs = Math.floor(byteLength / TRANSFER_BYTES_PER_SECOND) * 1000;
   const backoffMs = Math.min(MIN_RESEND_DELAY_MS * 2 ** state.sendCount, MAX_RESEND_DELAY_MS);
   const sentVersions = [...new Set([...state.sentVersions, state.desiredVersion])];
   return {
     ...state,
     sentVersions: sentVersions.slice(-MAX_SENT_VERSIONS),
     sendCount: state.sendCount + 1,
-    sendAtMs: nowMs + vertexCount * VERTEX_TRANSFER_MS + backoffMs,
+    sendAtMs: nowMs + transferMs + backoffMs,
   };
 }
 

@@ -1,4 +1,5 @@
 import type { ServiceContext } from '../../core/context';
+import { serializeJson } from '../../core/serializedJson';
 import { splitUrlList } from '../../core/settings';
 import { StartupError } from '../../core/startupError';
 import {
@@ -49,7 +50,7 @@ export function createRabbitmqBroker(urlList: string): BrokerTransport {
 
   return {
     publish(topic, message) {
-      const payload = Buffer.from(JSON.stringify(message));
+      const payload = Buffer.from(serializeJson(message));
       // RabbitMQ delivers a persistent message at QoS 1, and any other at QoS 0.
       publisher?.getChannel()?.publish(MQTT_EXCHANGE, convertTopicToRoutingKey(topic), payload, {
         persistent: getTopicQos(topic) === 1,

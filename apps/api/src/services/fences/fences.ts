@@ -6,12 +6,14 @@ import type {
   FenceCreation,
   FenceQuery,
   FenceUpdate,
+  Polygon,
 } from '@roamwell/contracts/fences';
 import { isSameFenceContent } from '@roamwell/domain/fences';
 import { buildFenceSync, hasUnconfirmedFences } from '@roamwell/domain/sync';
 
 import type { Actor, ServiceContext } from '../../core/context';
 import { NotFoundError, RequestError } from '../../core/errors';
+import { buildJsonArray, buildJsonObject, SerializedJson } from '../../core/serializedJson';
 import { announceChange, runTransaction, type Transaction } from '../../core/transaction';
 import { listHouseholdCollars, type PairedCollarRow } from '../../repositories/collarConfigs';
 import { lockHousehold } from '../../repositories/configVersions';
@@ -19,7 +21,6 @@ import {
   deleteFenceWithChildren,
   type FenceRow,
   findFenceHouseholdId,
-  findFenceRow,
   isFenceDeleted,
   listFenceRows,
   listParentAndChildren,
@@ -36,12 +37,17 @@ const VALIDATION_TIMEOUT_FRACTION = 0.9;
 
 type FenceDraft = FenceContent & { id: string; householdId: string };
 
-function buildFence(row: FenceRow, collars: PairedCollarRow[]): Fence {
-  const { configVersion, createdAt, updatedAt, ...fields } = row;
-  return { ...fields, ...buildFenceSync(row, collars), updatedAt: updatedAt.toISOString() };
+function buildFence(row: FenceRow, collars: PairedCollarRow[]): SerializedJson<Fence> {
+  const { configVersion, createdAt, updatedAt, polygonJson, ...fields } = row;
+  return buildJsonObject({
+    ...fields,
+    ...buildFenceSync(row, collars),
+    polygon: new SerializedJson(polygonJson),
+    updatedAt: updatedAt.toISOString(),
+  });
 }
 
-async function addSyncState({ db }: Transaction, row: FenceRow): Promise<Fence> {
+async function addSyncState({ db }: Transaction, row: FenceRow): Promise<SerializedJson<Fence>> {
   return buildFence(row, await listHouseholdCollars(db, row.householdId));
 }
 
@@ -58,17 +64,7 @@ async function requireFenceOwner(
 }
 
 /** Returns the area in acres. The household lock keeps the parent and children from changing. */
-async function checkGeometry(
-  { db, settings }: Transaction,
-  draft: FenceDraft,
-  stored?: FenceRow,
-): Promise<number> {
-  if (
-    stored &&
-    isSameFenceContent(draft, { ...stored, name: draft.name, enabled: draft.enabled })
-  ) {
-    return stored.areaAcres;
-  }
+async function checkGeometry({ db, settings }: Transaction, draft: FenceDraft): Promise<number> {
   const result = await runFenceValidation(
     draft,
     await listParentAndChildren(db, draft),
@@ -91,11 +87,15 @@ async function propagateFenceChange(
 async function saveFence(
   transaction: Transaction,
   draft: FenceDraft,
-  stored?: FenceRow,
-): Promise<Fence> {
-  const areaAcres = await checkGeometry(transaction, draft, stored);
+  stored?: FenceRow & FenceContent,
+): Promise<SerializedJson<Fence>> {
+  const { polygon, ...fields } = draft;
+  const hasSameGeometry =
+    stored && isSameFenceContent(draft, { ...stored, name: draft.name, enabled: draft.enabled });
+  const areaAcres = hasSameGeometry ? stored.areaAcres : await checkGeometry(transaction, draft);
   const row: FenceRow = {
-    ...draft,
+    ...fields,
+    polygonJson: JSON.stringify(polygon),
     areaAcres,
     version: (stored?.version ?? 0) + 1,
     configVersion: await advanceConfigVersion(transaction, draft.householdId),
@@ -111,22 +111,22 @@ export async function listFences(
   context: ServiceContext,
   actor: Actor,
   { householdId, ids }: FenceQuery,
-): Promise<{ items: Fence[] }> {
+): Promise<SerializedJson<{ items: Fence[] }>> {
   const access = await requireHouseholdAccess(context, actor, householdId, 'member');
   const rows = await listFenceRows(context.db, access.householdId, ids);
   const collars = await listHouseholdCollars(context.db, access.householdId);
-  return { items: rows.map((row) => buildFence(row, collars)) };
+  return buildJsonObject({ items: buildJsonArray(rows.map((row) => buildFence(row, collars))) });
 }
 
 export function createFence(
   context: ServiceContext,
   actor: Actor,
   { id = randomUUID(), householdId, ...content }: FenceCreation,
-): Promise<Fence> {
+): Promise<SerializedJson<Fence>> {
   return runTransaction(context, async (transaction) => {
     const access = await requireHouseholdAccess(transaction, actor, householdId, 'owner');
     await lockHousehold(transaction.db, access.householdId);
-    const stored = await findFenceRow(transaction.db, access.householdId, id);
+    const [stored] = await listFenceRows(transaction.db, access.householdId, [id]);
     if (stored) return addSyncState(transaction, stored);
     if (await isFenceDeleted(transaction.db, id)) {
       throw new RequestError(409, 'fenceDeleted', 'This fence has been deleted');
@@ -140,13 +140,14 @@ export function updateFence(
   actor: Actor,
   fenceId: string,
   { version, ...content }: FenceUpdate,
-): Promise<Fence> {
+): Promise<SerializedJson<Fence>> {
   return runTransaction(context, async (transaction) => {
     const householdId = await requireFenceOwner(transaction, actor, fenceId);
     await lockHousehold(transaction.db, householdId);
-    const stored = await findFenceRow(transaction.db, householdId, fenceId);
-    if (!stored) throw new NotFoundError('fence');
-    if (isSameFenceContent(stored, content)) return addSyncState(transaction, stored);
+    const [row] = await listFenceRows(transaction.db, householdId, [fenceId]);
+    if (!row) throw new NotFoundError('fence');
+    const stored = { ...row, polygon: JSON.parse(row.polygonJson) as Polygon };
+    if (isSameFenceContent(stored, content)) return addSyncState(transaction, row);
     if (version !== stored.version) {
       const message = 'This fence was changed on another device while you were editing it';
       throw new RequestError(409, 'versionConflict', message);

@@ -7,6 +7,7 @@ import {
   markConfigSent,
 } from '@roamwell/domain/sync';
 
+import { buildJsonArray, buildJsonObject, SerializedJson } from '../../core/serializedJson';
 import { announceChange, publishAfterCommit, type Transaction } from '../../core/transaction';
 import { type BeaconRow, listBeaconRows } from '../../repositories/beacons';
 import {
@@ -31,23 +32,32 @@ export function getLowestAcceptedVersions(collars: CollarConfigRow[]): Map<strin
   return versions;
 }
 
+function buildConfigFence(
+  { configVersion, polygonJson, ...fields }: ConfigFenceRow,
+  acceptedVersion: number,
+): SerializedJson<ConfigMessage['fences'][number]> {
+  const needsPolygon = polygonJson !== null && configVersion > acceptedVersion;
+  return buildJsonObject({
+    ...fields,
+    polygon: needsPolygon ? new SerializedJson(polygonJson) : undefined,
+  });
+}
+
 function buildConfigMessage(
   { householdId, configState: state }: CollarConfigRow,
   fences: ConfigFenceRow[],
   beacons: BeaconRow[],
-): ConfigMessage {
-  return {
+): SerializedJson<ConfigMessage> {
+  return buildJsonObject({
     type: 'config',
     configVersion: state.desiredVersion,
     claimed: householdId !== null,
-    fences: fences.map(({ configVersion, polygon, ...fence }) =>
-      polygon && configVersion > state.acceptedVersion ? { ...fence, polygon } : fence,
-    ),
+    fences: buildJsonArray(fences.map((fence) => buildConfigFence(fence, state.acceptedVersion))),
     ...getDesiredSettings(state),
     beacons: beacons
       .filter((beacon) => beacon.householdId === householdId && !beacon.isDeleted)
       .map(({ serial, version, mode, radiusM }) => ({ serial, version, mode, radiusM })),
-  };
+  });
 }
 
 /** Returns `collar` with the send recorded. */
@@ -59,8 +69,8 @@ function sendConfig(
 ): CollarConfigRow {
   const message = buildConfigMessage(collar, fences, beacons);
   publishAfterCommit(transaction, getDownlinkTopic(collar.id), message);
-  const vertexCount = message.fences.reduce((sum, { polygon = [] }) => sum + polygon.length, 0);
-  const configState = markConfigSent(collar.configState, transaction.now.getTime(), vertexCount);
+  const nowMs = transaction.now.getTime();
+  const configState = markConfigSent(collar.configState, nowMs, message.text.length);
   return { ...collar, configState };
 }
 

@@ -4,7 +4,7 @@ import type { FixZone } from '@roamwell/domain/danger';
 import type { Actor, ServiceContext } from '../../core/context';
 import { InvalidInputError } from '../../core/errors';
 import { getLocalDate, getLocalDayRange } from '../../core/localDays';
-import { SerializedJson } from '../../core/serializedJson';
+import { buildJsonObject, type SerializedJson } from '../../core/serializedJson';
 import { announceChange, type Transaction } from '../../core/transaction';
 import { insertFixes, listFixesAsJson } from '../../repositories/fixes';
 import { purgeFixBatch } from '../../repositories/fixPurges';
@@ -49,11 +49,11 @@ export async function listFixes(
   actor: Actor,
   dogId: string,
   { date, since }: { date?: string; since?: string },
-): Promise<SerializedJson> {
+): Promise<SerializedJson<{ items: PositionFix[] }>> {
   const { timeZone } = await requireDogAccess(context, actor, dogId, 'member');
   if (date && since) throw new InvalidInputError('Choose a date or a start time, not both');
   const range = since
     ? { start: new Date(Date.parse(since) + 1), limit: MAX_RECENT_FIX_COUNT }
     : getLocalDayRange(date ?? getLocalDate(context.clock.getNow(), timeZone), timeZone);
-  return new SerializedJson(`{"items":${await listFixesAsJson(context.db, dogId, range)}}`);
+  return buildJsonObject({ items: await listFixesAsJson(context.db, dogId, range) });
 }
