@@ -4,10 +4,11 @@ import { QueryObserver } from '@tanstack/react-query';
 import { fakeMqtt } from '@/test/fakeMqtt';
 
 import { ApiError } from './apiError';
+import { deviceStorage } from './deviceStorage';
 import { startLiveUpdates } from './liveUpdates';
 import { invalidateResource, queryClient } from './queryClient';
 import { offlinePersister } from './queryPersistence';
-import { endSession, startSession } from './session';
+import { endSession, onSessionEnd, startSession } from './session';
 
 const CREDENTIALS = { token: 'token', userId: 'user' };
 const queryKey = ['dogs'];
@@ -23,6 +24,9 @@ function observeQuery(queryFn, options = {}) {
 function createSlowFetch(data) {
   return () => new Promise((resolve) => setTimeout(resolve, 3000, data));
 }
+
+// In the app, `RootLayout` registers this.
+onSessionEnd(deviceStorage.removeAllItems);
 
 beforeEach(async () => {
   jest.useFakeTimers();

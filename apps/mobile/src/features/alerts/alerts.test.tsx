@@ -136,7 +136,7 @@ test('asks for permission only once a collar is paired', async () => {
   await screen.findByText('Turn on');
   expect(notifications.requestPermissionsAsync).not.toHaveBeenCalled();
 
-  await addDog();
+  await act(() => addDog());
   await publishMessage(getHouseholdTopic(householdId), {
     type: 'recordsChanged',
     resource: 'dogs',

@@ -8,7 +8,7 @@ import { waitFor } from '@testing-library/react-native';
 import { callApi, setApiUrl } from '@/src/services/apiClient';
 import { ApiError } from '@/src/services/apiError';
 import { deviceStorage } from '@/src/services/deviceStorage';
-import { endSession, startSession, useSessionStore } from '@/src/services/session';
+import { endSession, onSessionEnd, startSession, useSessionStore } from '@/src/services/session';
 import { createHousehold } from '@/test/household';
 
 import { uploadEdit } from '../api/uploadEdit';
@@ -87,6 +87,9 @@ function flushAfterRestart() {
   outbox.selectUser(household.owner.user.id);
   return outbox.flushEdits();
 }
+
+// In the app, `RootLayout` registers this.
+onSessionEnd(deviceStorage.removeAllItems);
 
 beforeEach(async () => {
   household = await createHousehold();
