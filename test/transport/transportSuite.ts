@@ -18,25 +18,13 @@ import { createRectangle, getPosition } from '../support/coordinates';
 import { connectApp, connectCollar } from '../support/mqttClients';
 import { createFence, listFences } from '../support/records';
 import type { TestServer } from '../support/testServer';
-import { createTrackedDog, getTimestamp } from '../support/trackedDog';
-import { expectOrderedFixes, sendFixes } from './orderedFixes';
-
-/** Crosses the east edge of the Safe square, far enough to confirm an exit. */
-export async function sendExitFixes(server: TestServer, { sendFix }) {
-  for (const [index, eastM] of [90, 90, 90, 115, 120, 125, 130].entries()) {
-    await sendFix(getPosition(eastM, 50), { ts: getTimestamp(server, index * 2) });
-  }
-}
+import { createTrackedDog } from '../support/trackedDog';
+import { buildFixPayload, expectOrderedFixes, sendExitFixes, sendFixes } from './fixes';
 
 /** The behavior that every transport must have. Apps connect to `appServer`. */
 export async function defineTransportSuite(server: TestServer, appServer: { baseUrl: string }) {
   const home = await createTrackedDog(server);
   const other = await createTrackedDog(server);
-
-  function buildFixPayload() {
-    const fix = { ts: getTimestamp(server), ...getPosition(50, 50), accuracyM: 5, speedMps: 0 };
-    return JSON.stringify({ type: 'fix', ...fix });
-  }
 
   test('delivers fixes, the exit alert and its push to the app', async () => {
     const { owner, collar, credentials } = await createTrackedDog(server);
@@ -88,8 +76,8 @@ export async function defineTransportSuite(server: TestServer, appServer: { base
 
   test('accepts a payload at the size limit, and closes the connection one byte above it', async () => {
     const { collar, listFixes } = await createTrackedDog(server);
-    await collar.sendMessage(buildFixPayload().padEnd(MAX_UPLINK_BYTES));
-    const oversizedPayload = buildFixPayload().padEnd(MAX_UPLINK_BYTES + 1);
+    await collar.sendMessage(buildFixPayload(server).padEnd(MAX_UPLINK_BYTES));
+    const oversizedPayload = buildFixPayload(server).padEnd(MAX_UPLINK_BYTES + 1);
     await expect(collar.sendMessage(oversizedPayload)).rejects.toThrow('closed');
     await expect.poll(listFixes).toHaveLength(1);
   });
@@ -140,7 +128,7 @@ export async function defineTransportSuite(server: TestServer, appServer: { base
   ])("closes %s that publishes to a collar's uplink, and stores nothing", async (_, connect) => {
     const target = await createTrackedDog(server);
     const { client, closed } = await connect(target);
-    client.publish(getUplinkTopic(target.credentials.id), buildFixPayload(), { qos: 1 });
+    client.publish(getUplinkTopic(target.credentials.id), buildFixPayload(server), { qos: 1 });
     await closed;
     const { ts } = await target.collar.sendFix(getPosition(50, 50));
     await expect.poll(target.listFixes).toMatchObject([{ ts }]);

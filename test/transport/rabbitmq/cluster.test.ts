@@ -9,7 +9,7 @@ import { createMember } from '../../support/accounts';
 import { getPosition } from '../../support/coordinates';
 import { connectApp, connectCollar } from '../../support/mqttClients';
 import { createTrackedDog, getTimestamp } from '../../support/trackedDog';
-import { expectOrderedFixes } from '../orderedFixes';
+import { expectOrderedFixes } from '../fixes';
 import { startDeployment } from './deployment';
 
 const DOG_COUNT = 9;

@@ -31,7 +31,7 @@ export async function startDeployment(
       await startRabbitmqCluster(loadBalancer.port, options),
     );
 
-    /** The result's `mqttUrl` is that of the first node. */
+    /** The result's broker addresses are those of the first node. */
     async function startReplica(environment: Record<string, string> = {}) {
       const [internalPort] = await findFreePorts(1);
       const replica = await startServerProcess(
@@ -48,7 +48,8 @@ export async function startDeployment(
       );
       internalPorts.push(internalPort);
       const metricsUrl = `http://127.0.0.1:${internalPort}/metrics`;
-      return trackResource({ ...replica, metricsUrl, mqttUrl: nodes[0].mqttUrl, ca });
+      const [{ amqpUrl, mqttUrl }] = nodes;
+      return trackResource({ ...replica, metricsUrl, amqpUrl, mqttUrl, ca });
     }
 
     const startingReplicas = [startReplica(), startReplica()];

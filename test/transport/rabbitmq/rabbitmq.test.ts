@@ -1,10 +1,4 @@
-import { EventEmitter, once } from 'node:events';
-
-import {
-  convertTopicToRoutingKey,
-  MQTT_EXCHANGE,
-  UPLINK_QUEUES,
-} from '@roamwell/api/mqtt/rabbitmq/topology';
+import { convertTopicToRoutingKey, MQTT_EXCHANGE } from '@roamwell/api/mqtt/rabbitmq/topology';
 import { BURST_BYTES } from '@roamwell/api/mqtt/uplinkRate';
 import { accountEndpoints } from '@roamwell/contracts/accounts';
 import { alertEndpoints } from '@roamwell/contracts/alerts';
@@ -28,8 +22,9 @@ import { createRectangle, getPosition } from '../../support/coordinates';
 import { connectApp, connectCollar } from '../../support/mqttClients';
 import { createFence } from '../../support/records';
 import { createTrackedDog } from '../../support/trackedDog';
-import { countLateFixes, expectOrderedFixes, sendFixes } from '../orderedFixes';
-import { defineTransportSuite, sendExitFixes } from '../transportSuite';
+import { countLateFixes, expectOrderedFixes, sendExitFixes, sendFixes } from '../fixes';
+import { defineTransportSuite } from '../transportSuite';
+import { createDogsSharingQueue, openChannel } from './amqpClient';
 import { startDeployment } from './deployment';
 
 const { nodes, replicas, smtpSink, startReplica, close } = await startDeployment();
@@ -43,35 +38,6 @@ await defineTransportSuite(server, appServer);
 
 function createTrackedDogs(dogCount) {
   return Promise.all(Array.from({ length: dogCount }, () => createTrackedDog(server)));
-}
-
-async function openChannel() {
-  const connection = await connect(node.amqpUrl, { ca: server.ca });
-  onTestFinished(() => connection.close());
-  return connection.createChannel();
-}
-
-/** Returns two dogs whose collars hash to one queue, as a copy of the uplink exchange shows. */
-async function createDogsSharingQueue() {
-  const channel = await openChannel();
-  const { exchange } = await channel.assertExchange('probe', 'x-consistent-hash', {
-    autoDelete: true,
-  });
-  const deliveries = new EventEmitter();
-  for (const uplinkQueue of UPLINK_QUEUES) {
-    const { queue } = await channel.assertQueue('', { exclusive: true });
-    await channel.bindQueue(queue, exchange, '1');
-    await channel.consume(queue, () => deliveries.emit('delivery', uplinkQueue), { noAck: true });
-  }
-  const dogsByQueue = new Map();
-  for (;;) {
-    const trackedDog = await createTrackedDog(server);
-    const routingKey = convertTopicToRoutingKey(getUplinkTopic(trackedDog.credentials.id));
-    channel.publish(exchange, routingKey, Buffer.alloc(0));
-    const [queue] = await once(deliveries, 'delivery');
-    if (dogsByQueue.has(queue)) return [dogsByQueue.get(queue), trackedDog];
-    dogsByQueue.set(queue, trackedDog);
-  }
 }
 
 async function countIngestedUplinks({ metricsUrl }) {
@@ -116,14 +82,18 @@ describe('configuration', () => {
     await collar.acknowledgeConfig();
     const padding = ' '.repeat(17 * 1024 * 1024);
     const routingKey = convertTopicToRoutingKey(getDownlinkTopic(credentials.id));
-    (await openChannel()).publish(MQTT_EXCHANGE, routingKey, Buffer.from(`"large"${padding}`));
+    (await openChannel(server)).publish(
+      MQTT_EXCHANGE,
+      routingKey,
+      Buffer.from(`"large"${padding}`),
+    );
 
     await expect.poll(() => collar.downlinkMessages).toContain('large');
   });
 
   test('stamps each uplink with its arrival time, which the rate limit uses', async () => {
     const { collar, credentials } = await createTrackedDog(server);
-    const channel = await openChannel();
+    const channel = await openChannel(server);
     const { queue } = await channel.assertQueue('', { exclusive: true });
     const routingKey = convertTopicToRoutingKey(getUplinkTopic(credentials.id));
     await channel.bindQueue(queue, MQTT_EXCHANGE, routingKey);
@@ -279,7 +249,7 @@ describe('two replicas', () => {
   });
 
   test('suspend a flooding collar, serve the rest of its queue first, and lose nothing', async () => {
-    const [floodingDog, otherDog] = await createDogsSharingQueue();
+    const [floodingDog, otherDog] = await createDogsSharingQueue(server);
     const { collar, credentials, dog, listFixes } = floodingDog;
     const padding = ' '.repeat(MAX_UPLINK_BYTES - 1000);
     const acknowledgedTimes = [];
