@@ -13,11 +13,8 @@ import {
   computeBaseline,
   computeDayMeans,
   computeUsualSoFar,
-  createSeries,
   DEFAULT_GOAL_MINUTES,
   getEpochMinute,
-  getRequiredRange,
-  getStateCode,
   listLocalHours,
   type MinuteSeries,
   selectBaselineDays,
@@ -25,6 +22,7 @@ import {
   WINDOW_DAY_COUNT,
 } from '@roamwell/domain/health';
 
+import { createSampleSeries } from '../activity/sampleSeries';
 import type { Router } from './router';
 import { requireRecord, type Tables } from './tables';
 
@@ -41,13 +39,7 @@ export function summarizeDays(
   dayCount: number,
 ): { series: MinuteSeries; days: DaySummary[] } {
   const localDays = listLocalDays(addDays(endDate, 1 - dayCount), endDate, timeZone);
-  const series = createSeries(getRequiredRange(localDays));
-  for (const { minuteTs, state, steps } of samples) {
-    // A typed array ignores an index that is out of range.
-    const index = getEpochMinute(Date.parse(minuteTs)) - series.startMinute;
-    series.states[index] = getStateCode(state);
-    series.steps[index] = steps;
-  }
+  const series = createSampleSeries(localDays, samples);
   return { series, days: localDays.map((day) => summarizeDay(series, day, now.getTime())) };
 }
 

@@ -35,7 +35,7 @@ const realApi = {
   },
 };
 const standIn = {
-  ...(await startApiStandIn()),
+  ...(await startApiStandIn(server.clock)),
   async requestMagicToken(email) {
     await createApiClient(standIn.baseUrl).call(accountEndpoints.requestMagicLink, {
       body: { email },

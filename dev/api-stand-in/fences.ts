@@ -28,7 +28,7 @@ export function addFenceHandlers({ setHandler }: Router, tables: Tables): void {
       areaAcres: result.areaAcres,
       syncState: 'pending',
       collars,
-      updatedAt: new Date().toISOString(),
+      updatedAt: tables.clock.getNow().toISOString(),
     };
   }
 

@@ -62,6 +62,7 @@ export function createRouter({ clock, userIdsByToken }: Tables): Router {
       );
       response.writeHead(status, {
         'content-type': 'application/json',
+        'cache-control': 'no-store',
         [SERVER_TIME_HEADER]: clock.getNow().getTime(),
       });
       response.end(JSON.stringify(body));

@@ -1,14 +1,6 @@
 import type { ActivitySample } from '@roamwell/contracts/healthActivity';
 import type { ActivityState } from '@roamwell/contracts/tracking';
-import {
-  createLocalDay,
-  createSeries,
-  formatEpochMinute,
-  getEpochMinute,
-  getRequiredRange,
-  getStateCode,
-  type LocalDay,
-} from '@roamwell/domain/health';
+import { createLocalDay, formatEpochMinute } from '@roamwell/domain/health';
 
 /** Minutes of each state in one day. Each interruption takes one of the `walk` minutes. */
 export type DayPlan = Partial<Record<ActivityState | 'interruptionCount', number>>;
@@ -41,14 +33,4 @@ export function createDaySamples(date: string, timeZone: string, plan: DayPlan):
     state,
     steps: STEPS_PER_MINUTE[state],
   }));
-}
-
-export function createSampleSeries(days: LocalDay[], samples: ActivitySample[]) {
-  const series = createSeries(getRequiredRange(days));
-  for (const { minuteTs, state, steps } of samples) {
-    const index = getEpochMinute(Date.parse(minuteTs)) - series.startMinute;
-    series.states[index] = getStateCode(state);
-    series.steps[index] = steps;
-  }
-  return series;
 }

@@ -10,6 +10,7 @@ import { type ApiStandIn, startApiStandIn } from '@roamwell/dev/api-stand-in/ser
 import { createApiClient } from '@roamwell/dev/apiClient';
 import type { Position } from '@roamwell/domain/geometry';
 import { buildDogBody, buildFenceBody } from '@roamwell/test/support/requestBodies';
+import type { TestClock } from '@roamwell/test/support/testClock';
 
 const openStandIns: ApiStandIn[] = [];
 afterAll(() => openStandIns.forEach((api) => api.close()));
@@ -26,8 +27,8 @@ async function createAccount({ baseUrl }: ApiStandIn, displayName: string) {
 }
 
 /** Starts an API stand-in with an owner and a member. `addDog` and `addFence` return its own rows. */
-export async function createHousehold() {
-  const api = await startApiStandIn();
+export async function createHousehold(clock?: TestClock) {
+  const api = await startApiStandIn(clock);
   openStandIns.push(api);
   const owner = await createAccount(api, 'Test Owner');
   const member = await createAccount(api, 'Test Member');

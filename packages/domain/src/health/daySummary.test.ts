@@ -1,4 +1,4 @@
-import { createSampleSeries } from '@roamwell/test/support/activityPlans';
+import { createSampleSeries } from '@roamwell/dev/activity/sampleSeries';
 import { describe, expect, it } from 'vitest';
 
 import { MINUTE_MS } from '../time';

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import { createSampleSeries } from '@roamwell/dev/activity/sampleSeries';
 import {
   createDaySamples,
-  createSampleSeries,
   RAISED_REST_PLANS,
   repeatPlan,
   RESTFUL_DAY,
