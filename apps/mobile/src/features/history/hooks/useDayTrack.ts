@@ -10,7 +10,8 @@ import { useHousehold } from '@/src/features/household/hooks/useAccount';
 import { callApi } from '@/src/services/apiClient';
 import { queryClient } from '@/src/services/queryClient';
 
-import { convertToTrack, extendTrack } from '../utils/playbackTrack';
+import { extendTrack } from '../utils/extendTrack';
+import { convertToTrack } from '../utils/playbackTrack';
 
 /** A day can hold 86,400 points, so it leaves the cache soon after it leaves the screen. */
 const CACHE_DURATION_MS = 20_000;

@@ -1,6 +1,7 @@
 import type { TrackPoint } from '@roamwell/domain/history';
 
-import { buildTrackLines, extendTrack, findIndexAtTime, isPointCurrent } from './playbackTrack';
+import { extendTrack } from './extendTrack';
+import { buildTrackLines, findIndexAtTime, isPointCurrent } from './playbackTrack';
 
 function createTrack(timesS: number[], stepDeg = 0.0001): TrackPoint[] {
   return timesS.map((timeS, index) => ({ timeMs: timeS * 1000, vertex: [10, index * stepDeg] }));

@@ -1,5 +1,4 @@
 import type { Vertex } from '@roamwell/contracts/fences';
-import { getEpochMinute, type MinuteRange } from '@roamwell/domain/health';
 import { MAX_TRACK_GAP_MS, splitTrack, type TrackPoint } from '@roamwell/domain/history';
 
 /** The cost of stroking one line grows faster than its length when it often crosses itself. */
@@ -11,22 +10,6 @@ const TIME_RESOLUTION_MS = 1000;
 
 export function convertToTrack(fixes: { ts: string; lat: number; lng: number }[]): TrackPoint[] {
   return fixes.map(({ ts, lat, lng }) => ({ timeMs: Date.parse(ts), vertex: [lat, lng] }));
-}
-
-/** Appends the `points` that are within `day` and after the track's end. Undefined without any. */
-export function extendTrack(
-  track: TrackPoint[],
-  points: TrackPoint[],
-  day: MinuteRange,
-): TrackPoint[] | undefined {
-  const newPoints: TrackPoint[] = [];
-  for (const point of points) {
-    const endMs = (newPoints.at(-1) ?? track.at(-1))?.timeMs ?? -Infinity;
-    const minute = getEpochMinute(point.timeMs);
-    if (point.timeMs > endMs && minute >= day.startMinute && minute < day.endMinute)
-      newPoints.push(point);
-  }
-  return newPoints.length > 0 ? track.concat(newPoints) : undefined;
 }
 
 /** The index of the last item at or before `timeMs`, or -1. `items` are in ascending time order. */
