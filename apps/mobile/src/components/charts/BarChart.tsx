@@ -64,12 +64,13 @@ export function BarChart({
 
   function buildRow(bar: Bar): TableRow {
     const { values } = bar;
+    const { formatCell = formatValue } = unit;
     return {
       header: formatInterval(bar),
       note: listAnnotations(bar).join(' · '),
       cells:
         values &&
-        (isStacked ? [...values, sumValues(values)] : values).map((value) => formatValue(value)),
+        (isStacked ? [...values, sumValues(values)] : values).map((value) => formatCell(value)),
     };
   }
 

@@ -19,11 +19,6 @@ type Props<Item> = {
   buildRow: (item: Item) => TableRow;
 };
 
-/** A narrow cell then wraps "13 h 10 min" after "13 h", not after "10". */
-function joinNumbersToUnits(text: string): string {
-  return text.replace(/(\d) /g, '$1\u00A0');
-}
-
 export function DataTable<Item>({ label, columns, items, buildRow }: Props<Item>): ReactElement {
   const { t } = useTranslation('charts');
   const styles = useStyles();
@@ -75,7 +70,7 @@ export function DataTable<Item>({ label, columns, items, buildRow }: Props<Item>
               {(row.cells ?? [t('noData')]).map((cell, index) => (
                 <View key={index} role="cell" style={styles.cell}>
                   <Text isSecondary={!row.cells} style={styles.value} variant="caption">
-                    {joinNumbersToUnits(cell)}
+                    {cell}
                   </Text>
                 </View>
               ))}
@@ -96,8 +91,8 @@ export function DataTable<Item>({ label, columns, items, buildRow }: Props<Item>
 
 const useStyles = createThemedStyles((colors) => ({
   bodyRow: { borderTopColor: colors.border, borderTopWidth: 1 },
-  cell: { flex: 1 },
-  header: { flex: 1.15, minWidth: 84 },
-  row: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs, paddingVertical: spacing.sm },
+  cell: { flex: 1, maxWidth: '35%' },
+  header: { flex: 1.15, minWidth: 86 },
+  row: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.sm },
   value: { textAlign: 'right' },
 }));

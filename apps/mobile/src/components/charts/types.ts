@@ -38,6 +38,8 @@ export type ValueUnit = {
   /** A bar chart's axis reaches at least this value, so that small values look small. */
   minAxisValue?: number;
   formatValue: (value: number) => string;
+  /** Replaces `formatValue` in a bar chart's table, where many columns leave no room for a unit. */
+  formatCell?: (value: number) => string;
 };
 
 export type Series = { label: string; color: string };

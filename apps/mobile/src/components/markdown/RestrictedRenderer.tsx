@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { type TextStyle, View, type ViewStyle } from 'react-native';
 import { Renderer } from 'react-native-marked';
 
+import { preventQuantityBreaks } from '@/src/components/ui/preventQuantityBreaks';
 import { Text } from '@/src/components/ui/Text';
 
 import type { BlockStyles } from './markdownStyles';
@@ -17,6 +18,14 @@ export class RestrictedRenderer extends Renderer {
   constructor(styles: BlockStyles) {
     super();
     this.styles = styles;
+  }
+
+  override text(content: string | ReactNode[], style?: TextStyle): ReactNode {
+    return super.text([preventQuantityBreaks(content)], style);
+  }
+
+  override strong(content: string | ReactNode[], style?: TextStyle): ReactNode {
+    return this.text(content, style);
   }
 
   override image(): ReactNode {

@@ -3,6 +3,8 @@ import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 
 import { type Tone, typography, useColors } from '@/src/theme';
 
+import { preventQuantityBreaks } from './preventQuantityBreaks';
+
 /** The 200% that WCAG requires. iOS goes to 357%, at which a header and footer fill the screen. */
 export const MAX_FONT_SIZE_MULTIPLIER = 2;
 
@@ -19,6 +21,7 @@ export function Text({
   isSecondary,
   isCentered,
   style,
+  children,
   ...props
 }: Props): ReactElement {
   const colors = useColors();
@@ -35,7 +38,9 @@ export function Text({
         isCentered && { textAlign: 'center' },
         style,
       ]}
-    />
+    >
+      {preventQuantityBreaks(children)}
+    </NativeText>
   );
 }
 

@@ -15,7 +15,7 @@ import type { Marker, Readout } from '@/src/components/charts/types';
 import { i18n } from '@/src/i18n';
 import type { Colors } from '@/src/theme';
 
-import { describeDifference } from './formatHealth';
+import { describeDifference, formatSpan } from './formatHealth';
 import { getBucketInterval, getDateInterval } from './timeAxes';
 
 type ValueFormatter = (value: number) => string;
@@ -90,10 +90,7 @@ export function buildGuides(
       value: usualHigh,
       color: colors.primary,
       label: i18n.t('health:guides.usualRange'),
-      valueText: i18n.t('health:span', {
-        start: formatValue(usualLow),
-        end: formatValue(usualHigh),
-      }),
+      valueText: formatSpan(formatValue(usualLow), formatValue(usualHigh)),
     },
     {
       shape: 'dashedLine',

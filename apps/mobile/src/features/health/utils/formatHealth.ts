@@ -22,7 +22,7 @@ export function formatHoursMinutes(minutes: number): string {
   return minutes < 1 ? formatMinuteCount(minutes) : formatDuration(Math.round(minutes) * MINUTE_MS);
 }
 
-/** Keeps a value and its unit on one line. */
+/** Keeps both quantities of a duration such as "15 h 2 min" on one line. */
 export function preventWrapping(text: string): string {
   return text.replace(/ /g, '\u00A0');
 }
@@ -32,12 +32,14 @@ export function formatShortDate(date: string, format: keyof typeof DATE_FORMATS)
   return DateTime.fromISO(date, { zone: 'utc' }).toLocaleString(DATE_FORMATS[format]);
 }
 
+/** "12 h – 14 h", or one value when `start` and `end` read the same. */
+export function formatSpan(start: string, end: string): string {
+  return start === end ? start : i18n.t('health:span', { start, end });
+}
+
 export function formatDateRange({ startDate, endDate }: DateRange): string {
   if (startDate === endDate) return formatShortDate(startDate, 'weekdayMonthDay');
-  return i18n.t('health:span', {
-    start: formatShortDate(startDate, 'monthDay'),
-    end: formatShortDate(endDate, 'monthDay'),
-  });
+  return formatSpan(formatShortDate(startDate, 'monthDay'), formatShortDate(endDate, 'monthDay'));
 }
 
 /** A difference that `formatValue` rounds to zero is no change. */

@@ -8,7 +8,7 @@ import type { ChartProps, Interval } from '@/src/components/charts/types';
 import { i18n } from '@/src/i18n';
 import { formatTime } from '@/src/utils/formatTime';
 
-import { formatShortDate } from './formatHealth';
+import { formatShortDate, formatSpan } from './formatHealth';
 
 const TICK_HOURS = [0, 6, 12, 18];
 const MAX_DATE_TICK_COUNT = 4;
@@ -70,9 +70,6 @@ export function createClockAxis({ days: [day], timeZone }: Activity): TimeAxis {
   return {
     xAxis: { title: i18n.t('health:axes.time'), domain: [startMs, endMs], ticks },
     formatInterval: (interval) =>
-      i18n.t('health:span', {
-        start: formatInstant(interval.startMs),
-        end: formatInstant(interval.endMs),
-      }),
+      formatSpan(formatInstant(interval.startMs), formatInstant(interval.endMs)),
   };
 }

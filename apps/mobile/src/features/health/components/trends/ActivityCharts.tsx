@@ -9,6 +9,7 @@ import type { Bar, Guide } from '@/src/components/charts/BarMarks';
 import type { Interval } from '@/src/components/charts/types';
 import { Text } from '@/src/components/ui/Text';
 import { createThemedStyles, useColors } from '@/src/theme';
+import { formatNumber } from '@/src/utils/formatUnits';
 
 import {
   buildDayBars,
@@ -141,7 +142,7 @@ export function ActivityCharts({ activity, onOpenDay }: Props): ReactElement {
         }}
         title={t('charts.breakdown')}
         tone="primary"
-        unit={getChartUnit('minutes')}
+        unit={{ ...getChartUnit('minutes'), formatCell: formatNumber }}
       >
         <View style={styles.divider} />
         <StatisticGrid
