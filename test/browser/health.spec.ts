@@ -143,7 +143,7 @@ test('reads the charts by touch, keyboard and table, also offline', async ({ pag
     await getButton(page, 'Previous week').click();
     await expect(chart).toHaveAttribute('aria-valuetext', /7 full days, 200 min/);
     await getButton(page, 'Previous week').click();
-    await expect(page.getByText("Can't reach Roamwell")).toBeVisible();
+    await expect(page.getByText('Not available offline')).toBeVisible();
     await getButton(page, 'Back to today').click();
     await expect(chart).toHaveAttribute('aria-valuetext', weekSummary);
   });

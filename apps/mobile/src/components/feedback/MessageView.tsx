@@ -6,7 +6,7 @@ import { spacing } from '@/src/theme';
 
 type Props = PropsWithChildren<{ illustration: ReactNode; title: string; message: string }>;
 
-/** An empty or error state. `children` are the buttons for the next action. */
+/** An empty or error state. `children` are its buttons. The container sets the side margins. */
 export function MessageView({ illustration, title, message, children }: Props): ReactElement {
   return (
     <View style={styles.view}>
@@ -14,7 +14,7 @@ export function MessageView({ illustration, title, message, children }: Props): 
       <Text isCentered role="heading" variant="title">
         {title}
       </Text>
-      <Text isCentered isSecondary>
+      <Text isCentered isSecondary style={styles.message}>
         {message}
       </Text>
       <View style={styles.actions}>{children}</View>
@@ -24,11 +24,12 @@ export function MessageView({ illustration, title, message, children }: Props): 
 
 const styles = StyleSheet.create({
   actions: { alignSelf: 'stretch', gap: spacing.sm, marginTop: spacing.sm },
+  message: { maxWidth: 340 },
   view: {
     alignItems: 'center',
     flexGrow: 1,
     gap: spacing.sm,
     justifyContent: 'center',
-    padding: spacing.lg,
+    paddingVertical: spacing.lg,
   },
 });

@@ -43,6 +43,5 @@ export const advice = {
     deleteMessage: 'It is removed for everyone in your household. The answer stays in the chat.',
     deleted: 'Plan deleted',
     missingTitle: "We can't find that plan",
-    missingMessage: 'It was deleted, or belongs to another household.',
   },
 } as const;

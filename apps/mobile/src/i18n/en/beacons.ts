@@ -38,7 +38,6 @@ export const beacons = {
   },
   missing: {
     title: "We can't find that beacon",
-    message: 'It may have been deleted.',
     action: 'Show all beacons',
   },
 } as const;

@@ -1,6 +1,7 @@
 export const common = {
   appName: 'Roamwell',
   back: 'Back',
+  goBack: 'Go back',
   cancel: 'Cancel',
   close: 'Close',
   delete: 'Delete',
@@ -18,13 +19,15 @@ export const common = {
   },
   errors: {
     title: "That didn't load",
+    notFound: 'It was deleted, or belongs to another household.',
     sessionEnded: 'You were signed out before that finished.',
     unexpected: 'Something went wrong. Please try again.',
     unreachable: "Can't reach Roamwell. Check your connection and try again.",
   },
   offline: {
     title: 'Offline',
-    message: 'Showing what this phone last received.',
+    message: 'What you see may be out of date.',
+    unavailable: 'Not available offline',
   },
   units: {
     meters: '{{value}} m',

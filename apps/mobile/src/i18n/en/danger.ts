@@ -1,5 +1,6 @@
 export const danger = {
   title: 'Incident',
+  missingTitle: "We can't find that incident",
   headlines: {
     danger: 'Possible danger',
     outside: 'Still outside',

@@ -15,13 +15,10 @@ export const dogs = {
     years_other: '{{count}} years',
   },
   sex: { male: 'Male', female: 'Female' },
-  missing: {
-    title: "We can't find that profile",
-    message: 'It was deleted, or belongs to another household.',
-  },
+  missingTitle: "We can't find that profile",
   ownerOnly: {
     title: 'Only the owner can do this',
-    message: 'Ask the household owner to add dogs, edit them or pair collars.',
+    message: 'Ask the household owner to make this change for you.',
   },
   form: {
     addTitle: 'Add dog',
@@ -50,7 +47,6 @@ export const dogs = {
     title: 'Photo',
     add: 'Add a photo',
     change: 'Change photo',
-    library: 'Choose from library',
     camera: 'Take a photo',
     remove: 'Remove photo',
     tooLarge: 'That photo is over {{megabytes}} MB. Choose a smaller one.',
@@ -64,7 +60,7 @@ export const dogs = {
     heading: "Pair {{name}}'s collar",
     message: 'Scan the QR code on the collar, or type the serial number printed beside it.',
     replaceNote:
-      'Pairing a new collar releases the current one, {{serial}}. Take that one off your dog.',
+      'Collar {{serial}} is released when you pair a new one. Take it off your dog then.',
     scan: 'Scan QR code',
     stopScan: 'Stop scanning',
     serial: 'Serial number',

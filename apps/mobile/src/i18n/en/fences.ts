@@ -60,7 +60,6 @@ export const fences = {
     newTitle: 'New fence',
     editTitle: 'Edit fence',
     missingTitle: "We can't find that fence",
-    missingMessage: 'It may have been deleted on another phone.',
     showFences: 'Show all fences',
     name: 'Fence name',
     defaultNames: { safe: 'Safe area {{number}}', restricted: 'Restricted area {{number}}' },

@@ -113,6 +113,7 @@ export const health = {
     pastTitle: 'Past reminders',
     showAll: 'Show all {{count}}',
     screenTitle: 'Health reminder',
+    missingTitle: "We can't find that reminder",
     states: {
       warn: 'Warning',
       info: 'Worth watching',
@@ -173,6 +174,7 @@ export const health = {
     emptyMessage:
       'Notes about symptoms, medicine or a new food help a vet make sense of the charts.',
     deleted: 'Note deleted',
+    missingTitle: "We can't find that note",
   },
   weight: {
     title: 'Weight',

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { QueryFallback } from '@/src/components/feedback/QueryFallback';
+import { SectionFallback } from '@/src/components/feedback/SectionFallback';
 import { Screen } from '@/src/components/layout/Screen';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { Text } from '@/src/components/ui/Text';
@@ -77,7 +77,7 @@ function Chat({ dog }: Props): ReactElement {
           {exchangesQuery.data ? (
             <Welcome dogName={dog.name} onSelect={requestPlan} />
           ) : (
-            <QueryFallback query={exchangesQuery} />
+            <SectionFallback query={exchangesQuery} />
           )}
         </ScrollView>
       )}
@@ -110,5 +110,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xs,
     paddingLeft: spacing.lg,
     paddingRight: spacing.md,
+    paddingTop: spacing.sm,
   },
 });

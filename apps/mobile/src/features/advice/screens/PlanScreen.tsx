@@ -3,25 +3,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DogIllustration } from '@/src/components/brand/DogIllustration';
-import { MessageView } from '@/src/components/feedback/MessageView';
+import { NotFoundView } from '@/src/components/feedback/NotFoundView';
 import { OfflineBanner } from '@/src/components/feedback/OfflineBanner';
 import { QueryFallback } from '@/src/components/feedback/QueryFallback';
 import { Screen } from '@/src/components/layout/Screen';
 import { TitleBar } from '@/src/components/layout/TitleBar';
 import { Markdown } from '@/src/components/markdown/Markdown';
-import { Button } from '@/src/components/ui/Button';
 import { Card } from '@/src/components/ui/Card';
 import { Text } from '@/src/components/ui/Text';
 import { useHousehold } from '@/src/features/household/hooks/useAccount';
 import { formatDateTime } from '@/src/utils/formatTime';
-import { navigateBack } from '@/src/utils/navigateBack';
 
 import { PlanActions } from '../components/PlanActions';
 import { usePlans } from '../hooks/usePlans';
 
 export function PlanScreen(): ReactElement {
-  const { t } = useTranslation(['advice', 'common']);
+  const { t } = useTranslation('advice');
   const { planId } = useLocalSearchParams<{ planId: string }>();
   const { role, timeZone } = useHousehold();
   const plansQuery = usePlans();
@@ -29,17 +26,7 @@ export function PlanScreen(): ReactElement {
 
   function renderContent(): ReactElement {
     if (!plansQuery.data) return <QueryFallback query={plansQuery} />;
-    if (!plan) {
-      return (
-        <MessageView
-          illustration={<DogIllustration scene="searching" />}
-          message={t('plans.missingMessage')}
-          title={t('plans.missingTitle')}
-        >
-          <Button label={t('common:back')} onPress={navigateBack} variant="secondary" />
-        </MessageView>
-      );
-    }
+    if (!plan) return <NotFoundView title={t('plans.missingTitle')} />;
     return (
       <>
         <OfflineBanner />

@@ -3,12 +3,10 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DogIllustration } from '@/src/components/brand/DogIllustration';
-import { MessageView } from '@/src/components/feedback/MessageView';
+import { NotFoundView } from '@/src/components/feedback/NotFoundView';
 import { QueryFallback } from '@/src/components/feedback/QueryFallback';
 import { Screen } from '@/src/components/layout/Screen';
 import { TitleBar } from '@/src/components/layout/TitleBar';
-import { Button } from '@/src/components/ui/Button';
 import { OwnerGuard } from '@/src/features/dogs/components/OwnerGuard';
 
 import { BeaconForm } from '../components/BeaconForm';
@@ -27,13 +25,10 @@ function StoredBeaconForm({ beaconId, title }: Props): ReactElement {
   return (
     <Screen header={<TitleBar title={title} />}>
       {query.data ? (
-        <MessageView
-          illustration={<DogIllustration scene="searching" />}
-          message={t('message')}
+        <NotFoundView
+          action={{ label: t('action'), onPress: () => router.dismissTo('/beacons') }}
           title={t('title')}
-        >
-          <Button label={t('action')} onPress={() => router.dismissTo('/beacons')} />
-        </MessageView>
+        />
       ) : (
         <QueryFallback query={query} />
       )}

@@ -76,7 +76,7 @@ function Replay(props: IncidentProps): ReactElement {
   const { t } = useTranslation('danger');
   const query = useIncidentReplay(props.incident.id);
   return (
-    <Screen header={<TitleBar title={t('replay.title')} />} isScrollable={false}>
+    <Screen header={<TitleBar title={t('replay.title')} />} isScrollable={!query.data}>
       {query.data ? (
         <ReplayPlayer {...props} replay={query.data} />
       ) : (

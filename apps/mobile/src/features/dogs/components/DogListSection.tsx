@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryFallback } from '@/src/components/feedback/QueryFallback';
+import { SectionFallback } from '@/src/components/feedback/SectionFallback';
 import { Section } from '@/src/components/layout/Section';
 import { ListCard } from '@/src/components/ui/Card';
 import { IconCircle } from '@/src/components/ui/IconCircle';
@@ -51,7 +51,7 @@ export function DogListSection(): ReactElement {
           )}
         </ListCard>
       ) : (
-        <QueryFallback query={dogsQuery} />
+        <SectionFallback query={dogsQuery} />
       )}
     </Section>
   );

@@ -3,13 +3,10 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DogIllustration } from '@/src/components/brand/DogIllustration';
-import { MessageView } from '@/src/components/feedback/MessageView';
+import { NotFoundView } from '@/src/components/feedback/NotFoundView';
 import { QueryFallback } from '@/src/components/feedback/QueryFallback';
 import { Screen } from '@/src/components/layout/Screen';
 import { TitleBar } from '@/src/components/layout/TitleBar';
-import { Button } from '@/src/components/ui/Button';
-import { navigateBack } from '@/src/utils/navigateBack';
 
 import { useDog, useDogs } from '../hooks/useDogs';
 
@@ -17,20 +14,14 @@ type Props = { title: string; children: (dog: Dog) => ReactElement };
 
 /** Resolves the route's `dogId`, and shows the loading, error and not-found states. */
 export function DogRoute({ title, children }: Props): ReactElement {
-  const { t } = useTranslation(['dogs', 'common']);
+  const { t } = useTranslation('dogs');
   const dog = useDog(useLocalSearchParams<{ dogId: string }>().dogId);
   const dogsQuery = useDogs();
   if (dog) return children(dog);
   return (
     <Screen header={<TitleBar title={title} />}>
       {dogsQuery.data ? (
-        <MessageView
-          illustration={<DogIllustration scene="searching" />}
-          message={t('missing.message')}
-          title={t('missing.title')}
-        >
-          <Button label={t('common:back')} onPress={navigateBack} variant="secondary" />
-        </MessageView>
+        <NotFoundView title={t('missingTitle')} />
       ) : (
         <QueryFallback query={dogsQuery} />
       )}

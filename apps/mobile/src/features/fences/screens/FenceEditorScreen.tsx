@@ -2,12 +2,10 @@ import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DogIllustration } from '@/src/components/brand/DogIllustration';
-import { MessageView } from '@/src/components/feedback/MessageView';
+import { NotFoundView } from '@/src/components/feedback/NotFoundView';
 import { QueryFallback } from '@/src/components/feedback/QueryFallback';
 import { Screen } from '@/src/components/layout/Screen';
 import { TitleBar } from '@/src/components/layout/TitleBar';
-import { Button } from '@/src/components/ui/Button';
 import { useDogs } from '@/src/features/dogs/hooks/useDogs';
 import { useIsOwner } from '@/src/features/household/hooks/useAccount';
 
@@ -40,13 +38,10 @@ export function FenceEditorScreen(): ReactElement {
   return (
     <Screen header={<TitleBar title={t('list.title')} />}>
       {fences ? (
-        <MessageView
-          illustration={<DogIllustration scene="searching" width={220} />}
-          message={t('editor.missingMessage')}
+        <NotFoundView
+          action={{ label: t('editor.showFences'), onPress: () => router.dismissTo('/fences') }}
           title={t('editor.missingTitle')}
-        >
-          <Button label={t('editor.showFences')} onPress={() => router.dismissTo('/fences')} />
-        </MessageView>
+        />
       ) : (
         <QueryFallback query={query} />
       )}

@@ -28,7 +28,7 @@ export function FencesScreen(): ReactElement {
         )
       }
       header={<TitleBar title={t('list.title')} />}
-      isScrollable={false}
+      isScrollable={!query.data}
     >
       {query.data ? (
         <FenceList fences={query.data} isOwner={isOwner} />

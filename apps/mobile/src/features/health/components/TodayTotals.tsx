@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryFallback } from '@/src/components/feedback/QueryFallback';
+import { SectionFallback } from '@/src/components/feedback/SectionFallback';
 import { Section } from '@/src/components/layout/Section';
 import { Button } from '@/src/components/ui/Button';
 import { Card } from '@/src/components/ui/Card';
@@ -45,7 +45,7 @@ export function TodayTotals({ dog }: Props): ReactElement {
           />
         </Card>
       ) : (
-        <QueryFallback query={overviewQuery} />
+        <SectionFallback query={overviewQuery} />
       )}
     </Section>
   );

@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/src/components/feedback/Banner';
+import { NotFoundView } from '@/src/components/feedback/NotFoundView';
 import { QueryFallback } from '@/src/components/feedback/QueryFallback';
 import { Screen } from '@/src/components/layout/Screen';
 import { TitleBar } from '@/src/components/layout/TitleBar';
@@ -27,7 +27,7 @@ function StoredNoteForm({ dog, noteId, title }: Props): ReactElement {
   return (
     <Screen header={<TitleBar title={title} />}>
       {notesQuery.data ? (
-        <Banner icon="trash-outline" title={t('notes.deleted')} tone="neutral" />
+        <NotFoundView title={t('notes.missingTitle')} />
       ) : (
         <QueryFallback query={notesQuery} />
       )}

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/src/components/feedback/Banner';
 import { OfflineBanner } from '@/src/components/feedback/OfflineBanner';
-import { QueryFallback } from '@/src/components/feedback/QueryFallback';
+import { RecordFallback } from '@/src/components/feedback/RecordFallback';
 import { Screen } from '@/src/components/layout/Screen';
 import { TitleBar } from '@/src/components/layout/TitleBar';
 import { Button } from '@/src/components/ui/Button';
@@ -76,7 +76,7 @@ export function ReminderScreen(): ReactElement {
       {reminder && dog ? (
         <ReminderDetail dog={dog} key={reminder.id} reminder={reminder} />
       ) : (
-        <QueryFallback query={reminderQuery} />
+        <RecordFallback missingTitle={t('reminders.missingTitle')} query={reminderQuery} />
       )}
     </Screen>
   );

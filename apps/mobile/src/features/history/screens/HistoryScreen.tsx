@@ -10,6 +10,7 @@ import { Screen } from '@/src/components/layout/Screen';
 import { TitleBar } from '@/src/components/layout/TitleBar';
 import { DogRoute } from '@/src/features/dogs/components/DogRoute';
 import { useToday } from '@/src/features/household/hooks/useToday';
+import { spacing } from '@/src/theme';
 
 import { DayPicker } from '../components/DayPicker';
 import { DayPlayer } from '../components/DayPlayer';
@@ -49,4 +50,4 @@ export function HistoryScreen(): ReactElement {
   return <DogRoute title={t('title')}>{(dog) => <DogHistory dog={dog} key={dog.id} />}</DogRoute>;
 }
 
-const styles = StyleSheet.create({ fallback: { flexGrow: 1 } });
+const styles = StyleSheet.create({ fallback: { flexGrow: 1, paddingHorizontal: spacing.lg } });

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { confirmAction } from '@/src/components/feedback/ConfirmDialog';
-import { QueryFallback } from '@/src/components/feedback/QueryFallback';
+import { SectionFallback } from '@/src/components/feedback/SectionFallback';
 import { Section } from '@/src/components/layout/Section';
 import { ListCard } from '@/src/components/ui/Card';
 import { IconButton } from '@/src/components/ui/IconButton';
@@ -60,7 +60,7 @@ export function InvitesSection(): ReactElement | null {
           ))}
         </ListCard>
       ) : (
-        <QueryFallback query={query} />
+        <SectionFallback query={query} />
       )}
     </Section>
   );

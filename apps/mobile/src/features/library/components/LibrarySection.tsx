@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryFallback } from '@/src/components/feedback/QueryFallback';
+import { SectionFallback } from '@/src/components/feedback/SectionFallback';
 import { Section } from '@/src/components/layout/Section';
 import { Button } from '@/src/components/ui/Button';
 
@@ -32,7 +32,7 @@ export function LibrarySection(): ReactElement {
           articles={articlesQuery.data.filter(({ id }) => FEATURED_ARTICLE_IDS.includes(id))}
         />
       ) : (
-        <QueryFallback query={articlesQuery} />
+        <SectionFallback query={articlesQuery} />
       )}
     </Section>
   );

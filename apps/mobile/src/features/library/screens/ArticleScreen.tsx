@@ -3,13 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DogIllustration } from '@/src/components/brand/DogIllustration';
-import { MessageView } from '@/src/components/feedback/MessageView';
+import { NotFoundView } from '@/src/components/feedback/NotFoundView';
 import { QueryFallback } from '@/src/components/feedback/QueryFallback';
 import { Screen } from '@/src/components/layout/Screen';
 import { TitleBar } from '@/src/components/layout/TitleBar';
 import { Markdown } from '@/src/components/markdown/Markdown';
-import { Button } from '@/src/components/ui/Button';
 import { Text } from '@/src/components/ui/Text';
 import { formatDate } from '@/src/utils/formatTime';
 
@@ -23,17 +21,11 @@ function ArticleContent(): ReactElement {
   const article = articlesQuery.data.find(({ id }) => id === articleId);
   if (!article) {
     return (
-      <MessageView
-        illustration={<DogIllustration scene="searching" />}
+      <NotFoundView
+        action={{ label: t('browse'), onPress: () => router.replace('/library') }}
         message={t('missing.message')}
         title={t('missing.title')}
-      >
-        <Button
-          label={t('browse')}
-          onPress={() => router.replace('/library')}
-          variant="secondary"
-        />
-      </MessageView>
+      />
     );
   }
   return (

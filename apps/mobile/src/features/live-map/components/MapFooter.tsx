@@ -40,7 +40,7 @@ export function MapFooter({ selectedDog }: Props): ReactElement {
   if (!selectedDog) {
     return (
       <View style={styles.panel}>
-        <ScrollView alwaysBounceVertical={false}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.message}>
           {dogsQuery.data ? (
             <EmptyMessage isOwner={isOwner} />
           ) : (
@@ -73,6 +73,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
+  message: { paddingHorizontal: spacing.lg },
   panel: {
     backgroundColor: colors.surface,
     borderTopLeftRadius: radius.xl,

@@ -2,7 +2,7 @@ import type { Command } from '@roamwell/contracts/commands';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryFallback } from '@/src/components/feedback/QueryFallback';
+import { SectionFallback } from '@/src/components/feedback/SectionFallback';
 import { Section } from '@/src/components/layout/Section';
 import { Button } from '@/src/components/ui/Button';
 import { ListCard } from '@/src/components/ui/Card';
@@ -46,7 +46,7 @@ export function RecentCommands({ dog }: Props): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <Section title={t('title')}>
-      {!query.data && <QueryFallback query={query} />}
+      {!query.data && <SectionFallback query={query} />}
       {query.data?.length === 0 && <Text isSecondary>{t('empty')}</Text>}
       {commands.length > 0 && (
         <ListCard>

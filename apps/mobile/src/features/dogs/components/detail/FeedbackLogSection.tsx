@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorBanner } from '@/src/components/feedback/ErrorBanner';
-import { QueryFallback } from '@/src/components/feedback/QueryFallback';
+import { SectionFallback } from '@/src/components/feedback/SectionFallback';
 import { Section } from '@/src/components/layout/Section';
 import { Button } from '@/src/components/ui/Button';
 import { ListCard } from '@/src/components/ui/Card';
@@ -43,7 +43,7 @@ export function FeedbackLogSection({ dog }: Props): ReactElement {
           ))}
         </ListCard>
       ) : (
-        <QueryFallback query={logQuery} />
+        <SectionFallback query={logQuery} />
       )}
       {logQuery.isFetchNextPageError && <ErrorBanner error={logQuery.error} />}
       {logQuery.hasNextPage && (

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { DogIllustration } from '@/src/components/brand/DogIllustration';
 import { MessageView } from '@/src/components/feedback/MessageView';
 import { OfflineBanner } from '@/src/components/feedback/OfflineBanner';
-import { QueryFallback } from '@/src/components/feedback/QueryFallback';
+import { SectionFallback } from '@/src/components/feedback/SectionFallback';
+import { Section } from '@/src/components/layout/Section';
 import { Button } from '@/src/components/ui/Button';
 import type { DogRecord } from '@/src/features/dogs/hooks/useDogs';
 import { useHousehold } from '@/src/features/household/hooks/useAccount';
@@ -38,6 +39,7 @@ function NoCollarMessage({ dog: { id, name, householdId } }: Props): ReactElemen
 }
 
 export function Overview({ dog }: Props): ReactElement {
+  const { t } = useTranslation('health');
   const overviewQuery = useHealthOverview(dog.id);
   const overview = overviewQuery.data;
   const isMonitored = dog.collarId !== null || !!overview?.today.wearMinutes;
@@ -46,7 +48,11 @@ export function Overview({ dog }: Props): ReactElement {
       {overview && <OfflineBanner />}
       <OpenReminders dogId={dog.id} />
       {!isMonitored && <NoCollarMessage dog={dog} />}
-      {isMonitored && !overview && <QueryFallback query={overviewQuery} />}
+      {isMonitored && !overview && (
+        <Section title={t('totals.title')}>
+          <SectionFallback query={overviewQuery} />
+        </Section>
+      )}
       {isMonitored && overview && (
         <>
           <ComparisonCard dog={dog} overview={overview} />

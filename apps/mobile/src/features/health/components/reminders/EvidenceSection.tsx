@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { BarChart } from '@/src/components/charts/BarChart';
 import { DataTable } from '@/src/components/charts/DataTable';
 import type { ValueUnit } from '@/src/components/charts/types';
-import { QueryFallback } from '@/src/components/feedback/QueryFallback';
+import { SectionFallback } from '@/src/components/feedback/SectionFallback';
 import { Section } from '@/src/components/layout/Section';
 import { Card } from '@/src/components/ui/Card';
 import { useToday } from '@/src/features/household/hooks/useToday';
@@ -118,7 +118,7 @@ export function EvidenceSection({ reminder, householdId }: Props): ReactElement 
       {activity && activity.endDate > reminder.date ? (
         <EvidenceChart activity={activity} reminder={reminder} />
       ) : (
-        <QueryFallback query={activityQuery} />
+        <SectionFallback query={activityQuery} />
       )}
       <Card>
         <DataTable

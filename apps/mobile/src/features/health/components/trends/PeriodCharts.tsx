@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/src/components/feedback/Banner';
-import { QueryFallback } from '@/src/components/feedback/QueryFallback';
+import { SectionFallback } from '@/src/components/feedback/SectionFallback';
 import { spacing } from '@/src/theme';
 
 import type { Period } from '../../hooks/usePeriod';
@@ -18,7 +18,7 @@ type Props = { dogId: string; query: Period['query']; onOpenDay: (date: string) 
 export function PeriodCharts({ dogId, query, onOpenDay }: Props): ReactElement {
   const { t } = useTranslation('health');
   const { data: activity, isPlaceholderData } = query;
-  if (!activity) return <QueryFallback query={query} />;
+  if (!activity) return <SectionFallback query={query} />;
   const isDay = activity.range === 'day';
   return (
     <View
