@@ -20,10 +20,10 @@ const unitsSchema = z.enum(['metric', 'imperial']);
 export type Units = z.infer<typeof unitsSchema>;
 
 export const emailSchema = z
-  .string('Enter your e-mail address')
+  .string('Enter an e-mail address')
   .overwrite(normalizeIdentifier)
   .toLowerCase()
-  .min(1, 'Enter your e-mail address')
+  .min(1, 'Enter an e-mail address')
   .max(254, { error: 'That e-mail address is too long', abort: true })
   .regex(
     /^[^\s@<>(),;:"]+@[^\s@<>(),;:".]+(\.[^\s@<>(),;:".]+)+$/,

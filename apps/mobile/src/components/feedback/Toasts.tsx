@@ -71,5 +71,5 @@ export function Toasts(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  toast: { alignSelf: 'stretch', marginHorizontal: spacing.lg, ...shadow.floating },
+  toast: { alignSelf: 'stretch', marginHorizontal: spacing.md, ...shadow.floating },
 });

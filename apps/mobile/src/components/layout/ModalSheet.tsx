@@ -61,7 +61,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
   header: {
-    alignItems: 'center',
+    alignItems: 'flex-start',
     flexDirection: 'row',
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
@@ -76,5 +76,5 @@ const useStyles = createThemedStyles((colors) => ({
     width: '100%',
   },
   tallSheet: { flex: 1 },
-  title: { flex: 1 },
+  title: { flex: 1, paddingTop: spacing.sm },
 }));

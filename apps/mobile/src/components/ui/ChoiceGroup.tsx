@@ -65,7 +65,9 @@ const useStyles = createThemedStyles((colors) => ({
     gap: 6,
     justifyContent: 'center',
     maxWidth: '100%',
-    paddingHorizontal: spacing.md,
+    // With the gaps, at most three share a row, so that a fifth choice is not left alone.
+    minWidth: '25%',
+    paddingHorizontal: spacing.sm,
   },
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   label: { flexShrink: 1 },

@@ -7,7 +7,7 @@ export const auth = {
   openInApp: 'Open in the app',
   signIn: {
     title: 'Room to roam',
-    message: 'Know where your dog is, wherever you are.',
+    message: 'Know where your dog is, any time.',
     action: 'Sign in',
     useLink: 'No password? E-mail me a link',
     createAccount: 'Create an account',
@@ -37,8 +37,7 @@ export const auth = {
     replaceMessage:
       "You're already signed in here. This link switches to the account that it was sent to.",
     invalidTitle: "That link doesn't work",
-    incomplete:
-      'Part of the link is missing. Open it from your e-mail again, or ask for a new one.',
+    incomplete: 'Part of the link is missing. Open it from your inbox again, or ask for a new one.',
     requestNew: 'Get a new link',
     openMap: 'Go to the map',
     signedIn: "You're signed in",

@@ -44,7 +44,7 @@ export const settings = {
       lowBattery: 'Low battery',
       health: 'Health reminders',
     },
-    hint: 'Turning one off stops its notifications and e-mails for you only. It still appears in Alerts.',
+    hint: 'Turning one off stops its e-mails and notifications for you only. It still appears in Alerts.',
   },
   credits: {
     title: 'Credits',

@@ -31,7 +31,7 @@ export function SignInScreen(): ReactElement {
   usePageTitle(t('signIn.action'));
   return (
     <Screen>
-      <View style={styles.content}>
+      <View style={[styles.content, isShortWindow && styles.shortContent]}>
         <View style={styles.brand}>
           <Wordmark />
         </View>
@@ -51,6 +51,7 @@ export function SignInScreen(): ReactElement {
             onPress={submitForm}
           />
           <Button
+            isCompact
             label={t('signIn.useLink')}
             onPress={() =>
               router.push({ pathname: '/sign-in-link', params: { email: form.getValues('email') } })
@@ -58,6 +59,7 @@ export function SignInScreen(): ReactElement {
             variant="plain"
           />
           <Button
+            isCompact
             label={t('signIn.createAccount')}
             onPress={() => router.push('/sign-up')}
             variant="plain"
@@ -71,11 +73,6 @@ export function SignInScreen(): ReactElement {
 const styles = StyleSheet.create({
   actions: { gap: spacing.xs, marginTop: spacing.xs },
   brand: { alignItems: 'center' },
-  content: {
-    flexGrow: 1,
-    gap: spacing.lg,
-    justifyContent: 'center',
-    padding: spacing.sm,
-    paddingBottom: 0,
-  },
+  content: { flexGrow: 1, gap: spacing.lg, justifyContent: 'center' },
+  shortContent: { gap: spacing.md },
 });

@@ -35,51 +35,48 @@ export function SignUpScreen(): ReactElement {
   );
   return (
     <Screen header={<TitleBar title={t('signUp.screenTitle')} />}>
-      <View style={styles.content}>
-        <AuthHeading
-          illustration={<DogIllustration scene="fence" width={isShortWindow ? 120 : 200} />}
-          message={t('signUp.message')}
-          title={t('signUp.title')}
+      <AuthHeading
+        illustration={<DogIllustration scene="fence" width={isShortWindow ? 120 : 200} />}
+        message={t('signUp.message')}
+        title={t('signUp.title')}
+      />
+      <FormTextField
+        autoCapitalize="words"
+        autoComplete="name"
+        control={form.control}
+        enterKeyHint="next"
+        icon="person-outline"
+        label={t('name')}
+        name="displayName"
+        onSubmitEditing={() => form.setFocus('email')}
+        submitBehavior="submit"
+      />
+      <FormProvider {...form}>
+        <CredentialFields isNewAccount onSubmit={submitForm} />
+      </FormProvider>
+      <View style={styles.actions}>
+        <Button
+          isBusy={form.formState.isSubmitting}
+          label={t('signUp.action')}
+          onPress={submitForm}
         />
-        <FormTextField
-          autoCapitalize="words"
-          autoComplete="name"
-          control={form.control}
-          enterKeyHint="next"
-          icon="person-outline"
-          label={t('name')}
-          name="displayName"
-          onSubmitEditing={() => form.setFocus('email')}
-          submitBehavior="submit"
+        <Button
+          isCompact
+          label={t('signUp.useLink')}
+          onPress={() =>
+            router.push({ pathname: '/sign-in-link', params: { email: form.getValues('email') } })
+          }
+          variant="plain"
         />
-        <FormProvider {...form}>
-          <CredentialFields isNewAccount onSubmit={submitForm} />
-        </FormProvider>
-        <View style={styles.actions}>
-          <Button
-            isBusy={form.formState.isSubmitting}
-            label={t('signUp.action')}
-            onPress={submitForm}
-          />
-          <Button
-            label={t('signUp.useLink')}
-            onPress={() =>
-              router.push({ pathname: '/sign-in-link', params: { email: form.getValues('email') } })
-            }
-            variant="plain"
-          />
-          <Button
-            label={t('signUp.haveAccount')}
-            onPress={() => router.dismissTo('/sign-in')}
-            variant="plain"
-          />
-        </View>
+        <Button
+          isCompact
+          label={t('signUp.haveAccount')}
+          onPress={() => router.dismissTo('/sign-in')}
+          variant="plain"
+        />
       </View>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  actions: { gap: spacing.xs },
-  content: { gap: spacing.lg, paddingHorizontal: spacing.sm },
-});
+const styles = StyleSheet.create({ actions: { gap: spacing.xs } });

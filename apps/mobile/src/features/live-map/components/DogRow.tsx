@@ -62,7 +62,7 @@ export const DogRow = memo(function DogRow({
         <Touchable
           aria-label={t('sheet.openDetail', { name: dog.name })}
           onPress={openDetail}
-          style={styles.detailButton}
+          style={[styles.detailButton, !lastFix && styles.centeredButton]}
         >
           <Icon name="chevron-forward" />
         </Touchable>
@@ -75,8 +75,9 @@ export const DogRow = memo(function DogRow({
 
 const useStyles = createThemedStyles((colors) => ({
   card: { borderColor: colors.border, borderRadius: radius.lg, borderWidth: 1 },
+  centeredButton: { bottom: 0, top: 0 },
   detailButton: { alignItems: 'center', justifyContent: 'center', position: 'absolute', right: 0 },
-  lines: { flex: 1, gap: 3 },
+  lines: { flex: 1, gap: 3, justifyContent: 'center' },
   name: { maxWidth: '100%' },
   row: { gap: spacing.xs },
   selectedCard: { backgroundColor: colors.surfaceMuted, borderColor: colors.primary },

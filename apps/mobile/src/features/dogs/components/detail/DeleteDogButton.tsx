@@ -32,7 +32,6 @@ export function DeleteDogButton({ dog }: Props): ReactElement {
     <Button
       icon="trash-outline"
       isBusy={deleteDog.isPending}
-      isCompact
       label={t('deletion.action')}
       onPress={handlePress}
       variant="destructive"

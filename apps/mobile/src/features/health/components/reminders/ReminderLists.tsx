@@ -55,15 +55,15 @@ export function OpenReminders({ dogId }: Props): ReactNode {
           onPress={() => openReminder(reminder)}
           style={[styles.card, { backgroundColor: colors.tones[tone].background }]}
         >
-          <Icon name={icon} size={24} tone={tone} />
-          <View style={styles.text}>
-            <Text tone={tone} variant="micro">
+          <View style={styles.header}>
+            <Icon name={icon} size={18} tone={tone} />
+            <Text style={styles.state} tone={tone} variant="label">
               {describeState(reminder)}
             </Text>
-            <Text variant="strong">{reminder.title}</Text>
-            {reminder.severity === 'warn' && <Text variant="caption">{reminder.message}</Text>}
+            <Icon name="chevron-forward" size={18} tone={tone} />
           </View>
-          <Icon name="chevron-forward" size={18} tone={tone} />
+          <Text variant="strong">{reminder.title}</Text>
+          {reminder.severity === 'warn' && <Text variant="caption">{reminder.message}</Text>}
         </Touchable>
       );
     });
@@ -101,12 +101,7 @@ export function PastReminders({ dogId }: Props): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    alignItems: 'center',
-    borderRadius: radius.lg,
-    flexDirection: 'row',
-    gap: spacing.md,
-    padding: spacing.md,
-  },
-  text: { flex: 1, gap: 2 },
+  card: { borderRadius: radius.lg, gap: spacing.xs, padding: spacing.lg },
+  header: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
+  state: { flex: 1 },
 });
