@@ -23,7 +23,6 @@ onSessionEnd(() => {
   presentedAlertIds.clear();
   repeatedAlertIds.clear();
   lastToast = undefined;
-  void localNotifications.dismissAllAlerts();
 });
 
 export function recordPresentation(alertId: string): void {

@@ -3,13 +3,15 @@ import type { Household } from '@roamwell/contracts/households';
 
 import { queryClient } from '@/src/services/queryClient';
 
+export const ACCOUNT_KEY = ['account'];
+
 /** Cancels a fetch in flight first, since its reply may predate the change. */
 export async function patchAccount(
   getChanges: (account: Account) => Partial<Account>,
 ): Promise<void> {
-  await queryClient.cancelQueries({ queryKey: ['account'], exact: true });
+  await queryClient.cancelQueries({ queryKey: ACCOUNT_KEY, exact: true });
   queryClient.setQueryData<Account>(
-    ['account'],
+    ACCOUNT_KEY,
     (account) => account && { ...account, ...getChanges(account) },
   );
 }

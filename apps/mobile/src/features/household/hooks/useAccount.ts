@@ -6,9 +6,8 @@ import { createContext, useContext } from 'react';
 import { callApi } from '@/src/services/apiClient';
 import { offlinePersister } from '@/src/services/queryPersistence';
 
+import { ACCOUNT_KEY } from '../api/accountCache';
 import { useHouseholdStore } from '../stores/useHouseholdStore';
-
-export const ACCOUNT_KEY = ['account'];
 
 export function useAccountQuery(): UseQueryResult<Account> {
   return useQuery({

@@ -8,7 +8,7 @@ import type { DogAlertKind } from '@roamwell/contracts/alerts';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { showErrorToast } from '@/src/components/feedback/Toasts';
-import { patchAccount } from '@/src/features/household/api/accountCache';
+import { ACCOUNT_KEY, patchAccount } from '@/src/features/household/api/accountCache';
 import { callApi } from '@/src/services/apiClient';
 import { queryClient } from '@/src/services/queryClient';
 
@@ -29,7 +29,7 @@ export function useSetAlertEnabled(kind: DogAlertKind): UseMutationResult<User, 
   return useMutation({
     ...USER_MUTATION_OPTIONS,
     mutationFn(isEnabled) {
-      const mutedKinds = queryClient.getQueryData<Account>(['account'])?.user.mutedAlertKinds ?? [];
+      const mutedKinds = queryClient.getQueryData<Account>(ACCOUNT_KEY)?.user.mutedAlertKinds ?? [];
       const otherKinds = mutedKinds.filter((mutedKind) => mutedKind !== kind);
       const mutedAlertKinds = isEnabled ? otherKinds : [...otherKinds, kind];
       return callApi(accountEndpoints.updateUser, { body: { mutedAlertKinds } });

@@ -4,7 +4,7 @@ import { OPEN_INCIDENTS_KEY } from '@/src/features/danger/hooks/useIncidents';
 import { getDogsQueryOptions } from '@/src/features/dogs/api/dogCache';
 import { useSelectedDogStore } from '@/src/features/dogs/stores/useSelectedDog';
 import { getFencesQueryOptions } from '@/src/features/fences/api/fenceCache';
-import { ACCOUNT_KEY } from '@/src/features/household/hooks/useAccount';
+import { ACCOUNT_KEY } from '@/src/features/household/api/accountCache';
 import { useHouseholdStore } from '@/src/features/household/stores/useHouseholdStore';
 import { restoreLayer } from '@/src/features/live-map/stores/useMapViewStore';
 import { restoreQuery } from '@/src/services/queryPersistence';
