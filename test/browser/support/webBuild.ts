@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
@@ -43,5 +44,9 @@ export default async function buildWebApp(): Promise<void> {
   });
   const [exitCode] = await once(expo, 'exit');
   if (exitCode !== 0) throw new Error(`expo export exited with code ${exitCode}`);
+  execFileSync(process.execPath, [
+    join(REPOSITORY_ROOT, 'apps/mobile/compressWebBuild.js'),
+    WEB_ROOT,
+  ]);
   writeFileSync(stampPath, '');
 }

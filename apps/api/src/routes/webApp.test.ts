@@ -1,6 +1,7 @@
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { brotliCompressSync } from 'node:zlib';
 
 import { startTestServer, type TestServer } from '@roamwell/test/support/testServer';
 import { afterAll, beforeAll, expect, test } from 'vitest';
@@ -31,6 +32,23 @@ test.each(HASHED_FILE_NAMES)('sends %s as immutable, in an accepted encoding', a
     expect(response.headers.get('content-encoding') ?? 'identity').toBe(encoding);
     expect(response.headers.get('cache-control')).toBe('public, max-age=31536000, immutable');
     expect(await response.text()).toBe(FILE_CONTENT);
+  }
+});
+
+test("sends the build's Brotli copy only to a browser that accepts it", async () => {
+  const fileName = `chunk-${CONTENT_HASH}.js`;
+  writeFileSync(join(webRoot, fileName), 'original');
+  writeFileSync(join(webRoot, `${fileName}.br`), brotliCompressSync('copy'));
+  for (const [encodings, expectedContent] of [
+    ['gzip, deflate, br, zstd', 'copy'],
+    ['gzip, deflate', 'original'],
+  ]) {
+    const response = await fetch(`${server.baseUrl}/${fileName}`, {
+      headers: { 'accept-encoding': encodings },
+    });
+    expect(response.headers.get('content-type')).toContain('javascript');
+    expect(response.headers.get('cache-control')).toContain('immutable');
+    expect(await response.text()).toBe(expectedContent);
   }
 });
 

@@ -29,10 +29,15 @@ export async function registerWebApp(app: FastifyInstance, webRoot: string): Pro
   }
   const staticOptions = { root: resolve(webRoot), setHeaders: setCacheHeader };
   await app.register(fastifyStatic, { ...staticOptions, serve: false });
-  // The scope keeps compression away from API responses.
+  // The scope keeps compression away from API responses. It applies where the build has no Brotli
+  // copy of a file, or the browser accepts none.
   await app.register(async (scope) => {
     await scope.register(compress);
-    await scope.register(fastifyStatic, { ...staticOptions, decorateReply: false });
+    await scope.register(fastifyStatic, {
+      ...staticOptions,
+      decorateReply: false,
+      preCompressed: true,
+    });
   });
   app.addHook('onRequest', async (request, reply) => {
     const { accept, authorization } = request.headers;
