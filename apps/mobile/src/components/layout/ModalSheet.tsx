@@ -1,9 +1,18 @@
 import { useIsFocused } from 'expo-router';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FocusReadinessContext } from '@/src/components/ui/focusReadiness';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { Text } from '@/src/components/ui/Text';
 import { createThemedStyles, MAX_COLUMN_WIDTH, radius, spacing } from '@/src/theme';
@@ -12,24 +21,25 @@ type Props = PropsWithChildren<{
   title: string;
   /** Keeps the greatest height, so that a field stays in place while the content below it changes. */
   isTall?: boolean;
-  onShow?: () => void;
   onClose: () => void;
 }>;
 
 /** A dialog at the bottom of the screen, open while mounted. iOS presents only one at a time. */
-export function ModalSheet({ title, isTall, onShow, onClose, children }: Props): ReactElement {
+export function ModalSheet({ title, isTall, onClose, children }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   // A modal stays above every screen, including the one that a tapped notification opens.
   const isFocused = useIsFocused();
+  // Android opens no keyboard for a field that takes the focus before its dialog is shown.
+  const [isFocusReady, setIsFocusReady] = useState(Platform.OS !== 'android');
   return (
     <Modal
       animationType="fade"
       aria-label={title}
       navigationBarTranslucent
       onRequestClose={onClose}
-      onShow={onShow}
+      onShow={() => setIsFocusReady(true)}
       statusBarTranslucent
       transparent
       visible={isFocused}
@@ -44,7 +54,7 @@ export function ModalSheet({ title, isTall, onShow, onClose, children }: Props):
             <IconButton icon="close" label={t('close')} onPress={onClose} />
           </View>
           <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-            {children}
+            <FocusReadinessContext value={isFocusReady}>{children}</FocusReadinessContext>
           </ScrollView>
         </View>
       </KeyboardAvoidingView>

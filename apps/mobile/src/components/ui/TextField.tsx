@@ -1,10 +1,20 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  use,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { createThemedStyles, spacing, typography, useColors } from '@/src/theme';
 
 import { Field, type FieldProps, useInputFrameStyles } from './Field';
+import { FocusReadinessContext } from './focusReadiness';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { MAX_FONT_SIZE_MULTIPLIER } from './Text';
@@ -25,6 +35,8 @@ export function TextField({
   icon,
   trailing,
   isPassword,
+  autoFocus = false,
+  ref,
   onFocus,
   onBlur,
   style,
@@ -36,6 +48,13 @@ export function TextField({
   const frameStyles = useInputFrameStyles();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  const needsFocus = use(FocusReadinessContext) && autoFocus;
+  useImperativeHandle(ref, () => inputRef.current!, []);
+  // `TextInput` reads `autoFocus` only when it mounts.
+  useEffect(() => {
+    if (needsFocus) inputRef.current?.focus();
+  }, [needsFocus]);
 
   return (
     <Field error={error} hint={hint} isLabelHidden={isLabelHidden} label={label}>
@@ -57,6 +76,7 @@ export function TextField({
             secureTextEntry: !isRevealed,
           })}
           {...props}
+          autoFocus={needsFocus}
           onBlur={(event) => {
             setIsFocused(false);
             onBlur?.(event);
@@ -65,6 +85,7 @@ export function TextField({
             setIsFocused(true);
             onFocus?.(event);
           }}
+          ref={inputRef}
           style={[styles.input, style]}
         />
         {isPassword && (

@@ -1,8 +1,7 @@
 import type { Position } from '@roamwell/domain/geometry';
 import { useMutation } from '@tanstack/react-query';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
 
 import { ModalSheet } from '@/src/components/layout/ModalSheet';
 import { TextField } from '@/src/components/ui/TextField';
@@ -20,7 +19,6 @@ type Props = {
 
 export function PlaceSearchSheet({ mapCenter, onSelect, onClose }: Props): ReactElement {
   const { t } = useTranslation('places');
-  const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState('');
   const origin = usePhonePosition() ?? mapCenter;
   const submission = useMutation({ mutationFn: () => findBestResult(text, origin) });
@@ -32,16 +30,11 @@ export function PlaceSearchSheet({ mapCenter, onSelect, onClose }: Props): React
   }
 
   return (
-    <ModalSheet
-      isTall
-      onClose={onClose}
-      // Android opens no keyboard for a field that takes the focus before its dialog is shown.
-      onShow={() => inputRef.current?.focus()}
-      title={t('search')}
-    >
+    <ModalSheet isTall onClose={onClose} title={t('search')}>
       <TextField
         autoComplete="off"
         autoCorrect={false}
+        autoFocus
         enterKeyHint="search"
         icon="search-outline"
         isLabelHidden
@@ -49,7 +42,6 @@ export function PlaceSearchSheet({ mapCenter, onSelect, onClose }: Props): React
         onChangeText={setText}
         onSubmitEditing={() => submission.mutate(undefined, { onSuccess: selectResult })}
         placeholder={t('field')}
-        ref={inputRef}
         value={text}
       />
       <SearchResults onSelect={selectResult} origin={origin} text={text} />
