@@ -23,6 +23,7 @@ import {
   leaseMagicLinks,
   updateMagicLink,
 } from '../../repositories/magicLinks';
+import { lockHouseholdNotifications } from '../../repositories/notifications';
 import { findUserByEmail, insertUser, updateUserRow, type UserRow } from '../../repositories/users';
 import { buildMagicLinkMail } from './accountMail';
 import { lockOwnedHousehold, revokeMembership } from './households';
@@ -78,6 +79,7 @@ async function verifyEmail(transaction: Transaction, userId: string): Promise<Ve
   const { db, now } = transaction;
   const { id: householdId, people } = await lockOwnedHousehold(transaction, userId);
   const user = await updateUserRow(db, userId, { isEmailVerified: true, passwordHash: null });
+  await lockHouseholdNotifications(db, [householdId]);
   await revokeSessions(transaction, userId);
   const inviteEmails = (await listOpenInvites(db, householdId, now)).map(({ email }) => email);
   await deleteInvites(db, { householdId });
