@@ -115,6 +115,44 @@ for (const [description, isSameAccount] of [
   });
 }
 
+test('keeps the session of a link when the first tab is refused before it can read it', async ({
+  page,
+  context,
+  owner,
+  smtpSink,
+}) => {
+  await createDog(owner);
+  await openApp(page, owner);
+  await expectText(page, 'Biscuit');
+  // Another tab's write reaches this tab's localStorage asynchronously, with the storage event.
+  await page.evaluate(() => {
+    const { getItem, setItem } = Storage.prototype;
+    const staleSession = localStorage.getItem('roamwell.session');
+    Storage.prototype.getItem = function (key) {
+      return key === 'roamwell.session' ? staleSession : getItem.call(this, key);
+    };
+    Storage.prototype.setItem = function (key, value) {
+      if (key === 'roamwell.session') Storage.prototype.getItem = getItem;
+      setItem.call(this, key, value);
+    };
+  });
+  await owner.call(accountEndpoints.requestMagicLink, { body: { email: owner.user.email } });
+
+  const linkPage = await context.newPage();
+  await linkPage.goto(await waitForLink(smtpSink));
+  const recovery = page.waitForResponse(
+    (response) =>
+      response.url().endsWith('/me') &&
+      !response.request().headers().authorization?.includes(owner.token) &&
+      response.ok(),
+  );
+  await pressButton(linkPage, 'Sign in');
+  await recovery;
+  await expectText(page, 'Biscuit');
+  await linkPage.goto('/');
+  await expectText(linkPage, 'Biscuit');
+});
+
 test('invites someone who signs up from the link, and clears their browser on removal', async ({
   page,
   browser,
