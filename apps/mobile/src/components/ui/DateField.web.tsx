@@ -1,17 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { darkColors, spacing, TOUCH_TARGET_SIZE, typography, useColors } from '@/src/theme';
+import { darkColors, spacing, typography, useColors } from '@/src/theme';
 
 import type { DateFieldProps } from './DateField.types';
 import { Field, useInputFrameStyles } from './Field';
 import { Icon } from './Icon';
-
-/** Puts the browser's own picker button over the leading icon, instead of a second calendar. */
-const PICKER_BUTTON_CSS = `input[type='date']::-webkit-calendar-picker-indicator {
-  background: none; cursor: pointer; height: 100%; left: 0; margin: 0; padding: 0;
-  position: absolute; top: 0; width: ${TOUCH_TARGET_SIZE}px;
-}`;
 
 export function DateField({
   value,
@@ -32,9 +26,6 @@ export function DateField({
           !!field.error && frameStyles.invalid,
         ]}
       >
-        <style href="date-field" precedence="default">
-          {PICKER_BUTTON_CSS}
-        </style>
         <Icon name="calendar-outline" />
         <input
           aria-invalid={!!field.error}
