@@ -7,11 +7,11 @@ import { createHousehold } from '@/test/household';
 import { pressButton } from '@/test/pressButton';
 import { renderApp } from '@/test/renderApp';
 
-async function createBeaconHousehold() {
+async function createBeaconHousehold({ hasSyncedCollar = true } = {}) {
   const household = await createHousehold();
   const { api, householdId, addDog } = household;
-  await addDog();
-  const secondDog = await addDog({ name: 'Scout' });
+  if (hasSyncedCollar) await addDog();
+  const pendingDog = await addDog({ name: 'Scout' });
   for (const { user } of api.tables.users) user.units = 'imperial';
   const beacon = {
     id: randomUUID(),
@@ -23,7 +23,7 @@ async function createBeaconHousehold() {
     batteryPct: 80,
     version: 1,
     syncState: 'synced',
-    pendingDogIds: [secondDog.id],
+    pendingDogIds: [pendingDog.id],
   };
   api.setHandler(beaconEndpoints.listBeacons, () => ({ items: [beacon], pendingDeletions: [] }));
   api.setHandler(beaconEndpoints.updateBeacon, ({ body }) => Object.assign(beacon, body));
@@ -48,4 +48,12 @@ test('shows a member the collar that lacks a beacon, and no controls', async () 
   await screen.findByText('1 of 2 collars');
   expect(screen.getByText('Waiting for Scout')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Bins|Add beacon/ })).toBeNull();
+});
+
+test('waits for a sole collar that replaced the one that acknowledged the beacon', async () => {
+  const { api, owner } = await createBeaconHousehold({ hasSyncedCollar: false });
+  renderApp(api, owner, '/beacons');
+
+  expect(await screen.findByText('Waiting for Scout')).toBeOnTheScreen();
+  expect(screen.queryByText('Synced')).toBeNull();
 });

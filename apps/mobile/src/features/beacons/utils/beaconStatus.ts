@@ -21,10 +21,8 @@ export function getBeaconStatus(beacon: Beacon, dogs: DogRecord[]): FenceStatus 
   const collarCount = dogs.filter(({ collarId }) => collarId).length;
   if (collarCount === 0) return getNoCollarStatus(t('noCollarDetail'));
   const pendingNames = getDogNames(beacon.pendingDogIds, dogs);
-  // A sole collar that acknowledged the beacon holds its settings.
-  if (beacon.syncState === 'synced' && (collarCount === 1 || pendingNames.length === 0))
-    return getSyncedStatus();
   if (pendingNames.length > 0) return getWaitingStatus(pendingNames, collarCount);
+  if (beacon.syncState === 'synced') return getSyncedStatus();
   const detail =
     beacon.batteryPct === null ? t('unheardDetail', { serial: beacon.serial }) : t('pendingDetail');
   return { ...SYNCING, label: t('pending'), detail };
