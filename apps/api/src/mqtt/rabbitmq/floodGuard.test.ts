@@ -31,13 +31,22 @@ test('admits one burst per collar, and then the refill rate', () => {
 });
 
 test('suspends a collar at once, and then until the refill has covered its excess', async () => {
-  countAdmitted('first', BURST_COUNT + 600);
+  countAdmitted('first', BURST_COUNT + 40);
   await expect
     .poll(() => suspendCollar.mock.calls)
     .toEqual([
       ['first', new Date(START_MS + 10_000)],
-      ['first', new Date(START_MS + 600_000)],
+      ['first', new Date(START_MS + 40_000)],
     ]);
+});
+
+test('admits a collar a minute after a flood of any size', async () => {
+  countAdmitted('first', BURST_COUNT * 20);
+  await expect
+    .poll(() => suspendCollar.mock.lastCall)
+    .toEqual(['first', new Date(START_MS + 60_000)]);
+  nowMs += 62_000;
+  expect(countAdmitted('first', 1)).toBe(1);
 });
 
 test.each([
