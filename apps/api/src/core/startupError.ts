@@ -1,5 +1,10 @@
 /** A failure that the operator can fix. Its message is one line with the cause and the fix. */
-export class StartupError extends Error {}
+export class StartupError extends Error {
+  constructor(message: string) {
+    // An OpenSSL message, which `message` may quote, ends in a newline.
+    super(message.replaceAll('\n', ''));
+  }
+}
 
 /** Runs a process entry point, and ends a `StartupError` in its message with no stack trace. */
 export async function runEntryPoint(entryPoint: () => Promise<void>): Promise<void> {
@@ -17,6 +22,7 @@ export async function waitForListener<Result>(
   listening: Promise<Result>,
   settingName: string,
   port: number,
+  hostSettingName = 'HOST',
 ): Promise<Result> {
   try {
     return await listening;
@@ -26,7 +32,7 @@ export async function waitForListener<Result>(
     throw new StartupError(
       code === 'EADDRINUSE'
         ? `Port ${port} is in use: stop the program that holds it, or set ${settingName} to a free port.`
-        : `Cannot listen on port ${port} (${message}): check HOST and ${settingName}.`,
+        : `Cannot listen on port ${port} (${message}): check ${hostSettingName} and ${settingName}.`,
     );
   }
 }

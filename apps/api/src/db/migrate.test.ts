@@ -34,6 +34,15 @@ test('applies each migration once when replicas start together', async () => {
   expect(appliedNames.flat()).toEqual(Object.keys(migrationScripts));
 });
 
+test('refuses a database that a newer release has migrated', async () => {
+  const [db] = await connectEmptyDatabase(1);
+  await migrateDatabase(db);
+  await sql`INSERT INTO kysely_migration VALUES ('9999-future', ${new Date().toISOString()})`.execute(
+    db,
+  );
+  await expect(migrateDatabase(db)).rejects.toThrow('has migration 9999-future of a newer release');
+});
+
 test('keeps the rows of a 1.0.0 database, and continues its config versions', async () => {
   const [db] = await connectEmptyDatabase(1);
   const migrations = Object.entries(migrationScripts).map(([name, script]) => [

@@ -16,8 +16,12 @@ export async function migrateDatabase(db: Database): Promise<string[]> {
   });
   const { error, results = [] } = await migrator.migrateToLatest();
   if (error) {
+    const { message } = error as Error;
+    const unknownName = /previously executed migration (\S+) is missing/.exec(message)?.[1];
     throw new StartupError(
-      `Cannot migrate the database (${(error as Error).message}): check that DATABASE_URL names a Roamwell database that its user owns.`,
+      unknownName
+        ? `The database has migration ${unknownName} of a newer release: run that release, or restore a backup from before the upgrade.`
+        : `Cannot migrate the database (${message}): check that DATABASE_URL names a Roamwell database that its user owns.`,
     );
   }
   return results.map(({ migrationName }) => migrationName);

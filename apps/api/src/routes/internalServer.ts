@@ -38,7 +38,8 @@ export function createInternalServer(
   if (rabbitmqUrl) registerAuthBackend(app, context);
   return {
     handleUplink: registerMetrics(app, publicApp, context, ingest),
-    listen: () => waitForListener(app.listen({ host, port }), 'INTERNAL_PORT', port),
+    listen: () =>
+      waitForListener(app.listen({ host, port }), 'INTERNAL_PORT', port, 'INTERNAL_HOST'),
     close: () => app.close(),
   };
 }

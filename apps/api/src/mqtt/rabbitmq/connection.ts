@@ -81,9 +81,9 @@ export async function openAmqpConnection(
     return callAnyNode((url) => openSession(url, signal, startSession));
   }
 
-  let session = await connectAnyNode().catch(({ message, code }: NodeJS.ErrnoException) => {
+  let session = await connectAnyNode().catch(({ message }: Error) => {
     throw new StartupError(
-      `Cannot connect to RabbitMQ (${message || code}): start it with the files in infra/rabbitmq, or correct RABBITMQ_URL.`,
+      `Cannot connect to RabbitMQ (${message}): start it with the files in infra/rabbitmq, or correct RABBITMQ_URL.`,
     );
   });
 

@@ -1,3 +1,5 @@
+import { unescape } from 'node:querystring';
+
 import { splitUrlList } from '../../core/settings';
 import { createFailover } from './failover';
 import { getVirtualHost } from './topology';
@@ -18,7 +20,8 @@ function getDefaultManagementUrl(amqpUrl: string): string {
 /** Uses the credentials and the virtual host of the first of `amqpUrls`. */
 export function createManagementApi(amqpUrls: string[], managementUrlList?: string): ManagementApi {
   const { username, password } = new URL(amqpUrls[0]);
-  const credentials = Buffer.from(decodeURIComponent(`${username}:${password}`)).toString('base64');
+  // Like amqplib, `unescape` keeps a `%` that starts no escape sequence.
+  const credentials = Buffer.from(unescape(`${username}:${password}`)).toString('base64');
   const virtualHost = encodeURIComponent(getVirtualHost(amqpUrls[0]));
   const callAnyNode = createFailover(
     managementUrlList ? splitUrlList(managementUrlList) : amqpUrls.map(getDefaultManagementUrl),
@@ -26,7 +29,9 @@ export function createManagementApi(amqpUrls: string[], managementUrlList?: stri
 
   function sendRequest(method: string, path: string, body?: object): Promise<void> {
     return callAnyNode(async (baseUrl) => {
-      const response = await fetch(`${baseUrl.replace(/\/+$/, '')}/api/${path}`, {
+      // `fetch` refuses a URL with credentials, and quotes them in its error.
+      const { origin, pathname } = new URL(baseUrl);
+      const response = await fetch(`${origin}${pathname.replace(/\/+$/, '')}/api/${path}`, {
         method,
         headers: { authorization: `Basic ${credentials}`, 'content-type': 'application/json' },
         body: body && JSON.stringify(body),

@@ -16,8 +16,7 @@ import { consumeUplinks } from './uplinkConsumer';
 
 /** Also verifies the management API's address and credentials, which revocations depend on. */
 async function setQueuePolicies(managementApi: ManagementApi): Promise<void> {
-  await Promise.all(QUEUE_POLICIES.map(managementApi.setPolicy)).catch((error: Error) => {
-    const { message } = (error.cause as Error | undefined) ?? error;
+  await Promise.all(QUEUE_POLICIES.map(managementApi.setPolicy)).catch(({ message }: Error) => {
     throw new StartupError(
       `Cannot use RabbitMQ's management API (${message}): correct RABBITMQ_MANAGEMENT_URL, and give the user in RABBITMQ_URL the administrator tag.`,
     );
