@@ -12,6 +12,10 @@ export const auth = {
     useLink: 'No password? E-mail me a link',
     createAccount: 'Create an account',
   },
+  endedSession: {
+    title: 'You were signed out',
+    message: 'This phone gets no alerts until you sign in again.',
+  },
   signUp: {
     screenTitle: 'Sign up',
     title: 'Join Roamwell',

@@ -17,6 +17,7 @@ import { spacing } from '@/src/theme';
 
 import { AuthHeading } from '../components/AuthHeading';
 import { CredentialFields } from '../components/CredentialFields';
+import { EndedSessionNotice } from '../components/EndedSessionNotice';
 import { PendingInviteNotice } from '../components/PendingInviteNotice';
 import { useSignIn } from '../hooks/useAuthentication';
 
@@ -35,6 +36,7 @@ export function SignInScreen(): ReactElement {
         <View style={styles.brand}>
           <Wordmark />
         </View>
+        <EndedSessionNotice />
         <PendingInviteNotice />
         <AuthHeading
           illustration={<DogIllustration scene="welcome" width={isShortWindow ? 120 : 220} />}
