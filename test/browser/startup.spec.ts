@@ -2,8 +2,9 @@ import { accountEndpoints } from '@roamwell/contracts/accounts';
 import type { Page } from '@playwright/test';
 
 import { getPosition } from '../support/coordinates';
+import { createFence } from '../support/records';
 import { expect, test } from './support/fixtures';
-import { createLocatedDog, getDogPin } from './support/liveMap';
+import { createLocatedDog, getDogPin, getDogRow } from './support/liveMap';
 import { openApp } from './support/openApp';
 
 const DEFERRED_SCRIPT_URL = /\/(deferredScreens|mqtt)[^/]*\.js$/;
@@ -41,6 +42,25 @@ test.describe('with stored data', () => {
     await expect(page.locator('body')).toHaveAttribute('data-is-first-pin-in-view', 'true');
   });
 
+  test('shows a stored zone as last seen until the server confirms it', async ({ page, owner }) => {
+    await createFence(owner);
+    const stateChip = getDogRow(page, 'Biscuit').getByTestId('dog-state');
+    await expect(stateChip).toContainText('Inside');
+    await expect
+      .poll(() => page.evaluate(() => Object.values(localStorage).join()))
+      .toContain('"zoneState":"inside"');
+
+    const heldRoutes = [];
+    let isHolding = true;
+    await page.route('/dogs?*', (route) => (isHolding ? heldRoutes.push(route) : route.fallback()));
+    await page.reload();
+    await expect(stateChip).toContainText('Last seen inside');
+
+    isHolding = false;
+    await Promise.all(heldRoutes.map((route) => route.fallback()));
+    await expect(stateChip).toContainText('Inside');
+  });
+
   test('erases the data of a screen that this start never opened when the session has ended', async ({
     page,
     owner,
@@ -53,7 +73,7 @@ test.describe('with stored data', () => {
     await owner.call(accountEndpoints.signOut);
 
     await page.goto('/');
-    await expect(page.getByText('Create an account')).toBeVisible();
+    await expect(page.getByRole('alert')).toContainText('You were signed out');
     await expect.poll(() => listStoredQueryKeys(page)).toEqual([]);
   });
 });

@@ -11,10 +11,10 @@ import { IconText } from '@/src/components/ui/IconText';
 import { Text } from '@/src/components/ui/Text';
 import { useHousehold } from '@/src/features/household/hooks/useAccount';
 import { useServerNow } from '@/src/hooks/useServerNow';
-import { useIsOffline } from '@/src/services/connectivity';
 import { spacing } from '@/src/theme';
 import { formatDateTime, formatDuration, formatTime } from '@/src/utils/formatTime';
 
+import { useStatusFreshness } from '../hooks/useStatusFreshness';
 import { BatteryLevel } from './BatteryLevel';
 
 /** An older time is ambiguous without its date. */
@@ -34,9 +34,9 @@ export function DogVitals({ dog }: Props): ReactElement | null {
   const { t } = useTranslation('liveMap');
   const { timeZone } = useHousehold(dog.householdId);
   const nowMs = useServerNow();
-  const isPhoneOffline = useIsOffline();
+  const freshness = useStatusFreshness(dog.householdId);
   const { activityState, batteryPct, charging, lastFix, lastUsableFixAt } = dog.status;
-  const signalProblem = getSignalProblem(dog.status, nowMs);
+  const signalProblem = freshness === 'refreshing' ? null : getSignalProblem(dog.status, nowMs);
   if (!dog.collarId || (!lastFix && batteryPct === null && !signalProblem)) return null;
 
   function describeSignal(problem: string): string {
@@ -46,7 +46,7 @@ export function DogVitals({ dog }: Props): ReactElement | null {
     return t('signal.withTime', { problem, time });
   }
 
-  const isActivityLive = signalProblem !== 'noSignal' && !isPhoneOffline && !charging;
+  const isActivityLive = signalProblem !== 'noSignal' && freshness === 'current' && !charging;
   return (
     <View style={styles.items}>
       {activityState && isActivityLive && (

@@ -1,10 +1,10 @@
 import type { Dog } from '@roamwell/contracts/dogs';
 import { useSyncExternalStore } from 'react';
 
-import { useIsOffline } from '@/src/services/connectivity';
 import { getServerNowMs } from '@/src/services/serverClock';
 
 import { type DogAppearance, getDogAppearance } from '../utils/dogAppearance';
+import { useStatusFreshness } from './useStatusFreshness';
 
 const CHECK_INTERVAL_MS = 1000;
 
@@ -15,10 +15,10 @@ function subscribeToClock(listener: () => void): () => void {
 
 /** A cached status ages, so this checks every second, and re-renders only for a different result. */
 export function useDogAppearance(dog: Dog): DogAppearance {
-  const isPhoneOffline = useIsOffline();
+  const freshness = useStatusFreshness(dog.householdId);
   // Snapshots are compared by identity, which equal strings share.
   const snapshot = useSyncExternalStore(subscribeToClock, () =>
-    JSON.stringify(getDogAppearance(dog, getServerNowMs(), isPhoneOffline)),
+    JSON.stringify(getDogAppearance(dog, getServerNowMs(), freshness)),
   );
   return JSON.parse(snapshot) as DogAppearance;
 }

@@ -8,6 +8,12 @@ import type { Tone } from '@/src/theme';
 type StateName = keyof typeof liveMap.states;
 type ZoneName = keyof typeof liveMap.pastStates;
 
+/**
+ * `refreshing`: the status predates this launch or return to the foreground, and its refetch has not
+ * succeeded yet. `stale`: no newer status can arrive.
+ */
+export type StatusFreshness = 'current' | 'refreshing' | 'stale';
+
 export type StateAppearance = {
   labelKey: `states.${StateName}` | `pastStates.${ZoneName}`;
   icon: IconName;
@@ -40,7 +46,7 @@ function describePastZone(zone: ZoneName): StateAppearance {
 export function getDogAppearance(
   { collarId, status }: Pick<Dog, 'collarId' | 'status'>,
   nowMs: number,
-  isPhoneOffline: boolean,
+  freshness: StatusFreshness,
 ): DogAppearance {
   if (!collarId) return describeState('noCollar');
   const { zoneState, hasSafeFence } = status;
@@ -50,13 +56,14 @@ export function getDogAppearance(
   const displayState = getDisplayState(status, nowMs);
   if (displayState === 'danger') {
     const coveredDog = { collarId, status: { ...status, danger: null } };
-    const coveredState = getDogAppearance(coveredDog, nowMs, isPhoneOffline);
+    const coveredState = getDogAppearance(coveredDog, nowMs, freshness);
     return { ...describeState('danger'), coveredState };
   }
-  if (displayState === 'offline')
+  // While refreshing, the status's age measures how long the app was closed, not collar silence.
+  if ((freshness === 'refreshing' ? status.displayState : displayState) === 'offline')
     return { ...describeState('offline'), coveredState: zone && describePastZone(zone) };
   if (!zone) return describeState(hasNoFence ? 'noFence' : 'unknown');
-  if (isPhoneOffline) return describePastZone(zone);
+  if (freshness !== 'current') return describePastZone(zone);
   if (zone === 'inside' && getSignalProblem(status, nowMs))
     return { ...describePastZone(zone), labelKey: 'states.inside' };
   return describeState(zone);

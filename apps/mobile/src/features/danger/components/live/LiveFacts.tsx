@@ -15,6 +15,7 @@ import {
   requestPhonePosition,
   usePhonePosition,
 } from '@/src/features/live-map/hooks/usePhonePosition';
+import { useStatusFreshness } from '@/src/features/live-map/hooks/useStatusFreshness';
 import { getDogAppearance } from '@/src/features/live-map/utils/dogAppearance';
 import { useIsOffline } from '@/src/services/connectivity';
 import { spacing } from '@/src/theme';
@@ -55,8 +56,10 @@ export function LiveFacts({ dog, feedbackState, nowMs }: Props): ReactElement {
   const { units } = useAccount().user;
   const { lastFix, batteryPct } = dog.status;
   const problem = getTrackingProblem(dog.status, nowMs, useIsOffline());
+  const statusFreshness = useStatusFreshness(dog.householdId);
   // With any problem the zone reads "Last seen", as it does on the Map of an offline phone.
-  const appearance = getDogAppearance(dog, nowMs, problem !== null);
+  const freshness = problem ? 'stale' : statusFreshness;
+  const appearance = getDogAppearance(dog, nowMs, freshness);
   const { labelKey, icon, tone } = appearance.coveredState ?? appearance;
   return (
     <View style={styles.facts} testID="incident-facts">
@@ -70,7 +73,7 @@ export function LiveFacts({ dog, feedbackState, nowMs }: Props): ReactElement {
         figures={[
           {
             label: t('facts.speed'),
-            value: lastFix && !problem ? formatSpeed(lastFix.speedMps, units) : null,
+            value: lastFix && freshness === 'current' ? formatSpeed(lastFix.speedMps, units) : null,
           },
           {
             label: t('facts.updated'),
