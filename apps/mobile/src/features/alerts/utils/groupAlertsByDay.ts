@@ -13,7 +13,10 @@ function formatDayTitle(day: DateTime, nowMs: number): string {
   return day.toLocaleString(DateTime.DATE_MED_WITH_WEEKDAY);
 }
 
-/** Groups `alerts` by the date in each one's own household, newest date first. */
+/**
+ * Groups `alerts`, which are newest first, by the day in each one's own household. The title is the
+ * key, because "Today" can be two dates for households in different time zones.
+ */
 export function groupAlertsByDay(
   alerts: Alert[],
   households: Household[],
@@ -23,10 +26,10 @@ export function groupAlertsByDay(
   for (const alert of alerts) {
     const zone = households.find(({ id }) => id === alert.householdId)?.timeZone;
     const day = DateTime.fromISO(alert.ts, { zone });
-    const key = day.toFormat('yyyy-MM-dd');
-    const section = sections.get(key) ?? { key, title: formatDayTitle(day, nowMs), data: [] };
+    const title = formatDayTitle(day, nowMs);
+    const section = sections.get(title) ?? { key: title, title, data: [] };
     section.data.push(alert);
-    sections.set(key, section);
+    sections.set(title, section);
   }
-  return [...sections.values()].sort((first, second) => (first.key < second.key ? 1 : -1));
+  return [...sections.values()];
 }
