@@ -158,12 +158,14 @@ export async function defineTransportSuite(server: TestServer, appServer: { base
     const trackedDog = await createTrackedDog(server);
     const member = await createMember(server, trackedDog.owner);
     const topic = getFixTopic(trackedDog.credentials.id);
-    const app = await connectApp(appServer, member, [topic]);
+    // With the same client id, a broker's permission cache could answer the second subscription.
+    const options = { clientId: `${member.user.id}:1` };
+    const app = await connectApp(appServer, member, [topic], options);
 
     await revokeAccess(trackedDog, member);
     await app.closed;
 
-    const { client } = await connectApp(appServer, member);
+    const { client } = await connectApp(appServer, member, [], options);
     await expect(client.subscribeAsync(topic)).rejects.toThrow();
     expect(trackedDog.collar.client.connected).toBe(true);
   });

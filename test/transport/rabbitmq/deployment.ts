@@ -56,7 +56,7 @@ export async function startDeployment(
     // If one fails, the other must be tracked before the cleanup runs.
     await Promise.allSettled(startingReplicas);
     const replicas = await Promise.all(startingReplicas);
-    return { nodes, smtpSink, replicas, startReplica, close: closeDeployment };
+    return { nodes, loadBalancer, smtpSink, replicas, startReplica, close: closeDeployment };
   } catch (error) {
     await closeDeployment();
     throw error;

@@ -5,8 +5,11 @@ import { text } from 'node:stream/consumers';
 
 /** Forwards each POST to the first of `upstreamPorts` that answers it without a server error. */
 export async function startLoadBalancer(upstreamPorts: number[]) {
+  const requestCounts = new Map<string | null, number>();
   const server = createServer(async (request, response) => {
     const body = await text(request);
+    const username = new URLSearchParams(body).get('username');
+    requestCounts.set(username, (requestCounts.get(username) ?? 0) + 1);
     const headers = { 'content-type': String(request.headers['content-type']) };
     for (const port of upstreamPorts) {
       const url = `http://127.0.0.1:${port}${request.url}`;
@@ -20,6 +23,7 @@ export async function startLoadBalancer(upstreamPorts: number[]) {
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return {
     port: (server.address() as AddressInfo).port,
+    countRequests: (username: string) => requestCounts.get(username),
     close: () => once(server.close(), 'close'),
   };
 }

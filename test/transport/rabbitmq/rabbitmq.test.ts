@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { convertTopicToRoutingKey, MQTT_EXCHANGE } from '@roamwell/api/mqtt/rabbitmq/topology';
 import { BURST_BYTES } from '@roamwell/api/mqtt/uplinkRate';
 import { accountEndpoints } from '@roamwell/contracts/accounts';
@@ -27,7 +29,7 @@ import { defineTransportSuite } from '../transportSuite';
 import { createDogsSharingQueue, openChannel } from './amqpClient';
 import { startDeployment } from './deployment';
 
-const { nodes, replicas, smtpSink, startReplica, close } = await startDeployment();
+const { nodes, loadBalancer, replicas, smtpSink, startReplica, close } = await startDeployment();
 afterAll(close);
 const [node] = nodes;
 const [server, secondServer] = replicas;
@@ -75,6 +77,18 @@ describe('configuration', () => {
 
     await expect.poll(() => app.getMessages(pushTopic)).toHaveLength(1);
     expect(app.getMessages(fixTopic)).toEqual([]);
+  });
+
+  test('makes no authorization call for the fix of an idle collar', async () => {
+    const { collar, credentials } = await createTrackedDog(server);
+    const requestCount = loadBalancer.countRequests(credentials.id);
+    expect(requestCount).toBeGreaterThan(0);
+    // A connection hibernates after 1 s, which clears its own permission cache.
+    await setTimeout(3000);
+
+    await collar.sendFix(getPosition(50, 50));
+
+    expect(loadBalancer.countRequests(credentials.id)).toBe(requestCount);
   });
 
   test('delivers a downlink of more than 16 MiB', async () => {

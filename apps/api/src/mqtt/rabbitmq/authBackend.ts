@@ -1,3 +1,5 @@
+import { randomBytes } from 'node:crypto';
+
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
@@ -5,6 +7,8 @@ import type { ServiceContext } from '../../core/context';
 import { splitUrlList } from '../../core/settings';
 import { authenticateClient, canPublish, canSubscribe, type Principal } from '../authorization';
 import { convertRoutingKeyToTopic, getVirtualHost, MQTT_EXCHANGE } from './topology';
+
+const NONCE_BYTES = 12;
 
 const optionalTextSchema = z.string().default('');
 /** Only MQTT connections have a `client_id`, so AMQP and management logins are denied. */
@@ -51,6 +55,16 @@ const AUTH_CHECKS: Record<string, AuthCheck> = {
   },
 };
 
+/**
+ * RabbitMQ keys its permission cache by the user's tags. Random ones keep an app's new connection from
+ * reusing a revoked permission. Each tag is one byte, because it becomes an Erlang atom, which is
+ * never freed. A collar's permissions never change, so it needs none.
+ */
+function createTags(request: AuthRequest): string[] {
+  if (getPrincipal(request).kind === 'collar') return [];
+  return Array.from(randomBytes(NONCE_BYTES), (byte) => `nonce${byte}`);
+}
+
 /** Implements the protocol of RabbitMQ's HTTP auth backend. */
 export function registerAuthBackend(app: FastifyInstance, context: ServiceContext): void {
   app.addContentTypeParser(
@@ -66,7 +80,8 @@ export function registerAuthBackend(app: FastifyInstance, context: ServiceContex
         client_id: fields['variable_map.client_id'],
         ...fields,
       });
-      return data && (await runCheck(context, data)) ? 'allow' : 'deny';
+      if (!data || !(await runCheck(context, data))) return 'deny';
+      return ['allow', ...(name === 'user' ? createTags(data) : [])].join(' ');
     });
   }
 }
