@@ -9,6 +9,7 @@ import { createFailover } from './failover';
 const CONNECTION_TIMEOUT_MS = 5000;
 const MIN_RECONNECT_DELAY_MS = 100;
 const MAX_RECONNECT_DELAY_MS = 5000;
+const MAX_NOT_FOUND_RETRY_COUNT = 50;
 
 /** The state of one TCP connection. A reconnection creates a new session. */
 export type AmqpSession = {
@@ -81,7 +82,20 @@ export async function openAmqpConnection(
     return callAnyNode((url) => openSession(url, signal, startSession));
   }
 
-  let session = await connectAnyNode().catch(({ message }: Error) => {
+  /** Declaring a queue that another replica is still creating fails with NOT_FOUND. */
+  async function openFirstSession(): Promise<OpenSession> {
+    for (let retryCount = 0; ; retryCount++) {
+      try {
+        return await connectAnyNode();
+      } catch (error) {
+        const isNotFound = (error as Error).message.includes('NOT_FOUND');
+        if (!isNotFound || retryCount === MAX_NOT_FOUND_RETRY_COUNT) throw error;
+        await setTimeout(MIN_RECONNECT_DELAY_MS);
+      }
+    }
+  }
+
+  let session = await openFirstSession().catch(({ message }: Error) => {
     throw new StartupError(
       `Cannot connect to RabbitMQ (${message}): start it with the files in infra/rabbitmq, or correct RABBITMQ_URL.`,
     );
