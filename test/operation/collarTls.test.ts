@@ -2,7 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { assertCollarEncryption } from '@roamwell/api/mqtt/collarListener';
+import { assertCollarEncryption } from '@roamwell/api/mqtt/embedded/collarListener';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 
 import { createCertificate } from '../support/certificates';

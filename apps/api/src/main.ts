@@ -5,7 +5,7 @@ import { createAdviceModel } from './integrations/advice/createAdviceModel';
 import { loadGazetteer } from './integrations/gazetteer/loadGazetteer';
 import { createSmtpMailer } from './integrations/mailer';
 import { createMqttPushGateway } from './integrations/mqttPushGateway';
-import { assertCollarEncryption } from './mqtt/collarListener';
+import { assertCollarEncryption } from './mqtt/embedded/collarListener';
 import { createServer } from './server';
 
 await runEntryPoint(async () => {

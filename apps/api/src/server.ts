@@ -13,7 +13,7 @@ import { migrateDatabase } from './db/migrate';
 import { createIngestPipeline, type IngestCounters } from './ingest/pipeline';
 import type { AdviceModel } from './integrations/advice/adviceModel';
 import type { Mailer } from './integrations/mailer';
-import { createEmbeddedBroker } from './mqtt/embeddedBroker';
+import { createEmbeddedBroker } from './mqtt/embedded/embeddedBroker';
 import { createRabbitmqBroker } from './mqtt/rabbitmq/rabbitmqBroker';
 import { createHttpServer } from './routes/httpServer';
 import { createInternalServer } from './routes/internalServer';

@@ -17,7 +17,7 @@ import { createTrackedDog } from '@roamwell/test/support/trackedDog';
 import { buildFixPayload } from '@roamwell/test/transport/fixes';
 import { afterAll, describe, expect, test } from 'vitest';
 
-import { runTransaction } from '../core/transaction';
+import { runTransaction } from '../../core/transaction';
 
 // The behavior that every transport shares is tested in test/transport.
 const server = await startTestServer();

@@ -1,10 +1,10 @@
 import type { AedesOptions, AuthenticateError, Client } from 'aedes';
 
-import type { ServiceContext } from '../core/context';
-import { authenticateClient, canPublish, canSubscribe } from './authorization';
+import type { ServiceContext } from '../../core/context';
+import { authenticateClient, canPublish, canSubscribe } from '../authorization';
+import type { UplinkHandler } from '../transport';
 import type { ClientRegistry } from './clientRegistry';
 import { PausableConnection } from './pausableConnection';
-import type { UplinkHandler } from './transport';
 import { UplinkThrottle } from './uplinkThrottle';
 
 const CONNACK_SERVER_UNAVAILABLE = 3;

@@ -1,8 +1,8 @@
 import { getCommandTopic, getFixTopic } from '@roamwell/contracts/topics';
 import type { Client } from 'aedes';
 
-import type { ClientSelector } from '../core/context';
-import type { ClientIdentity } from './authorization';
+import type { ClientSelector } from '../../core/context';
+import type { ClientIdentity } from '../authorization';
 
 /** The prefix keeps a client-chosen topic from colliding with the uuid keys of an identity. */
 function getTopicKey(topic: string): string {

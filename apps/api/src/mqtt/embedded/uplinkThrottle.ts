@@ -1,6 +1,6 @@
-import type { ServiceContext } from '../core/context';
+import type { ServiceContext } from '../../core/context';
+import { getChargedBytes, MAX_PENDING_BYTES, TokenBucket } from '../uplinkRate';
 import type { PausableConnection } from './pausableConnection';
-import { getChargedBytes, MAX_PENDING_BYTES, TokenBucket } from './uplinkRate';
 
 const REFILL_CHECK_INTERVAL_MS = 250;
 

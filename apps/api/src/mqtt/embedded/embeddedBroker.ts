@@ -7,15 +7,15 @@ import { setImmediate } from 'node:timers/promises';
 import { MAX_UPLINK_BYTES } from '@roamwell/contracts/collarMessages';
 import { Aedes, type Client } from 'aedes';
 
-import type { ServiceContext } from '../core/context';
-import { serializeJson } from '../core/serializedJson';
-import { waitForListener } from '../core/startupError';
+import type { ServiceContext } from '../../core/context';
+import { serializeJson } from '../../core/serializedJson';
+import { waitForListener } from '../../core/startupError';
+import { type BrokerListener, type BrokerTransport, getTopicQos } from '../transport';
 import { createAedesHooks } from './aedesHooks';
 import { ClientRegistry, disconnectClient } from './clientRegistry';
 import { createCollarListener } from './collarListener';
 import { createPacketSizeGuard } from './packetSizeGuard';
 import { PausableConnection } from './pausableConnection';
-import { type BrokerListener, type BrokerTransport, getTopicQos } from './transport';
 import { attachWebSocketListener } from './webSocketListener';
 
 /** The variable header of an uplink PUBLISH: topic length (2), topic (51) and packet id (2). */

@@ -2,8 +2,8 @@ import { readFileSync } from 'node:fs';
 import { createServer, type Server, type Socket } from 'node:net';
 import { createServer as createTlsServer } from 'node:tls';
 
-import type { Settings } from '../core/settings';
-import { StartupError } from '../core/startupError';
+import type { Settings } from '../../core/settings';
+import { StartupError } from '../../core/startupError';
 
 const HANDSHAKE_TIMEOUT_MS = 15_000;
 const LOOPBACK_HOST_PATTERN = /^(localhost|::1|127(\.\d+){3})$/i;
