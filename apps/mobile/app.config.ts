@@ -8,7 +8,7 @@ const config: ExpoConfig = {
   name: 'Roamwell',
   slug: 'roamwell',
   scheme: 'roamwell',
-  version: '1.0.0',
+  version: '1.1.0',
   description: "Live location, virtual fences and health for your dog's GPS collar.",
   icon: './assets/icon.png',
   orientation: 'portrait',
