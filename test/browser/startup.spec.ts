@@ -1,7 +1,9 @@
 import { accountEndpoints } from '@roamwell/contracts/accounts';
+import { dogEndpoints } from '@roamwell/contracts/dogs';
 import type { Page } from '@playwright/test';
 
 import { getPosition } from '../support/coordinates';
+import { uploadPhoto } from '../support/photos';
 import { createFence } from '../support/records';
 import { expect, test } from './support/fixtures';
 import { createLocatedDog, getDogPin, getDogRow } from './support/liveMap';
@@ -13,6 +15,10 @@ function listStoredQueryKeys(page: Page): Promise<string[]> {
   return page.evaluate(() =>
     Object.keys(localStorage).filter((key) => key.startsWith('roamwell.query')),
   );
+}
+
+function readStoredValues(page: Page): Promise<string> {
+  return page.evaluate(() => Object.values(localStorage).join());
 }
 
 test.describe('with stored data', () => {
@@ -46,9 +52,7 @@ test.describe('with stored data', () => {
     await createFence(owner);
     const stateChip = getDogRow(page, 'Biscuit').getByTestId('dog-state');
     await expect(stateChip).toContainText('Inside');
-    await expect
-      .poll(() => page.evaluate(() => Object.values(localStorage).join()))
-      .toContain('"zoneState":"inside"');
+    await expect.poll(() => readStoredValues(page)).toContain('"zoneState":"inside"');
 
     const heldRoutes = [];
     let isHolding = true;
@@ -59,6 +63,24 @@ test.describe('with stored data', () => {
     isHolding = false;
     await Promise.all(heldRoutes.map((route) => route.fallback()));
     await expect(stateChip).toContainText('Inside');
+  });
+
+  test("loads the pin's photo once the network returns", async ({ page, server, owner }) => {
+    const [dog] = (await owner.call(dogEndpoints.listDogs)).items;
+    await uploadPhoto(server, owner, dog.id);
+    await expect.poll(() => readStoredValues(page)).toContain(`${dog.id}/photo`);
+
+    await page.route('**/*', (route) =>
+      ['xhr', 'fetch'].includes(route.request().resourceType()) ? route.abort() : route.fallback(),
+    );
+    await page.reload();
+    await expect(page.getByText('Showing last known locations.')).toBeVisible();
+    const photo = getDogPin(page, 'Biscuit').locator('img');
+    await expect(photo).toHaveCount(0);
+
+    await page.unroute('**/*');
+    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    await expect(photo).toHaveJSProperty('naturalWidth', 1);
   });
 
   test('erases the data of a screen that this start never opened when the session has ended', async ({

@@ -1,12 +1,13 @@
 import type { Dog } from '@roamwell/contracts/dogs';
 import { Image } from 'expo-image';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { DogHead } from '@/src/components/brand/DogHead';
 import { COATS } from '@/src/components/brand/palette';
 import { resolveApiUrl } from '@/src/services/apiClient';
+import { useConnectivityStore } from '@/src/services/connectivity';
 import { useSessionStore } from '@/src/services/session';
 import { radius, useColors } from '@/src/theme';
 
@@ -28,6 +29,8 @@ export function DogAvatar({ dog: { id, photoUrl }, size = 48, onDisplay }: Props
         : null,
     [photoUrl, token],
   );
+  const [hasLoadFailed, setHasLoadFailed] = useState(false);
+  const isAwaitingNetwork = useConnectivityStore(({ isOffline }) => isOffline && hasLoadFailed);
   // The coat tells dogs without a photo apart, on the map above all.
   const coatColors = COATS[parseInt(id[0], 16) % COATS.length];
   const backgroundColor = useColors().tones.primary.background;
@@ -40,7 +43,11 @@ export function DogAvatar({ dog: { id, photoUrl }, size = 48, onDisplay }: Props
         <Image
           accessibilityLabel=""
           contentFit="cover"
+          // expo-image does not retry a failed load, so reconnection remounts it.
+          key={String(isAwaitingNetwork)}
           onDisplay={onDisplay}
+          onError={() => setHasLoadFailed(true)}
+          onLoad={() => setHasLoadFailed(false)}
           source={source}
           style={StyleSheet.absoluteFill}
           testID="dog-photo"
