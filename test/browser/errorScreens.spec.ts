@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { createDog } from '../support/records';
+import { createDog, createFence } from '../support/records';
 import { expect, expectAccessibleScreen, test } from './support/fixtures';
+import { hasMapShapes } from './support/liveMap';
 import { openApp } from './support/openApp';
 
 test('an unknown link and a rendering error both lead back into the app', async ({
@@ -52,4 +53,32 @@ test('a section that fails to load leaves its screen usable, and recovers', asyn
 
   await page.unrouteAll({ behavior: 'wait' });
   await expect(page.getByText('Teach a reliable recall')).toBeVisible({ timeout: 60_000 });
+});
+
+test('the Map says that its fences did not load, and draws them after a retry', async ({
+  page,
+  owner,
+}) => {
+  await createDog(owner);
+  await createFence(owner);
+  // The app also retries by itself, so the request fails until the page has received a click.
+  await page.addInitScript(() =>
+    addEventListener('click', () => sessionStorage.setItem('hasClicked', 'true'), true),
+  );
+  await page.route(
+    ({ pathname }) => pathname === '/fences',
+    async (route) =>
+      (await page.evaluate(() => sessionStorage.getItem('hasClicked')))
+        ? route.continue()
+        : route.fulfill({ response: await route.fetch(), status: 500, json: {} }),
+  );
+  await openApp(page, owner);
+  const notice = page.getByRole('alert').filter({ hasText: "Couldn't load your fences" });
+  await expect(notice).toBeVisible();
+  expect(await hasMapShapes(page)).toBe(false);
+  await expectAccessibleScreen(page);
+
+  await notice.getByRole('button', { name: 'Try again' }).click();
+  await expect.poll(() => hasMapShapes(page)).toBe(true);
+  await expect(notice).toBeHidden();
 });

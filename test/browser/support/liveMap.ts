@@ -55,6 +55,17 @@ export function isTrailAt(page: Page, point: Point): Promise<boolean> {
     }, point);
 }
 
+/** True when the map has drawn any fence, circle or trail. */
+export function hasMapShapes(page: Page): Promise<boolean> {
+  return page.locator('.leaflet-overlay-pane canvas').evaluateAll((canvases: HTMLCanvasElement[]) =>
+    canvases.some((canvas) => {
+      const context = new OffscreenCanvas(canvas.width, canvas.height).getContext('2d')!;
+      context.drawImage(canvas, 0, 0);
+      return context.getImageData(0, 0, canvas.width, canvas.height).data.some(Boolean);
+    }),
+  );
+}
+
 /** Drags the map from its left edge, where no control or framed pin is. */
 export async function panMap(page: Page, distancePx: number): Promise<void> {
   const { x, y } = (await page.getByRole('region', { name: 'Map' }).boundingBox())!;

@@ -13,6 +13,7 @@ import {
 import { TriggerPins } from '@/src/features/danger/components/TriggerPins';
 import { useBannerHeight } from '@/src/features/danger/hooks/useBannerHeight';
 import { useDogsByUrgency } from '@/src/features/danger/hooks/useDogsByUrgency';
+import { FenceLoadBanner } from '@/src/features/fences/components/FenceLoadBanner';
 import { useFencePolygons } from '@/src/features/fences/hooks/useFencePolygons';
 import { useHousehold } from '@/src/features/household/hooks/useAccount';
 import { PlaceSearch } from '@/src/features/places/components/PlaceSearch';
@@ -90,6 +91,10 @@ export function MapScreen(): ReactElement {
   };
   const visibleHeight = (size?.height ?? 0) - padding.top - padding.bottom;
   const buttonLayout = visibleHeight < BUTTON_COLUMN_HEIGHT && styles.cameraButtonRows;
+  const bannerProps = {
+    isCompact: isShortWindow,
+    style: isShortWindow ? styles.compactBanner : styles.banner,
+  };
 
   function showSearchResult(result: SearchResult): void {
     setSearchResult(result);
@@ -136,11 +141,8 @@ export function MapScreen(): ReactElement {
         )}
 
         <View onLayout={handleTopOverlayLayout} style={styles.topOverlay}>
-          <OfflineBanner
-            isCompact={isShortWindow}
-            message={t('offlineMessage')}
-            style={isShortWindow ? styles.compactBanner : styles.banner}
-          />
+          <OfflineBanner {...bannerProps} message={t('offlineMessage')} />
+          <FenceLoadBanner {...bannerProps} />
           {!isShortWindow && searchRow}
         </View>
         {/* Round buttons cover only a corner, so they do not count as padding. */}
