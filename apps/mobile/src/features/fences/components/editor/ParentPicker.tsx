@@ -1,10 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ModalSheet } from '@/src/components/layout/ModalSheet';
-import { ChoiceGroup } from '@/src/components/ui/ChoiceGroup';
+import { ListCard } from '@/src/components/ui/Card';
 import { Icon } from '@/src/components/ui/Icon';
+import { RadioRow } from '@/src/components/ui/RadioRow';
 import { Text } from '@/src/components/ui/Text';
 import { Touchable } from '@/src/components/ui/Touchable';
 import { spacing } from '@/src/theme';
@@ -45,16 +46,21 @@ export function ParentPicker({ safeFences, parentId, onChange }: Props): ReactEl
       {isOpen && (
         <ModalSheet onClose={() => setIsOpen(false)} title={t('parent')}>
           <Text isSecondary>{t('parentHint')}</Text>
-          <ChoiceGroup
-            choices={safeFences.map(({ id, name }) => ({ value: id, label: name }))}
-            isLabelHidden
-            label={t('parent')}
-            onChange={(id) => {
-              onChange(id);
-              setIsOpen(false);
-            }}
-            value={parentId}
-          />
+          <View aria-label={t('parent')} role="radiogroup">
+            <ListCard>
+              {safeFences.map(({ id, name }) => (
+                <RadioRow
+                  isSelected={id === parentId}
+                  key={id}
+                  onSelect={() => {
+                    onChange(id);
+                    setIsOpen(false);
+                  }}
+                  title={name}
+                />
+              ))}
+            </ListCard>
+          </View>
         </ModalSheet>
       )}
     </>
