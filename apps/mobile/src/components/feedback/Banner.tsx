@@ -7,6 +7,7 @@ import { Touchable } from '@/src/components/ui/Touchable';
 import { radius, spacing, type Tone, useColors } from '@/src/theme';
 
 import { LiveRegion } from './LiveRegion';
+import { useIsLargeText } from '@/src/components/ui/FontScaleLimit';
 
 export type BannerProps = {
   tone: Tone;
@@ -32,12 +33,23 @@ export function Banner({
   style,
 }: BannerProps): ReactElement {
   const backgroundColor = useColors().tones[tone].background;
+  const isLargeText = useIsLargeText();
   const bannerStyle = [
     styles.banner,
     isCompact && styles.compactBanner,
     { backgroundColor },
     style,
   ];
+  const actionButton = action && (
+    <Touchable
+      onPress={() => action.onPress()}
+      style={[styles.action, !isLargeText && styles.trailingAction]}
+    >
+      <Text isCentered={!isLargeText} style={styles.actionLabel} tone={tone} variant="label">
+        {action.label}
+      </Text>
+    </Touchable>
+  );
   const content = (
     <>
       <Icon name={icon} size={isCompact ? 18 : 22} tone={tone} />
@@ -52,14 +64,9 @@ export function Banner({
             {message}
           </Text>
         )}
+        {isLargeText && actionButton}
       </View>
-      {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <Text isCentered style={styles.actionLabel} tone={tone} variant="label">
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      {!isLargeText && actionButton}
     </>
   );
 
@@ -75,7 +82,7 @@ export function Banner({
 }
 
 const styles = StyleSheet.create({
-  action: { justifyContent: 'center', maxWidth: '35%' },
+  action: { justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline' },
   banner: {
     alignItems: 'center',
@@ -93,4 +100,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   text: { flex: 1, paddingVertical: spacing.md },
+  trailingAction: { maxWidth: '35%' },
 });

@@ -8,6 +8,7 @@ import { getErrorMessage } from '@/src/services/apiError';
 import { shadow, spacing } from '@/src/theme';
 
 import { Banner, type BannerProps } from './Banner';
+import { FontScaleLimit } from '@/src/components/ui/FontScaleLimit';
 
 /** Clears the header, so that a toast never covers Back or the bell. */
 const TOP_OFFSET = 60;
@@ -53,11 +54,13 @@ function ToastBanner(props: BannerProps): ReactElement {
   const { offset } = useToastOffsetStore();
   // On phones, `showToast` announces it.
   return (
-    <Banner
-      {...props}
-      isStatic={Platform.OS !== 'web'}
-      style={[styles.toast, { marginTop: offset }]}
-    />
+    <FontScaleLimit>
+      <Banner
+        {...props}
+        isStatic={Platform.OS !== 'web'}
+        style={[styles.toast, { marginTop: offset }]}
+      />
+    </FontScaleLimit>
   );
 }
 

@@ -16,6 +16,7 @@ import { FocusReadinessContext } from '@/src/components/ui/focusReadiness';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { Text } from '@/src/components/ui/Text';
 import { createThemedStyles, MAX_COLUMN_WIDTH, radius, spacing } from '@/src/theme';
+import { FontScaleLimit, MAX_FONT_SIZE_MULTIPLIER } from '@/src/components/ui/FontScaleLimit';
 
 type Props = PropsWithChildren<{
   title: string;
@@ -48,13 +49,18 @@ export function ModalSheet({ title, isTall, onClose, children }: Props): ReactEl
         <Pressable aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} tabIndex={-1} />
         <View style={[styles.sheet, isTall && styles.tallSheet, { paddingBottom: insets.bottom }]}>
           <View style={styles.header}>
-            <Text role="heading" style={styles.title} variant="title">
-              {title}
-            </Text>
+            <FontScaleLimit>
+              <Text role="heading" style={styles.title} variant="title">
+                {title}
+              </Text>
+            </FontScaleLimit>
             <IconButton icon="close" label={t('close')} onPress={onClose} />
           </View>
           <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-            <FocusReadinessContext value={isFocusReady}>{children}</FocusReadinessContext>
+            {/* A sheet scrolls, so the limit of the footer or map that opened it does not apply. */}
+            <FontScaleLimit maxScale={MAX_FONT_SIZE_MULTIPLIER}>
+              <FocusReadinessContext value={isFocusReady}>{children}</FocusReadinessContext>
+            </FontScaleLimit>
           </ScrollView>
         </View>
       </KeyboardAvoidingView>

@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, spacing } from '@/src/theme';
+import { FontScaleLimit } from '@/src/components/ui/FontScaleLimit';
 
 type Props = PropsWithChildren<{
   header?: ReactNode;
@@ -27,7 +28,7 @@ export function Screen({
     <View
       style={[styles.screen, { paddingBottom: isTab ? 0 : insets.bottom, paddingTop: insets.top }]}
     >
-      {header}
+      <FontScaleLimit>{header}</FontScaleLimit>
       {isScrollable ? (
         <ScrollView
           contentContainerStyle={styles.content}
@@ -39,7 +40,11 @@ export function Screen({
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
-      {!!footer && <View style={styles.footer}>{footer}</View>}
+      {!!footer && (
+        <View style={styles.footer}>
+          <FontScaleLimit>{footer}</FontScaleLimit>
+        </View>
+      )}
     </View>
   );
 }

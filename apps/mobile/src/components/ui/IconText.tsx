@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, type Tone } from '@/src/theme';
+import { spacing, type Tone, typography } from '@/src/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useFontScale } from './FontScaleLimit';
 
 type Props = { icon: IconName; text: string; tone?: Tone; accessibilityLabel?: string };
 
 export function IconText({ icon, text, tone, accessibilityLabel }: Props): ReactElement {
+  const lineHeight = typography.caption.lineHeight * useFontScale();
   return (
     <View
       accessible
@@ -16,7 +18,7 @@ export function IconText({ icon, text, tone, accessibilityLabel }: Props): React
       role={accessibilityLabel ? 'img' : undefined}
       style={styles.row}
     >
-      <View style={styles.icon}>
+      <View style={[styles.icon, { height: lineHeight }]}>
         <Icon name={icon} size={15} tone={tone} />
       </View>
       <Text isSecondary style={styles.text} tone={tone} variant={tone ? 'label' : 'caption'}>
@@ -27,7 +29,7 @@ export function IconText({ icon, text, tone, accessibilityLabel }: Props): React
 }
 
 const styles = StyleSheet.create({
-  icon: { paddingTop: 1 },
+  icon: { justifyContent: 'center' },
   row: { flexDirection: 'row', gap: spacing.xs, maxWidth: '100%' },
   text: { flexShrink: 1 },
 });

@@ -4,9 +4,7 @@ import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { type Tone, typography, useColors } from '@/src/theme';
 
 import { preventQuantityBreaks } from './preventQuantityBreaks';
-
-/** The 200% that WCAG requires. iOS goes to 357%, at which a header and footer fill the screen. */
-export const MAX_FONT_SIZE_MULTIPLIER = 2;
+import { useMaxFontScale } from './FontScaleLimit';
 
 type Props = TextProps & {
   variant?: keyof typeof typography;
@@ -25,11 +23,12 @@ export function Text({
   ...props
 }: Props): ReactElement {
   const colors = useColors();
+  const maxFontScale = useMaxFontScale();
   const plainColor = isSecondary ? colors.textSecondary : colors.text;
   const color = tone ? colors.tones[tone].foreground : plainColor;
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
+      maxFontSizeMultiplier={maxFontScale}
       {...props}
       style={[
         styles.text,

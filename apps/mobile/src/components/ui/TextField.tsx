@@ -17,7 +17,7 @@ import { Field, type FieldProps, useInputFrameStyles } from './Field';
 import { FocusReadinessContext } from './focusReadiness';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
-import { MAX_FONT_SIZE_MULTIPLIER } from './Text';
+import { useMaxFontScale } from './FontScaleLimit';
 
 export type TextFieldProps = TextInputProps &
   FieldProps & {
@@ -44,6 +44,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const maxFontScale = useMaxFontScale();
   const styles = useStyles();
   const frameStyles = useInputFrameStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -68,7 +69,7 @@ export function TextField({
         {icon && <Icon name={icon} />}
         <TextInput
           aria-label={label}
-          maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
+          maxFontSizeMultiplier={maxFontScale}
           placeholderTextColor={colors.textSecondary}
           {...(isPassword && {
             autoCapitalize: 'none',

@@ -11,6 +11,7 @@ import { Text } from '@/src/components/ui/Text';
 import { useIsOffline } from '@/src/services/connectivity';
 import { spacing } from '@/src/theme';
 import { formatTime } from '@/src/utils/formatTime';
+import { useIsLargeText } from '@/src/components/ui/FontScaleLimit';
 
 const STATUS_APPEARANCES: Record<Command['status'], Appearance> = {
   queued: { icon: 'time-outline', tone: 'neutral' },
@@ -36,17 +37,18 @@ export function CommandStatus({ command, timeZone }: Props): ReactElement {
   const { t } = useTranslation('commands');
   const { kind, status, failureReason, createdAt } = command;
   const isResultUnknown = useIsOffline() && isCommandOpen(command);
+  const isLargeText = useIsLargeText();
   const detail =
     status === 'failed' ? failureReason : t(`details.${isResultUnknown ? 'unknown' : status}`);
   return (
     <LiveRegion
       accessible
       role="status"
-      style={styles.row}
+      style={isLargeText ? styles.column : styles.row}
       testID="command-status"
       textParts={[t(`kinds.${kind}`), t(`statuses.${status}`), detail]}
     >
-      <View style={styles.text}>
+      <View style={!isLargeText && styles.text}>
         <Text variant="label">
           {t('heading', { kind: t(`kinds.${kind}`), time: formatTime(createdAt, timeZone) })}
         </Text>
@@ -60,6 +62,7 @@ export function CommandStatus({ command, timeZone }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  column: { gap: spacing.xs },
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
   text: { flex: 1 },
 });

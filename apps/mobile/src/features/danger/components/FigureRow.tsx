@@ -4,6 +4,9 @@ import { View } from 'react-native';
 
 import { Text } from '@/src/components/ui/Text';
 import { createThemedStyles, radius, spacing, type Tone } from '@/src/theme';
+import { useFontScale } from '@/src/components/ui/FontScaleLimit';
+
+const MIN_FIGURE_WIDTH = 70;
 
 /** A null `value` reads "Unknown". */
 type Figure = { label: string; value: string | null; tone?: Tone };
@@ -11,10 +14,11 @@ type Figure = { label: string; value: string | null; tone?: Tone };
 export function FigureRow({ figures }: { figures: Figure[] }): ReactElement {
   const { t } = useTranslation('danger');
   const styles = useStyles();
+  const flexBasis = MIN_FIGURE_WIDTH * useFontScale();
   return (
     <View style={styles.row} testID="incident-figures">
       {figures.map(({ label, value, tone }) => (
-        <View accessible key={label} style={styles.figure}>
+        <View accessible key={label} style={[styles.figure, { flexBasis }]}>
           <Text isCentered isSecondary variant="micro">
             {label}
           </Text>
@@ -28,11 +32,13 @@ export function FigureRow({ figures }: { figures: Figure[] }): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  figure: { flex: 1 },
+  figure: { flexGrow: 1 },
   row: {
     backgroundColor: colors.surfaceMuted,
     borderRadius: radius.lg,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     paddingVertical: spacing.sm,
+    rowGap: spacing.sm,
   },
 }));

@@ -9,9 +9,7 @@ import { useServerNow } from '@/src/hooks/useServerNow';
 import { spacing, type Tone } from '@/src/theme';
 
 import type { LiveIncident } from '../utils/liveIncident';
-
-/** A banner is always on screen, so large text must leave room for the rest. */
-const MAX_FONT_SCALE = 1.4;
+import { FIXED_FONT_SIZE_MULTIPLIER } from '@/src/components/ui/FontScaleLimit';
 
 export const PHASE_TONES: Record<LiveIncident['phase'], Tone> = {
   danger: 'danger',
@@ -26,14 +24,14 @@ function Countdown({ endsAt }: Pick<LiveIncident, 'endsAt'>): ReactElement {
   return (
     <View style={styles.countdown}>
       <Text
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={FIXED_FONT_SIZE_MULTIPLIER}
         testID="danger-countdown"
         tone="danger"
         variant="heading"
       >
         {Duration.fromMillis(Math.max(0, remainingMs)).toFormat('m:ss')}
       </Text>
-      <Text maxFontSizeMultiplier={MAX_FONT_SCALE} tone="danger" variant="micro">
+      <Text maxFontSizeMultiplier={FIXED_FONT_SIZE_MULTIPLIER} tone="danger" variant="micro">
         {t('countdownCaption')}
       </Text>
     </View>
@@ -48,7 +46,7 @@ export function IncidentHeadline({
   liveIncident: { phase, endsAt },
 }: Props): ReactElement {
   const { t } = useTranslation('danger');
-  const textProps = { maxFontSizeMultiplier: MAX_FONT_SCALE, tone: PHASE_TONES[phase] };
+  const textProps = { maxFontSizeMultiplier: FIXED_FONT_SIZE_MULTIPLIER, tone: PHASE_TONES[phase] };
   return (
     <View style={styles.row}>
       <View style={styles.text}>

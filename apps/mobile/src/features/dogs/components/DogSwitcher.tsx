@@ -10,6 +10,10 @@ import { useDogs } from '../hooks/useDogs';
 import { useLinkedDog } from '../hooks/useLinkedDog';
 import { selectDog, useSelectedDog } from '../stores/useSelectedDog';
 import { DogAvatar } from './DogAvatar';
+import { useFontScale } from '@/src/components/ui/FontScaleLimit';
+
+/** At the default text size, two long names share a row. */
+const MAX_CHOICE_WIDTH_PCT = 48;
 
 /** Sets `useSelectedDog` from a press or from `?dogId=`. Renders nothing for under two dogs. */
 export function DogSwitcher(): ReactElement | null {
@@ -17,6 +21,7 @@ export function DogSwitcher(): ReactElement | null {
   const styles = useStyles();
   const { data: dogs = [] } = useDogs();
   const selectedDog = useSelectedDog();
+  const maxWidth = `${MAX_CHOICE_WIDTH_PCT * useFontScale()}%` as const;
   useLinkedDog(selectDog);
   if (dogs.length < 2) return null;
   return (
@@ -29,7 +34,7 @@ export function DogSwitcher(): ReactElement | null {
             key={dog.id}
             onPress={() => selectDog(dog.id)}
             role="radio"
-            style={[styles.choice, isSelected && styles.selected]}
+            style={[styles.choice, { maxWidth }, isSelected && styles.selected]}
           >
             <DogAvatar dog={dog} size={34} />
             <Text
@@ -56,7 +61,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1.5,
     flexDirection: 'row',
     gap: spacing.sm,
-    maxWidth: '48%',
     paddingLeft: spacing.xs,
     paddingRight: spacing.md,
   },

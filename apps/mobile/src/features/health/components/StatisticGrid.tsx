@@ -6,6 +6,9 @@ import { Text } from '@/src/components/ui/Text';
 import { fontFamilies, spacing } from '@/src/theme';
 
 import { preventWrapping } from '../utils/formatHealth';
+import { useFontScale } from '@/src/components/ui/FontScaleLimit';
+
+const MIN_CELL_WIDTH = 78;
 
 type Statistic = {
   label: string;
@@ -19,13 +22,14 @@ type Props = { statistics: Statistic[]; columnCount?: number };
 
 export function StatisticGrid({ statistics, columnCount = 2 }: Props): ReactElement {
   const { t } = useTranslation(['health', 'charts']);
+  const minWidth = MIN_CELL_WIDTH * useFontScale();
   return (
     <View style={styles.grid}>
       {statistics.map(({ label, value, usualValue, formatValue }) => (
         <View
           accessible
           key={label}
-          style={[styles.cell, { width: `${Math.floor(100 / columnCount)}%` }]}
+          style={[styles.cell, { minWidth, width: `${Math.floor(100 / columnCount)}%` }]}
         >
           <Text isSecondary variant="micro">
             {label}
@@ -45,7 +49,7 @@ export function StatisticGrid({ statistics, columnCount = 2 }: Props): ReactElem
 }
 
 const styles = StyleSheet.create({
-  cell: { paddingRight: spacing.xs },
+  cell: { flexGrow: 1, paddingRight: spacing.xs },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
   usualValue: { fontFamily: fontFamilies.regular },
 });

@@ -10,6 +10,7 @@ import { usePlayback } from '../hooks/usePlayback';
 import { HeatCells, HeatLegend } from './HeatCells';
 import { PlaybackControls } from './PlaybackControls';
 import { PlaybackMap } from './PlaybackMap';
+import { FontScaleLimit } from '@/src/components/ui/FontScaleLimit';
 
 /** `track` must not be empty. */
 type Props = { dog: Dog; track: TrackPoint[] };
@@ -26,7 +27,9 @@ export function DayPlayer({ dog, track }: Props): ReactElement {
       </PlaybackMap>
       <View style={styles.controls}>
         <PlaybackControls playback={playback} timeZone={timeZone} />
-        <HeatLegend cells={cells} />
+        <FontScaleLimit>
+          <HeatLegend cells={cells} />
+        </FontScaleLimit>
       </View>
     </>
   );

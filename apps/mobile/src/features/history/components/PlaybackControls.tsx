@@ -9,6 +9,7 @@ import { spacing } from '@/src/theme';
 import { formatTimeWithSeconds } from '@/src/utils/formatTime';
 
 import type { Playback } from '../hooks/usePlayback';
+import { FontScaleLimit } from '@/src/components/ui/FontScaleLimit';
 
 /** Beyond this, a key press or a screen reader's swipe moves the slider by a minute. */
 const MAX_FINE_STEP_DURATION_MS = HOUR_MS;
@@ -30,15 +31,17 @@ export function PlaybackControls({ playback, timeZone }: Props): ReactElement {
         onPress={togglePlaying}
       />
       <View style={styles.slider}>
-        <Slider
-          label={t('playback.time')}
-          max={getOffsetS(endMs)}
-          min={0}
-          onChange={(offsetS) => setTimeMs(startMs + offsetS * 1000)}
-          step={stepS}
-          value={getOffsetS(timeMs)}
-          valueText={formatTimeWithSeconds(timeMs, timeZone)}
-        />
+        <FontScaleLimit>
+          <Slider
+            label={t('playback.time')}
+            max={getOffsetS(endMs)}
+            min={0}
+            onChange={(offsetS) => setTimeMs(startMs + offsetS * 1000)}
+            step={stepS}
+            value={getOffsetS(timeMs)}
+            valueText={formatTimeWithSeconds(timeMs, timeZone)}
+          />
+        </FontScaleLimit>
       </View>
     </View>
   );

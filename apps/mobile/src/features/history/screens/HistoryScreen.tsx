@@ -15,6 +15,7 @@ import { spacing } from '@/src/theme';
 import { DayPicker } from '../components/DayPicker';
 import { DayPlayer } from '../components/DayPlayer';
 import { useDayTrack } from '../hooks/useDayTrack';
+import { FontScaleLimit } from '@/src/components/ui/FontScaleLimit';
 
 type Props = { dog: Dog };
 
@@ -25,7 +26,9 @@ function DogHistory({ dog }: Props): ReactElement {
   const query = useDayTrack(dog, date);
   return (
     <Screen header={<TitleBar title={t('dogTitle', { name: dog.name })} />} isScrollable={false}>
-      <DayPicker date={date} onChange={setDate} today={today} />
+      <FontScaleLimit>
+        <DayPicker date={date} onChange={setDate} today={today} />
+      </FontScaleLimit>
       {query.data?.length ? (
         <DayPlayer dog={dog} key={date} track={query.data} />
       ) : (

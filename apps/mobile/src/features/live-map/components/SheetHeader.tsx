@@ -7,6 +7,10 @@ import { Button } from '@/src/components/ui/Button';
 import { Touchable } from '@/src/components/ui/Touchable';
 import { useHousehold } from '@/src/features/household/hooks/useAccount';
 import { createThemedStyles, radius, spacing } from '@/src/theme';
+import { useFontScale } from '@/src/components/ui/FontScaleLimit';
+
+/** With larger text, "Draw fence" and its icon do not fit on one line of a 320 px screen. */
+const MAX_FONT_SCALE_WITH_ICONS = 1.1;
 
 type Props = { toggleLabel: string; onToggle: () => void };
 
@@ -14,11 +18,12 @@ export function SheetHeader({ toggleLabel, onToggle }: Props): ReactElement {
   const { t } = useTranslation('liveMap');
   const styles = useStyles();
   const { role } = useHousehold();
+  const hasIcons = useFontScale() <= MAX_FONT_SCALE_WITH_ICONS;
   return (
     <View style={styles.header}>
       <View style={styles.start}>
         <Button
-          icon="shield-outline"
+          icon={hasIcons ? 'shield-outline' : undefined}
           isCompact
           label={t('sheet.fences')}
           onPress={() => router.push('/fences')}
@@ -31,7 +36,7 @@ export function SheetHeader({ toggleLabel, onToggle }: Props): ReactElement {
       <View style={styles.end}>
         {role === 'owner' && (
           <Button
-            icon="pencil-outline"
+            icon={hasIcons ? 'pencil-outline' : undefined}
             isCompact
             label={t('sheet.drawFence')}
             onPress={() => router.push('/fences/new')}

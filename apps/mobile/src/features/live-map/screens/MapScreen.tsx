@@ -37,6 +37,7 @@ import { useDogLink } from '../hooks/useDogLink';
 import { useInitialCamera } from '../hooks/useInitialCamera';
 import { type CameraMode, setMapFocus, useMapFocus } from '../stores/useMapFocusStore';
 import { storeCamera, useMapViewStore } from '../stores/useMapViewStore';
+import { FontScaleLimit } from '@/src/components/ui/FontScaleLimit';
 
 /** With less of the map in view, the camera buttons form rows of two. */
 const BUTTON_COLUMN_HEIGHT = 180;
@@ -113,68 +114,70 @@ export function MapScreen(): ReactElement {
   );
   return (
     <Screen header={hasHeader && <AppHeader />} isScrollable={false} isTab>
-      <View onLayout={handleLayout} style={styles.area} testID="map-area">
-        <UserMapView
-          initialCamera={initialCamera}
-          onCameraChange={(camera) => storeCamera(camera, padding)}
-          onGestureStart={() => focus.cameraMode !== 'manual' && setCameraMode('manual')}
-          padding={padding}
-          polygons={fences}
-          ref={mapRef}
-        >
-          {trailDogs.map(({ id }) => (
-            <DogTrail dogId={id} key={id} />
-          ))}
-          <TriggerPins />
-          {searchResult && <SearchResultPin result={searchResult} />}
-          <PhoneDot />
-          <DogPins onSelect={followDog} selectedDogId={selectedDog?.id} />
-        </UserMapView>
-        {size && (sheetHeight > 0 || !selectedDog) && (
-          <CameraController
-            fences={fences}
-            focus={focus}
-            mapRef={mapRef}
-            selectedDogId={selectedDog?.id}
-            viewport={{ size, padding }}
-          />
-        )}
+      <FontScaleLimit>
+        <View onLayout={handleLayout} style={styles.area} testID="map-area">
+          <UserMapView
+            initialCamera={initialCamera}
+            onCameraChange={(camera) => storeCamera(camera, padding)}
+            onGestureStart={() => focus.cameraMode !== 'manual' && setCameraMode('manual')}
+            padding={padding}
+            polygons={fences}
+            ref={mapRef}
+          >
+            {trailDogs.map(({ id }) => (
+              <DogTrail dogId={id} key={id} />
+            ))}
+            <TriggerPins />
+            {searchResult && <SearchResultPin result={searchResult} />}
+            <PhoneDot />
+            <DogPins onSelect={followDog} selectedDogId={selectedDog?.id} />
+          </UserMapView>
+          {size && (sheetHeight > 0 || !selectedDog) && (
+            <CameraController
+              fences={fences}
+              focus={focus}
+              mapRef={mapRef}
+              selectedDogId={selectedDog?.id}
+              viewport={{ size, padding }}
+            />
+          )}
 
-        <View onLayout={handleTopOverlayLayout} style={styles.topOverlay}>
-          <OfflineBanner {...bannerProps} message={t('offlineMessage')} />
-          <FenceLoadBanner {...bannerProps} />
-          {!isShortWindow && searchRow}
-        </View>
-        {/* Round buttons cover only a corner, so they do not count as padding. */}
-        {isShortWindow && <View style={styles.topOverlay}>{searchRow}</View>}
+          <View onLayout={handleTopOverlayLayout} style={styles.topOverlay}>
+            <OfflineBanner {...bannerProps} message={t('offlineMessage')} />
+            <FenceLoadBanner {...bannerProps} />
+            {!isShortWindow && searchRow}
+          </View>
+          {/* Round buttons cover only a corner, so they do not count as padding. */}
+          {isShortWindow && <View style={styles.topOverlay}>{searchRow}</View>}
 
-        {size && selectedDog && (
-          <>
-            <View style={[styles.cameraButtons, buttonLayout, { bottom: padding.bottom }]}>
-              <CameraButtons
-                cameraMode={focus.cameraMode}
-                dog={selectedDog}
-                onChange={setCameraMode}
-              />
-            </View>
-            {/* In a container without height the snap points coincide, which collapses the sheet. */}
-            {isDisplayed && (
-              <DogSheet
-                availableHeight={size.height - footerHeight}
-                bottomInset={footerHeight}
-                dogs={dogs}
-                focus={focus}
-                onHeightChange={setSheetHeight}
-                onSelect={followDog}
-                selectedDog={selectedDog}
-              />
-            )}
-          </>
-        )}
-        <View onLayout={handleFooterLayout} style={styles.footer}>
-          <MapFooter selectedDog={selectedDog} />
+          {size && selectedDog && (
+            <>
+              <View style={[styles.cameraButtons, buttonLayout, { bottom: padding.bottom }]}>
+                <CameraButtons
+                  cameraMode={focus.cameraMode}
+                  dog={selectedDog}
+                  onChange={setCameraMode}
+                />
+              </View>
+              {/* In a container without height the snap points coincide, which collapses the sheet. */}
+              {isDisplayed && (
+                <DogSheet
+                  availableHeight={size.height - footerHeight}
+                  bottomInset={footerHeight}
+                  dogs={dogs}
+                  focus={focus}
+                  onHeightChange={setSheetHeight}
+                  onSelect={followDog}
+                  selectedDog={selectedDog}
+                />
+              )}
+            </>
+          )}
+          <View onLayout={handleFooterLayout} style={styles.footer}>
+            <MapFooter selectedDog={selectedDog} />
+          </View>
         </View>
-      </View>
+      </FontScaleLimit>
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import type { Command } from '@roamwell/contracts/commands';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { SectionFallback } from '@/src/components/feedback/SectionFallback';
 import { Section } from '@/src/components/layout/Section';
@@ -12,9 +13,11 @@ import { CommandStatusChip } from '@/src/features/commands/components/CommandSta
 import { useCommands } from '@/src/features/commands/hooks/useCommands';
 import type { DogRecord } from '@/src/features/dogs/hooks/useDogs';
 import { useAccount, useHousehold } from '@/src/features/household/hooks/useAccount';
+import { spacing } from '@/src/theme';
 import { formatDateTime } from '@/src/utils/formatTime';
 
 import { describeCommand } from '../utils/describeCommand';
+import { useIsLargeText } from '@/src/components/ui/FontScaleLimit';
 
 const COLLAPSED_ROW_COUNT = 3;
 
@@ -30,12 +33,17 @@ function CommandRow({ dog, command }: Props & { command: Command }): ReactElemen
     sender: command.senderId === user.id ? t('you') : senderName,
     time: formatDateTime(command.createdAt, timeZone),
   });
+  const isLargeText = useIsLargeText();
+  const chip = <CommandStatusChip status={command.status} />;
   return (
-    <ListRow
-      subtitle={[sentText, command.failureReason].filter(Boolean).join('\n')}
-      title={describeCommand(command.kind, command.intensity).title}
-      trailing={<CommandStatusChip status={command.status} />}
-    />
+    <View style={isLargeText && styles.stackedRow}>
+      <ListRow
+        subtitle={[sentText, command.failureReason].filter(Boolean).join('\n')}
+        title={describeCommand(command.kind, command.intensity).title}
+        trailing={!isLargeText && chip}
+      />
+      {isLargeText && chip}
+    </View>
   );
 }
 
@@ -66,3 +74,5 @@ export function RecentCommands({ dog }: Props): ReactElement {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ stackedRow: { paddingBottom: spacing.md } });

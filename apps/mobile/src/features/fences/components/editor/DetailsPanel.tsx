@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/src/components/ui/Button';
 import { ChoiceGroup } from '@/src/components/ui/ChoiceGroup';
@@ -11,6 +11,7 @@ import { spacing } from '@/src/theme';
 
 import type { FenceForm } from '../../hooks/useFenceForm';
 import { ParentPicker } from './ParentPicker';
+import { useFontScale } from '@/src/components/ui/FontScaleLimit';
 
 const SWITCH_LABEL_WIDTH = 66;
 const SWITCH_TRACK_WIDTH = 62;
@@ -20,7 +21,7 @@ type Props = { form: FenceForm; onSave: () => void };
 /** Has the same height for both types, so that a change of type does not move the map. */
 export function DetailsPanel({ form, onSave }: Props): ReactElement {
   const { t } = useTranslation(['fences', 'common']);
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <View>
       <ChoiceGroup

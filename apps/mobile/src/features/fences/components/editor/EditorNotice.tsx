@@ -68,7 +68,7 @@ const useStyles = createThemedStyles((colors) => ({
     bottom: 0,
     paddingHorizontal: spacing.xs,
     position: 'absolute',
-    right: 0,
+    right: spacing.xs,
     top: 0,
     width: ACTION_WIDTH,
   },

@@ -29,6 +29,7 @@ import { DraftShape } from './DraftShape';
 import { EditorNotice } from './EditorNotice';
 import { HandleOverlay } from './HandleOverlay';
 import { VertexControls } from './VertexControls';
+import { FontScaleLimit } from '@/src/components/ui/FontScaleLimit';
 
 /** On iOS, dragging a handle to the right would otherwise start the back gesture. */
 const SCREEN_OPTIONS = { gestureEnabled: false };
@@ -171,7 +172,9 @@ export function FenceEditor({ originalFence, fences }: Props): ReactElement {
           invalidIndexes={invalidIndexes}
           viewportStore={camera.viewportStore}
         />
-        <EditorNotice draft={draft} violation={form.violation} />
+        <FontScaleLimit maxScale={1.2}>
+          <EditorNotice draft={draft} violation={form.violation} />
+        </FontScaleLimit>
       </FenceMap>
     </Screen>
   );

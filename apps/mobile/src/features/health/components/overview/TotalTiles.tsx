@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/src/components/ui/Card';
 import { Icon } from '@/src/components/ui/Icon';
 import { Text } from '@/src/components/ui/Text';
-import { TileGrid } from '@/src/components/ui/Tile';
+import { TileGrid, useTileStyle } from '@/src/components/ui/Tile';
 import { Touchable } from '@/src/components/ui/Touchable';
 import type { DogRecord } from '@/src/features/dogs/hooks/useDogs';
 import { useIsOwner } from '@/src/features/household/hooks/useAccount';
@@ -49,6 +49,7 @@ type Props = { dog: DogRecord; overview: HealthOverview };
 export function TotalTiles({ dog, overview }: Props): ReactElement {
   const { t } = useTranslation(['health', 'charts']);
   const colors = useColors();
+  const tileStyle = useTileStyle();
   const isOwner = useIsOwner(dog.householdId);
   const [isEditingGoal, setIsEditingGoal] = useState(false);
   const { today, usualSoFar, goalMinutes } = overview;
@@ -77,17 +78,17 @@ export function TotalTiles({ dog, overview }: Props): ReactElement {
           <Touchable
             aria-label={t('goal.edit', { value: formatTotal(activeTotal), goal })}
             onPress={() => setIsEditingGoal(true)}
-            style={styles.tile}
+            style={tileStyle}
           >
             {activeCard}
           </Touchable>
         ) : (
-          <View accessible style={styles.tile}>
+          <View accessible style={tileStyle}>
             {activeCard}
           </View>
         )}
         {otherTotals.map((total) => (
-          <View accessible key={total.name} style={styles.tile}>
+          <View accessible key={total.name} style={tileStyle}>
             <TotalCard total={total} value={formatTotal(total)}>
               {usualSoFar && (
                 <Text isSecondary variant="micro">
@@ -110,7 +111,6 @@ export function TotalTiles({ dog, overview }: Props): ReactElement {
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: spacing.xs, padding: spacing.md },
   header: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs },
-  tile: { flexBasis: '40%', flexGrow: 1 },
   title: { flex: 1 },
   // "23 h 59 min" fits on one line of a 320 px screen.
   value: { fontSize: 20 },

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Section } from '@/src/components/layout/Section';
+import { FontScaleLimit } from '@/src/components/ui/FontScaleLimit';
 import type { DogRecord } from '@/src/features/dogs/hooks/useDogs';
 import { useIsShortWindow } from '@/src/hooks/useIsShortWindow';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
@@ -45,7 +46,9 @@ export function TrendsScrollView({ dog, header, footer }: Props): ReactElement {
         {header}
         {hasTrends && <Section title={t('period.title')} />}
       </View>
-      <View>{hasTrends && <PeriodControls period={period} />}</View>
+      <View>
+        <FontScaleLimit>{hasTrends && <PeriodControls period={period} />}</FontScaleLimit>
+      </View>
       <View style={[styles.block, styles.body]}>
         {hasTrends && <PeriodCharts dogId={dog.id} onOpenDay={openDay} query={period.query} />}
         {footer}
