@@ -35,4 +35,3 @@ export async function createDogsSharingQueue(server) {
     dogsByQueue.set(queue, trackedDog);
   }
 }
-

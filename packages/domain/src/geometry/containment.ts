@@ -15,7 +15,6 @@ import {
   findNodeBelow,
   insertEdge,
   removeNode,
-  type SweepEdge,
   type SweepNode,
 } from './sweepLine';
 
